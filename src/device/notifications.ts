@@ -1,0 +1,44 @@
+import type { Instant } from '../model/dates';
+
+export interface NotificationAction {
+  id: string;
+  title: string;
+  opensApp: boolean;
+}
+
+export interface AppNotification {
+  /** Showing a notification with the id of a visible one replaces it silently. */
+  id: string;
+  channel: 'transactions' | 'reminders';
+  title: string;
+  body: string;
+  /** Android shows at most three. */
+  actions: NotificationAction[];
+  data: Record<string, string>;
+}
+
+export interface ScheduledNotification extends AppNotification {
+  showAt: Instant;
+}
+
+export interface NotificationPress {
+  notificationId: string;
+  /** Null for a press on the notification's body, which always opens the app. */
+  actionId: string | null;
+  data: Record<string, string>;
+}
+
+export interface Notifications {
+  showNotification: (notification: AppNotification) => Promise<void>;
+  /** A scheduled notification survives a restart of the phone. */
+  scheduleNotification: (notification: ScheduledNotification) => Promise<void>;
+  listScheduledIds: () => Promise<string[]>;
+  /** Cancels visible and scheduled notifications. */
+  cancelNotifications: (ids: readonly string[]) => Promise<void>;
+  cancelAllNotifications: () => Promise<void>;
+  /**
+   * Reports each press that opens the app, once. A press with no listener yet, such as the one
+   * that launched the app, goes to the next listener. Returns the unsubscribe function.
+   */
+  subscribeToOpeningPresses: (listener: (press: NotificationPress) => void) => () => void;
+}
