@@ -1,0 +1,3 @@
+import type { ReplayPlugin } from './replayPlugin';
+
+export const ledgerPlugin: ReplayPlugin = { eventHandlers: {} };

@@ -1,0 +1,3 @@
+export function BackupAttentionRow() {
+  return null;
+}

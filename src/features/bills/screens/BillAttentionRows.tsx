@@ -1,0 +1,3 @@
+export function BillAttentionRows() {
+  return null;
+}

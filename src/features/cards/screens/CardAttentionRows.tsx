@@ -1,0 +1,3 @@
+export function CardAttentionRows() {
+  return null;
+}

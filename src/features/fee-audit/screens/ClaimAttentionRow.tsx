@@ -1,0 +1,3 @@
+export function ClaimAttentionRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CardRewardsSection(_props: { cardId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TransactionRewardRow(_props: { transactionId: string }) {
+  return null;
+}

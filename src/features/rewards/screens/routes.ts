@@ -1,0 +1,11 @@
+import type { RouteTable } from '../../../hooks/navigation';
+
+declare module '../../../hooks/navigation' {
+  interface RouteParams {
+    BestCard: { billId: string } | undefined;
+    CardCatalogue: { cardId: string };
+    RewardRules: { cardId: string } | undefined;
+  }
+}
+
+export const REWARD_ROUTES: RouteTable = {};

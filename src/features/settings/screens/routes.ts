@@ -1,0 +1,9 @@
+import type { RouteTable } from '../../../hooks/navigation';
+
+declare module '../../../hooks/navigation' {
+  interface RouteParams {
+    Settings: undefined;
+  }
+}
+
+export const SETTINGS_ROUTES: RouteTable = {};
