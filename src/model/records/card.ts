@@ -6,7 +6,7 @@ import { paiseSchema } from '../money';
 import { loungeQuotaSchema, loungeVisitSchema } from './lounge';
 import { DEFAULT_REWARD_PROGRAM, rewardProgramSchema } from './rewardProgram';
 
-const optionalAmountSchema = paiseSchema.atLeast(0).or('null');
+const optionalAmountSchema = paiseSchema.and('number >= 0').or('null');
 const optionalPercentSchema = type('0 <= number <= 100').or('null');
 
 /** The fuel purchases whose surcharge the issuer waives. A null bound does not apply. */
