@@ -1,0 +1,42 @@
+import type { CardPeriod } from '../../../model/cardPeriod';
+import { isInRange, type DateRange, type IsoDate } from '../../../model/dates';
+import { getPeriodRange, type CardCalendar } from '../../cards/rules/periods';
+
+/** A cap or a milestone. */
+interface Counted {
+  id: string;
+  period: CardPeriod;
+}
+
+interface Counter {
+  range: DateRange;
+  total: number;
+}
+
+/** A running total for each cap or milestone in each of its periods. A total is never negative. */
+export interface PeriodTotals {
+  getTotal: (counted: Counted, date: IsoDate) => number;
+  addToTotal: (counted: Counted, date: IsoDate, change: number) => void;
+}
+
+export function createPeriodTotals(calendar: CardCalendar): PeriodTotals {
+  const countersById = new Map<string, Counter[]>();
+
+  function getCounter({ id, period }: Counted, date: IsoDate): Counter {
+    const counters = countersById.get(id) ?? [];
+    const existing = counters.find(({ range }) => isInRange(date, range));
+    if (existing) return existing;
+    const counter = { range: getPeriodRange(period, date, calendar), total: 0 };
+    // Dates arrive in order, so the newest counter is the likeliest match.
+    countersById.set(id, [counter, ...counters]);
+    return counter;
+  }
+
+  return {
+    getTotal: (counted, date) => getCounter(counted, date).total,
+    addToTotal(counted, date, change) {
+      const counter = getCounter(counted, date);
+      counter.total = Math.max(counter.total + change, 0);
+    },
+  };
+}
