@@ -1,13 +1,19 @@
 import type { CollectionName } from './collections';
+import type { IndexDefinitions } from './storage/tableLayout';
 
 export interface TableDefinition {
   /** The fields that queries filter, sort or sum by. Each is an SQL column of the same name. */
   columns: Record<string, 'string' | 'number'>;
-  indexes: string[][];
+  indexes: IndexDefinitions;
 }
 
 /** For a small collection that is read whole or by id. */
-const UNINDEXED: TableDefinition = { columns: {}, indexes: [] };
+const UNINDEXED: TableDefinition = { columns: {}, indexes: {} };
+
+// A record is several times larger than an index entry, and each page read is decrypted. Indexes
+// therefore end in the columns that sums and searches read, which then load no record.
+const SPEND_COLUMNS = ['status', 'kind', 'amount'];
+const SEARCH_COLUMNS = ['merchant', 'description', 'note', 'ref'];
 
 export const TABLES: Record<CollectionName, TableDefinition> = {
   transactions: {
@@ -28,28 +34,61 @@ export const TABLES: Record<CollectionName, TableDefinition> = {
       occurredAt: 'number',
       providerId: 'string',
       ref: 'string',
+      reportedBalance: 'number',
+      sourceDate: 'string',
       status: 'string',
     },
-    indexes: [
-      ['date', 'occurredAt', 'id'],
-      ['accountId', 'date'],
-      ['status', 'date'],
-      ['kind', 'date'],
-      ['category', 'date'],
-    ],
+    indexes: {
+      byDate: {
+        columns: [
+          'date',
+          'occurredAt',
+          'id',
+          'accountId',
+          'category',
+          'direction',
+          ...SPEND_COLUMNS,
+          ...SEARCH_COLUMNS,
+        ],
+      },
+      byAccount: {
+        columns: [
+          'accountId',
+          'date',
+          'occurredAt',
+          'category',
+          'channel',
+          'direction',
+          'merchant',
+          ...SPEND_COLUMNS,
+        ],
+      },
+      byCategory: { columns: ['category', 'date', 'accountId', ...SPEND_COLUMNS] },
+      byMerchant: { columns: ['merchant', 'date', 'accountId', ...SPEND_COLUMNS] },
+      byKind: { columns: ['kind', 'date', 'accountId', 'status', 'amount'] },
+      byStatus: {
+        columns: ['status', 'date'],
+        where: "status = 'pending' OR status = 'discarded'",
+      },
+      byProvider: { columns: ['providerId', 'date'], where: 'providerId IS NOT NULL' },
+      byLink: { columns: ['linkedId'], where: 'linkedId IS NOT NULL' },
+      bySourceDate: { columns: ['sourceDate'], where: 'sourceDate IS NOT NULL' },
+      withBalance: { columns: ['accountId', 'date'], where: 'reportedBalance IS NOT NULL' },
+      withSurcharge: { columns: ['date'], where: 'includedSurcharge IS NOT NULL' },
+    },
   },
   notices: {
     columns: { kind: 'string', accountId: 'string', observedAt: 'number', importId: 'string' },
-    indexes: [['kind', 'accountId', 'observedAt']],
+    indexes: { byKind: { columns: ['kind', 'accountId', 'observedAt'] } },
   },
   accounts: UNINDEXED,
   merchants: UNINDEXED,
   imports: UNINDEXED,
   cards: UNINDEXED,
-  rewardRules: { columns: { cardId: 'string' }, indexes: [] },
-  pointsLots: { columns: { cardId: 'string' }, indexes: [] },
+  rewardRules: { columns: { cardId: 'string' }, indexes: {} },
+  pointsLots: { columns: { cardId: 'string' }, indexes: {} },
   bills: UNINDEXED,
-  billPeriods: { columns: { billId: 'string' }, indexes: [['billId']] },
+  billPeriods: { columns: { billId: 'string' }, indexes: { byBill: { columns: ['billId'] } } },
   feeFlags: UNINDEXED,
   settings: UNINDEXED,
 };

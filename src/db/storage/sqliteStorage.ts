@@ -14,12 +14,12 @@ import { Subject } from 'rxjs';
 
 import type { SqlConnection } from '../../device/sqlite';
 import { DocumentTable } from './documentTable';
-import { buildCreateStatements, createTableLayout } from './tableLayout';
+import { buildCreateStatements, createTableLayout, type IndexDefinitions } from './tableLayout';
 import { translateQuery, translateSelector } from './translateQuery';
 
 export interface SqliteStorageOptions {
   /** SQL indexes. The `indexes` of an RxDB schema cannot hold a nullable field. */
-  indexes?: string[][];
+  indexes?: IndexDefinitions;
 }
 
 function getDocumentId(document: unknown): string {
@@ -95,7 +95,7 @@ export function createSqliteStorage(
     async createStorageInstance(params) {
       ensureRxStorageInstanceParamsAreCorrect(params);
       const { collectionName, schema, options } = params;
-      const layout = createTableLayout(collectionName, schema, options.indexes ?? []);
+      const layout = createTableLayout(collectionName, schema, options.indexes ?? {});
       for (const statement of buildCreateStatements(layout)) await connection.run(statement);
       return createInstance(new DocumentTable(connection, layout), params);
     },

@@ -1,10 +1,20 @@
 import type { RxJsonSchema } from 'rxdb';
 
+/** Keyed by name: `byDate` of table `notices` is `notices_byDate` in SQL. */
+export type IndexDefinitions = Record<
+  string,
+  {
+    columns: string[];
+    /** The SQL condition of a partial index. */
+    where?: string;
+  }
+>;
+
 /** The SQL table of one collection: indexed fields are columns beside the record's JSON. */
 export interface TableLayout {
   name: string;
   columns: string[];
-  indexes: string[][];
+  indexes: IndexDefinitions;
 }
 
 const SCALAR_TYPES = ['string', 'number'];
@@ -17,7 +27,7 @@ function isColumn(field: string, type: unknown): boolean {
 export function createTableLayout(
   name: string,
   schema: Pick<RxJsonSchema<Record<string, unknown>>, 'properties'>,
-  indexes: string[][],
+  indexes: IndexDefinitions,
 ): TableLayout {
   const columns = Object.entries(schema.properties)
     .filter(([field, { type }]) => isColumn(field, type))
@@ -39,10 +49,11 @@ export function buildCreateStatements(layout: TableLayout): string[] {
   const columns = quoteIdentifiers(listStoredColumns(layout));
   return [
     `CREATE TABLE IF NOT EXISTS "${name}" (${columns}, PRIMARY KEY (id))`,
-    ...indexes.map(
-      (fields) =>
-        `CREATE INDEX IF NOT EXISTS "${[name, ...fields].join('_')}"
-         ON "${name}" (${quoteIdentifiers(fields)})`,
+    ...Object.entries(indexes).map(
+      ([indexName, index]) =>
+        `CREATE INDEX IF NOT EXISTS "${name}_${indexName}"
+         ON "${name}" (${quoteIdentifiers(index.columns)})
+         ${index.where ? `WHERE ${index.where}` : ''}`,
     ),
   ];
 }

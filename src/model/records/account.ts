@@ -10,6 +10,10 @@ export const accountSchema = type({
   issuerId: 'string | null',
   /** Every known set of last digits, the main one first: debit, replaced and add-on cards. */
   digits: 'string[]',
+  /** The members of `digits` that belong to a debit card. */
+  debitCardDigits: 'string[]',
+  /** True until an alert or the user states `type`. */
+  isTypeAssumed: 'boolean',
   isArchived: 'boolean',
   createdAt: instantSchema,
 });

@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 
+import { accountHintSchema } from '../alert';
 import { instantSchema, isoDateSchema } from '../dates';
 import { paiseSchema } from '../money';
 
@@ -7,6 +8,8 @@ const noticeBaseSchema = type({
   '+': 'reject',
   id: 'string > 0',
   accountId: 'string | null',
+  /** Present while the account that the message names does not exist. */
+  'accountHint?': accountHintSchema,
   /** When the fact was true: the arrival of a message, or the end of a statement's last day. */
   observedAt: instantSchema,
   origin: "'sms' | 'import' | 'user'",

@@ -36,6 +36,58 @@ export type ChargeType = typeof chargeTypeSchema.infer;
 export const channelSchema = type("'online' | 'inPerson' | 'upi' | 'atm' | 'bankTransfer'");
 export type Channel = typeof channelSchema.infer;
 
+/** What one alert, statement row or form says about a payment. Null means not stated. */
+const sourceBaseSchema = type({
+  '+': 'reject',
+  id: 'string > 0',
+  /** The accounts that fit the source: more than one when it is ambiguous. */
+  accountIds: ['string', '...', 'string[]'],
+  amount: paiseSchema.or('null'),
+  foreign: foreignMoneySchema.or('null'),
+  /** The stated date, else the date of arrival. */
+  date: isoDateSchema,
+  occurredAt: instantSchema,
+  description: 'string',
+  ref: 'string | null',
+  balance: paiseSchema.or('null'),
+  kind: transactionKindSchema.or('null'),
+});
+
+const alertSourceSchema = sourceBaseSchema.merge({
+  type: "'alert'",
+  sender: 'string',
+  digest: 'string',
+  receivedAt: instantSchema,
+  isDateStated: 'boolean',
+  statedTime: 'string | null',
+  accountDigits: 'string | null',
+  counterpartyDigits: 'string | null',
+  availableLimit: paiseSchema.or('null'),
+  chargeType: chargeTypeSchema.or('null'),
+  channel: channelSchema.or('null'),
+});
+export type AlertSource = typeof alertSourceSchema.infer;
+
+const rowSourceSchema = sourceBaseSchema.merge({
+  type: "'row'",
+  importId: 'string > 0',
+  /** Equal for the same row of the same account in any file. */
+  identity: 'string > 0',
+});
+export type RowSource = typeof rowSourceSchema.infer;
+
+const transactionSourceSchema = type.or(
+  alertSourceSchema,
+  rowSourceSchema,
+  sourceBaseSchema.merge({ type: "'manual'" }),
+);
+export type TransactionSource = typeof transactionSourceSchema.infer;
+
+const editedFieldSchema = type(
+  "'accountId' | 'amount' | 'date' | 'merchant' | 'category' | 'kind' | 'linkedId' | 'note'",
+);
+export type EditedField = typeof editedFieldSchema.infer;
+
 export const transactionSchema = type({
   '+': 'reject',
   id: 'string > 0',
@@ -64,5 +116,20 @@ export const transactionSchema = type({
   note: 'string',
   source: "'sms' | 'notification' | 'csv' | 'manual'",
   status: "'pending' | 'saved' | 'discarded'",
+  /** In order of arrival. The fields above derive from these, except for `editedFields`. */
+  sources: transactionSourceSchema.array(),
+  /** The fields that the user decided, which no source overwrites. */
+  editedFields: editedFieldSchema.array(),
+  /** The balance that the bank reported after this transaction. On a card, the available limit. */
+  reportedBalance: paiseSchema.or('null'),
+  /** The accounts to choose from while `accountId` is a guess. Otherwise empty. */
+  accountCandidates: 'string[]',
+  /** The other leg of a possible transfer or card payment, until the user answers. */
+  suggestedLinkId: 'string | null',
+  /**
+   * The date that the sources give. Set only while the account, amount or date differs from a
+   * source's, when a lookup by those columns would miss the transaction.
+   */
+  sourceDate: isoDateSchema.or('null'),
 });
 export type Transaction = typeof transactionSchema.infer;
