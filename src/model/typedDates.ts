@@ -1,0 +1,36 @@
+import { createDate, isValidDate, type IsoDate } from './dates';
+
+const MONTH_NAMES = [
+  'january',
+  'february',
+  'march',
+  'april',
+  'may',
+  'june',
+  'july',
+  'august',
+  'september',
+  'october',
+  'november',
+  'december',
+];
+
+const SEPARATED_DATE = /^(\d{1,2})[\s/.,-]+(\d{1,2}|[a-z]{3,9})[\s/.,-]+(\d{4}|\d\d)$/;
+// A phone's number keypad may have no slash.
+const COMPACT_DATE = /^(\d\d)(\d\d)(\d{4}|\d\d)$/;
+
+/** Parses a day-first date such as "8/1/27", "08012027" or "8 Jan 2027", or an ISO date. */
+export function parseTypedDate(text: string): IsoDate | null {
+  const normalized = text.trim().toLowerCase();
+  if (isValidDate(normalized)) return normalized;
+  const [, day, month, year] =
+    SEPARATED_DATE.exec(normalized) ?? COMPACT_DATE.exec(normalized) ?? [];
+  if (!day || !month || !year) return null;
+  const monthNumber = Number(month) || MONTH_NAMES.findIndex((name) => name.startsWith(month)) + 1;
+  return createDate(Number(year.padStart(4, '20')), monthNumber, Number(day));
+}
+
+/** "08/01/2027", the text of a date field. Null gives an empty field. */
+export function formatDateInput(date: IsoDate | null): string {
+  return date?.split('-').reverse().join('/') ?? '';
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet } from 'react-native';
+
+import { BACKDROP_COLOR } from './theme/tokens';
+
+interface OverlayProps {
+  label: string;
+  /** Called for a press on the backdrop and for Android's back button. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * The window of a sheet or a dialog. Unlike Paper's Portal, a native Modal keeps the React context
+ * of its parent and confines a screen reader on Android.
+ */
+export function Overlay({ label, onClose, children }: OverlayProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.backdrop} />
+      {children}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: BACKDROP_COLOR },
+});

@@ -1,0 +1,9 @@
+import { createContext, use } from 'react';
+
+import { THEMES, type Theme } from './tokens';
+
+export const ThemeContext = createContext<Theme>(THEMES.light);
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
