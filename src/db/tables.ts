@@ -12,6 +12,7 @@ const UNINDEXED: TableDefinition = { columns: {}, indexes: {} };
 
 // A record is several times larger than an index entry, and each page read is decrypted. Indexes
 // therefore end in the columns that sums and searches read, which then load no record.
+const ORDER_COLUMNS = ['date', 'occurredAt', 'id'];
 const SPEND_COLUMNS = ['status', 'kind', 'amount'];
 const SEARCH_COLUMNS = ['merchant', 'description', 'note', 'ref'];
 
@@ -41,33 +42,31 @@ export const TABLES: Record<CollectionName, TableDefinition> = {
     indexes: {
       byDate: {
         columns: [
-          'date',
-          'occurredAt',
-          'id',
+          ...ORDER_COLUMNS,
+          ...SPEND_COLUMNS,
           'accountId',
           'category',
           'direction',
-          ...SPEND_COLUMNS,
           ...SEARCH_COLUMNS,
         ],
       },
       byAccount: {
         columns: [
           'accountId',
-          'date',
-          'occurredAt',
+          ...ORDER_COLUMNS,
+          ...SPEND_COLUMNS,
           'category',
           'channel',
           'direction',
           'merchant',
-          ...SPEND_COLUMNS,
+          'reportedBalance',
         ],
       },
-      byCategory: { columns: ['category', 'date', 'accountId', ...SPEND_COLUMNS] },
-      byMerchant: { columns: ['merchant', 'date', 'accountId', ...SPEND_COLUMNS] },
-      byKind: { columns: ['kind', 'date', 'accountId', 'status', 'amount'] },
+      byCategory: { columns: ['category', ...ORDER_COLUMNS, ...SPEND_COLUMNS, 'accountId'] },
+      byMerchant: { columns: ['merchant', ...ORDER_COLUMNS, ...SPEND_COLUMNS, 'accountId'] },
+      byKind: { columns: ['kind', ...ORDER_COLUMNS, 'status', 'amount', 'accountId'] },
       byStatus: {
-        columns: ['status', 'date'],
+        columns: ['status', ...ORDER_COLUMNS, 'kind', 'amount', 'accountId', 'category'],
         where: "status = 'pending' OR status = 'discarded'",
       },
       byProvider: { columns: ['providerId', 'date'], where: 'providerId IS NOT NULL' },

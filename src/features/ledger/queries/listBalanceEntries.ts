@@ -1,0 +1,59 @@
+import type { Reader } from '../../../db/reader';
+import { addDays, getStartOfDay, toLedgerDate, type IsoDate } from '../../../model/dates';
+import type { Account } from '../../../model/records/account';
+import type { BalanceEntry } from '../rules/balance';
+
+const BALANCE_NOTICES = "FROM notices WHERE kind = 'balance' AND accountId = ?";
+
+function getFigureExpression(account: Account): string {
+  return account.type === 'card' ? "data ->> '$.availableLimit'" : "data ->> '$.balance'";
+}
+
+async function findLatestReportDate(
+  reader: Reader,
+  account: Account,
+): Promise<IsoDate | undefined> {
+  const transactions = await reader.selectRows<{ date: IsoDate }>(
+    `SELECT date FROM transactions INDEXED BY transactions_withBalance
+     WHERE accountId = ? AND reportedBalance IS NOT NULL AND status != 'discarded'
+     ORDER BY date DESC LIMIT 1`,
+    [account.id],
+  );
+  const notices = await reader.selectRows<{ observedAt: number }>(
+    `SELECT observedAt ${BALANCE_NOTICES} AND ${getFigureExpression(account)} IS NOT NULL
+     ORDER BY observedAt DESC LIMIT 1`,
+    [account.id],
+  );
+  const dates = [
+    ...transactions.map(({ date }) => date),
+    ...notices.map(({ observedAt }) => toLedgerDate(observedAt)),
+  ];
+  return dates.sort().at(-1);
+}
+
+/** The account's entries from `lookbackDays` before its latest reported figure. */
+export async function listBalanceEntries(
+  reader: Reader,
+  account: Account,
+  lookbackDays: number,
+): Promise<BalanceEntry[]> {
+  const latestDate = await findLatestReportDate(reader, account);
+  if (latestDate === undefined) return [];
+  const startDate = addDays(latestDate, -lookbackDays);
+  const transactions = await reader.selectRows<BalanceEntry>(
+    `SELECT date, occurredAt, reportedBalance,
+            iif(direction = 'debit', -1, 1) * coalesce(amount, 0) AS change
+     FROM transactions INDEXED BY transactions_byAccount
+     WHERE accountId = ? AND date >= ? AND status != 'discarded'`,
+    [account.id, startDate],
+  );
+  const notices = await reader.selectRows<Omit<BalanceEntry, 'date'>>(
+    `SELECT observedAt AS occurredAt, ${getFigureExpression(account)} AS reportedBalance, 0 AS change
+     ${BALANCE_NOTICES} AND observedAt >= ?`,
+    [account.id, getStartOfDay(startDate)],
+  );
+  return [
+    ...transactions,
+    ...notices.map((notice) => ({ ...notice, date: toLedgerDate(notice.occurredAt) })),
+  ];
+}
