@@ -51,8 +51,8 @@ export const KEYWORD_GROUPS: readonly KeywordGroup[] = [
   {
     category: 'utilities',
     keywords: `bijli, broadband, cable network, cable tv, dth, electric supply, electricity,
-      fibernet, gas agencies, gas agency, gas bill, gas service, jal board, mobile recharge,
-      postpaid, power distribution, vidyut, water bill, water board, water supply`,
+      fibernet, gas agencies, gas agency, gas bill, gas service, jal board, postpaid,
+      power distribution, recharge, utility, vidyut, water bill, water board, water supply`,
   },
   {
     category: 'entertainment',

@@ -4,8 +4,8 @@ function toWordSet(text: string): ReadonlySet<string> {
 
 /** Words that banks put before the payee to say how the money moved. */
 export const TRANSFER_WORDS = toWordSet(`
-  ach achd autopay bil billpay bpay by c cms cr credit d debit dep dr ecom ecs from ft ib imps inb
-  inf inft mandate mb me dc mmt mob nach neft onl p2a p2m p2p p2v paid pay payment pcd pos prcr pur
+  ach achd autopay bil billpay bpay by cms cr credit debit dep dr ecom ecs from ft ib imps inb
+  inf inft mandate mb mmt mob nach neft onl p2a p2m p2p p2v paid pay payment pcd pos prcr pur
   purchase received ref refund rev reversal rtgs sent si tfr to tpt transfer trf txn upi upiab upiar
   upiout upicc vin vps vsi wdl
 `);
@@ -53,11 +53,11 @@ export const LOWER_CASE_WORDS = toWordSet('and at by for in of on the to');
 
 /** Merchant names that are also ordinary words or personal names. They match only on their own. */
 export const AMBIGUOUS_NAMES = toWordSet(`
-  act aha allen apple arrow axis bhim boat cams cheq claude cult cursor dhan
-  district giva googlei grab grow hdfc icici indigo kotak
-  lifestyle medium more navi noise notion ola porter raymond rbl
-  sbi shell social spar steam taj titan trends vi yatra
-  zara zoom
+  act aha amul apple audible axis barista bhim biba boat booking cams chalo cheq claude crossword
+  cult cursor dhan discovery district emirates eternal giva googlei grab grow hdfc hm icici indigo
+  jockey kindle kotak kwa lifestyle medium mistore more nayara nilgiris noise notion ola park
+  porter ratnadeep raymond rbl shell social spar spectra steam taj thehindu tira titan trends trent
+  valve vi vmart woodland yatra zara zoom
 `);
 
 /** What follows a brand in a handle or descriptor that has no spaces, as in SWIGGYUPI. */

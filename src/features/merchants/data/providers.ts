@@ -1,17 +1,138 @@
 import type { BillType } from '../../../model/records/bill';
+import type { AliasTable } from '../rules/merchant';
 
-export interface Provider {
-  /** Stored in transactions and bills, so it never changes. */
-  id: string;
-  name: string;
-  /** The most common service of the provider. */
-  type: BillType;
-  /** Legal names and other spellings, in lower case. */
-  aliases: readonly string[];
-}
-
-export const PROVIDERS: readonly Provider[] = [
-  { id: 'bescom', name: 'BESCOM', type: 'electricity', aliases: ['bangalore electricity'] },
-  { id: 'mahanagar-gas', name: 'Mahanagar Gas', type: 'gas', aliases: ['mgl'] },
-  { id: 'airtel', name: 'Airtel', type: 'mobile', aliases: [] },
+/** Stored records refer to a provider by the key of its name: add an alias instead of renaming. */
+export const PROVIDER_GROUPS: readonly { type: BillType; providers: AliasTable }[] = [
+  {
+    type: 'electricity',
+    providers: {
+      'Adani Electricity': ['aeml'],
+      APCPDCL: [],
+      APDCL: ['assam power'],
+      APEPDCL: [],
+      APSPDCL: [],
+      AVVNL: ['ajmer vidyut'],
+      BESCOM: ['bangalore electricity'],
+      'BEST Electricity': ['best undertaking', 'brihanmumbai electric'],
+      'BSES Rajdhani': ['brpl'],
+      'BSES Yamuna': ['bypl'],
+      CESC: ['calcutta electric'],
+      CESCOM: ['chamundeshwari electricity'],
+      CSPDCL: ['chhattisgarh state power'],
+      DGVCL: ['dakshin gujarat vij'],
+      DHBVN: ['dakshin haryana bijli', 'dhbvnl'],
+      GESCOM: ['gulbarga electricity'],
+      'Goa Electricity': [],
+      HESCOM: ['hubli electricity'],
+      HPSEB: ['hpsebl', 'himachal pradesh state electricity'],
+      JBVNL: ['jharkhand bijli'],
+      JDVVNL: ['jodhpur vidyut'],
+      JVVNL: ['jaipur vidyut'],
+      KESCO: ['kanpur electricity'],
+      KSEB: ['ksebl', 'kerala state electricity'],
+      MESCOM: ['mangalore electricity'],
+      MGVCL: ['madhya gujarat vij'],
+      MPMKVVCL: ['madhya kshetra vidyut'],
+      MPPKVVCL: ['paschim kshetra vidyut', 'poorv kshetra vidyut'],
+      MSEDCL: ['msedc', 'mahavitaran', 'mahadiscom', 'mseb', 'maharashtra state electricity'],
+      NBPDCL: ['north bihar power'],
+      NDMC: ['new delhi municipal council'],
+      NPCL: ['noida power'],
+      PGVCL: ['paschim gujarat vij'],
+      PSPCL: ['punjab state power'],
+      SBPDCL: ['south bihar power'],
+      'Tata Power': [],
+      'Tata Power Delhi': ['tpddl', 'tata power ddl'],
+      TGNPDCL: ['tsnpdcl'],
+      TGSPDCL: ['tsspdcl'],
+      TNEB: [
+        'tangedco',
+        'tnpdcl',
+        'tamil nadu electricity',
+        'tamil nadu power distribution',
+        'tamil nadu generation',
+      ],
+      'Torrent Power': [],
+      TPCODL: ['tp central odisha'],
+      TPNODL: ['tp northern odisha'],
+      TPSODL: ['tp southern odisha'],
+      TPWODL: ['tp western odisha'],
+      UGVCL: ['uttar gujarat vij'],
+      UHBVN: ['uttar haryana bijli', 'uhbvnl'],
+      UPCL: ['uttarakhand power'],
+      UPPCL: ['uttar pradesh power'],
+      WBSEDCL: ['west bengal state electricity'],
+    },
+  },
+  {
+    type: 'gas',
+    providers: {
+      'Adani Gas': ['adani total gas', 'atgl'],
+      'Bharat Gas': ['bpcl lpg'],
+      'GAIL Gas': [],
+      'Gujarat Gas': [],
+      'HP Gas': ['hpcl lpg'],
+      Indane: ['indian oil indane', 'iocl lpg', 'iocl indane'],
+      'Indraprastha Gas': ['igl'],
+      'Mahanagar Gas': ['mgl'],
+      'Maharashtra Natural Gas': ['mngl'],
+      'Sabarmati Gas': [],
+      'Torrent Gas': [],
+    },
+  },
+  {
+    type: 'water',
+    providers: {
+      BWSSB: ['bangalore water supply'],
+      CMWSSB: ['chennai metro water', 'chennai metropolitan water'],
+      'Delhi Jal Board': ['djb'],
+      HMWSSB: ['hyderabad metropolitan water'],
+      'Kerala Water Authority': ['kwa'],
+      MCGM: ['municipal corporation of greater'],
+    },
+  },
+  {
+    type: 'broadband',
+    providers: {
+      'ACT Fibernet': ['act', 'act broadband', 'actcorp', 'atria convergence'],
+      'Asianet Broadband': [],
+      Excitel: [],
+      GTPL: [],
+      Hathway: [],
+      RailWire: [],
+      Spectra: ['spectranet', 'shyam spectra'],
+      'Tata Play Fiber': ['tata sky broadband', 'tata play broadband'],
+      Tikona: [],
+      'YOU Broadband': [],
+    },
+  },
+  {
+    type: 'mobile',
+    providers: {
+      Airtel: ['bharti airtel', 'bharti hexacom', 'airtel xstream'],
+      BSNL: ['bharat sanchar nigam'],
+      Jio: ['reliance jio', 'myjio', 'jiofiber', 'jio airfiber'],
+      MTNL: ['mahanagar telephone'],
+      Vi: [
+        'vodafone',
+        'vodafone idea',
+        'idea cellular',
+        'vi postpaid',
+        'vi prepaid',
+        'vi recharge',
+        'myvi',
+        'vilpre',
+        'vilpos',
+      ],
+    },
+  },
+  {
+    type: 'other',
+    providers: {
+      d2h: ['videocon d 2 h'],
+      'Dish TV': [],
+      'Sun Direct': [],
+      'Tata Play': ['tata sky'],
+    },
+  },
 ];

@@ -13,9 +13,10 @@ const NAME_AFFIXES = /^(?:m\/s\.?\s*|https?:\/\/)|\bwww[. ]|\.(?:co\.in|com|in|n
 const TOKEN_SEPARATOR = /[\s*_,.()/]+/;
 const REFERENCE_OR_PUNCTUATION = /^[#-]?[a-z]{0,3}\d{5}|^[-#:;]+$/i;
 
-export function hasGatewayPrefix(payee: string): boolean {
+export function removeGatewayPrefix(payee: string): string {
   const end = payee.indexOf('*');
-  return end > 0 && GATEWAY_PREFIXES.has(payee.slice(0, end).trim().toLowerCase());
+  const hasPrefix = end > 0 && GATEWAY_PREFIXES.has(payee.slice(0, end).trim().toLowerCase());
+  return hasPrefix ? payee.slice(end + 1) : payee;
 }
 
 function removeLocation(tokens: readonly string[]): readonly string[] {
@@ -29,7 +30,7 @@ function removeLocation(tokens: readonly string[]): readonly string[] {
 
 /** Removes the gateway prefix, references, legal suffix and location from `payee`. */
 export function cleanName(payee: string): string {
-  const tokens = (hasGatewayPrefix(payee) ? payee.slice(payee.indexOf('*') + 1) : payee)
+  const tokens = removeGatewayPrefix(payee)
     .replace(NAME_AFFIXES, ' ')
     .split(TOKEN_SEPARATOR)
     .filter((token) => token !== '' && !REFERENCE_OR_PUNCTUATION.test(token));

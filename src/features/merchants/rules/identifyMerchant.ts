@@ -1,10 +1,10 @@
 import { once } from 'es-toolkit';
 
 import { KEYWORD_GROUPS } from '../data/keywords';
-import { cleanName, hasGatewayPrefix, toTitleCase } from './cleanName';
+import { cleanName, removeGatewayPrefix, toTitleCase } from './cleanName';
 import { findKnownMerchant } from './knownMerchants';
 import type { Merchant } from './merchant';
-import { parseNarration } from './parseNarration';
+import { parseNarration, type Narration } from './parseNarration';
 import { findPhrases } from './phraseIndex';
 import { getHandleName } from './upiHandle';
 import { splitWords, toMerchantKey } from './words';
@@ -19,16 +19,54 @@ const getKeywordIndex = once(
 );
 
 /** The last keyword names the trade: a "Hospital Road Bakery" is a bakery. */
-function findKeywordGroup(words: readonly string[]) {
-  const groups = findPhrases(words, getKeywordIndex()).reverse();
+function findKeywordGroup(text: string) {
+  const groups = findPhrases(splitWords(text), getKeywordIndex()).reverse();
   return groups.find(({ isGeneric }) => !isGeneric) ?? groups[0];
 }
 
-/** Behind a bill-payment app, the handle or the remarks may name the real payee. */
-function findHiddenPayee(texts: readonly string[]): Merchant | undefined {
-  return texts
-    .map((text) => findKnownMerchant(splitWords(text)))
-    .find((merchant) => merchant?.role === null);
+/** An app or a bank takes money for many purposes. The rest of the text may say which. */
+function refineIntermediary(intermediary: Merchant, narration: Narration): Merchant {
+  const handleName = getHandleName(narration.handle);
+  const hiddenPayee = [narration.remarks, handleName]
+    .map(findKnownMerchant)
+    .find((merchant) => merchant?.role === null || merchant?.category === 'utilities');
+  if (hiddenPayee) return hiddenPayee;
+
+  const purpose = findKeywordGroup(`${narration.payee} ${handleName}`);
+  if (!purpose || purpose.isGeneric) return intermediary;
+  const isBillerHidden = purpose.category === 'utilities';
+  return {
+    ...intermediary,
+    category: purpose.category ?? null,
+    role: isBillerHidden ? 'billPaymentApp' : (purpose.role ?? null),
+  };
+}
+
+function identifyPayee(narration: Narration): Merchant {
+  const { payee, handle, remarks } = narration;
+  const payeeName = cleanName(payee);
+  const handleName = getHandleName(handle);
+  const name = payeeName || handleName;
+
+  // The uncleaned payee comes first because a city can belong to a name: Tata Power Delhi.
+  const known = findKnownMerchant(removeGatewayPrefix(payee)) ?? findKnownMerchant(name);
+  if (known) {
+    const isIntermediary = known.role === 'billPaymentApp' || known.role === 'cardIssuer';
+    return isIntermediary ? refineIntermediary(known, narration) : known;
+  }
+  const handleOwner = findKnownMerchant(handleName);
+  if (handleOwner && handleOwner.role !== 'billPaymentApp') return handleOwner;
+
+  const keywordGroup = findKeywordGroup(name);
+  const displayName = name === '' ? (handle ?? '') : toTitleCase(name);
+  return {
+    name: displayName,
+    key: toMerchantKey(displayName),
+    category: (keywordGroup ?? findKeywordGroup(remarks))?.category ?? null,
+    providerId: null,
+    channel: null,
+    role: keywordGroup?.role ?? null,
+  };
 }
 
 /**
@@ -36,26 +74,8 @@ function findHiddenPayee(texts: readonly string[]): Merchant | undefined {
  * a UPI handle, or a statement's narration.
  */
 export function identifyMerchant(description: string): Merchant {
-  const { payee, handle, remarks, channel: statedChannel } = parseNarration(description);
-  const channel = statedChannel ?? (hasGatewayPrefix(payee) ? 'online' : null);
-  const handleName = handle === null ? '' : getHandleName(handle);
-  const name = cleanName(payee) || handleName;
-  const words = splitWords(name);
-
-  const known = findKnownMerchant(words) ?? findKnownMerchant(splitWords(handleName));
-  if (known) {
-    const isApp = known.role === 'billPaymentApp';
-    const merchant = (isApp ? findHiddenPayee([handleName, remarks]) : undefined) ?? known;
-    return { ...merchant, channel: channel ?? merchant.channel };
-  }
-
-  const keywordGroup = findKeywordGroup(words);
-  return {
-    name: name === '' ? (handle ?? '') : toTitleCase(name),
-    key: name === '' ? toMerchantKey(handle ?? '') : words.join(''),
-    category: (keywordGroup ?? findKeywordGroup(splitWords(remarks)))?.category ?? null,
-    providerId: null,
-    channel,
-    role: keywordGroup?.role ?? null,
-  };
+  const narration = parseNarration(description);
+  const merchant = identifyPayee(narration);
+  const hasGateway = removeGatewayPrefix(narration.payee) !== narration.payee;
+  return { ...merchant, channel: narration.channel ?? (hasGateway ? 'online' : merchant.channel) };
 }

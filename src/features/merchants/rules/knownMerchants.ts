@@ -3,10 +3,10 @@ import { once, sortBy } from 'es-toolkit';
 import { BILL_PAYMENT_APPS, CARD_ISSUERS, INVESTMENT_HOUSES } from '../data/financialMerchants';
 import { AMBIGUOUS_NAMES, JOINED_SUFFIXES } from '../data/narrationWords';
 import { ONLINE_MERCHANTS } from '../data/onlineMerchants';
-import { PROVIDERS } from '../data/providers';
 import { STORE_MERCHANTS } from '../data/storeMerchants';
 import type { AliasTable, Merchant } from './merchant';
 import { findPhrases } from './phraseIndex';
+import { listProviders } from './providers';
 import { splitWords, toMerchantKey } from './words';
 
 const MIN_TRUNCATED_NAME_LENGTH = 9;
@@ -37,7 +37,7 @@ const listEntries = once((): Entry[] => [
     createEntries(merchants, { category, channel: 'online' }),
   ),
   ...STORE_MERCHANTS.flatMap(({ category, merchants }) => createEntries(merchants, { category })),
-  ...PROVIDERS.flatMap(({ id, name, aliases }) =>
+  ...listProviders().flatMap(({ id, name, aliases }) =>
     createEntries({ [name]: aliases }, { category: 'utilities', providerId: id }),
   ),
   ...BILL_PAYMENT_APPS.flatMap(({ category, merchants }) =>
@@ -92,7 +92,9 @@ function findByJoinedName([word = '']: readonly string[]): Merchant | undefined 
   return undefined;
 }
 
-export function findKnownMerchant(words: readonly string[]): Merchant | undefined {
+export function findKnownMerchant(text: string): Merchant | undefined {
+  if (text === '') return undefined;
+  const words = splitWords(text);
   return (
     getIndexes().byWholeName.get(words.join('')) ??
     findByTruncatedName(words) ??

@@ -15,7 +15,7 @@ export interface Narration {
 
 const MAX_NARRATION_LENGTH = 300;
 const RAIL =
-  /^(?:(?:to|by|wdl|dep|rev|sent|transfer|tfr|trf|inb|ib|mb)[\s:/-]+){0,3}(upi(?:ar|ab|cc|out)?|neft|imps|rtgs|n?ach|ecs|mmt|bil|billpay|inf|tpt|pos|pcd|vps|vin|ecom|me dc)(?![a-z])/i;
+  /^(?:(?:to|by|wdl|dep|rev|sent|transfer|tfr|trf|inb|ib|mb)[\s:/-]+){0,3}(upi(?:ar|ab|cc|out)?|neft|imps|rtgs|n?ach(?: ?[cd])?|ecs|mmt|bil|billpay|inf|tpt|pos|pcd|vps|vin|ecom|me dc)(?![a-z])/i;
 const PAYMENT_PHRASE = /^(?:(?:bill )?paid|payment|sent|received|refund)(?: to| from| -) /i;
 const FIELD_SEPARATOR = /[-/*:|]/;
 /** A reference, an IFSC or a masked card number. */
@@ -57,7 +57,7 @@ function findHandle(fields: readonly string[]): string | null {
 
 function removeCodes(field: string): string {
   const tokens = field
-    .split(' ')
+    .split(field.includes('@') ? ' ' : /[ _]/)
     .filter((token) => !IDENTIFIER.test(token) && !token.includes('@'));
   const text = dropWhile(tokens, (token) => token === '' || TRANSFER_WORDS.has(token.toLowerCase()))
     .join(' ')

@@ -1,0 +1,35 @@
+import { expect, it } from 'vitest';
+
+import { isDifferentMerchant, isSameMerchant } from './isSameMerchant';
+
+it.each([
+  ['GOOGLEPLAY', 'Google Play'],
+  ['BUNDL TECHNOLOGIES', 'swiggy@icici'],
+  ['AMAZON', 'AMAZON PAY INDIA PRIVA'],
+  ['SRI GANGA FUELS', 'SRI GANGA FUELS CHENNAI IN'],
+  ['KONKAN TIFFINS', 'UPI/DR/701234567890/KONKAN T/YESB/q20481736/UPI'],
+  ['MAHANAGAR GAS', 'UPI/DR/701234567890/MAHANAGA/YESB/UPI'],
+  ['nverma@oksbi', 'UPI/DR/701234567890/NISHA VE/SBIN/nverma@oks/Rent'],
+])('takes %s and %s for one merchant', (first, second) => {
+  expect([isSameMerchant(first, second), isSameMerchant(second, first)]).toEqual([true, true]);
+});
+
+it.each([
+  ['JIO', 'JIOMART'],
+  ['CESC', 'CESCOM'],
+  ['SWIGGY', 'ZOMATO'],
+  ['SRI GANGA FUELS', 'SRI GANGA SWEETS'],
+  ['q204817365@ybl', 'q918273645@ybl'],
+])('tells %s from %s', (first, second) => {
+  expect(isDifferentMerchant(first, second)).toBe(true);
+});
+
+it.each([
+  ['', 'SWIGGY'],
+  ['q204817365@ybl', 'KONKAN TIFFINS'],
+])('cannot compare "%s" with %s', (first, second) => {
+  expect([isSameMerchant(first, second), isDifferentMerchant(first, second)]).toEqual([
+    false,
+    false,
+  ]);
+});
