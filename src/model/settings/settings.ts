@@ -7,6 +7,7 @@ import { DEFAULT_ENTITLEMENT_SETTINGS, entitlementSettingsSchema } from './entit
 import { DEFAULT_IMPORT_SETTINGS, importSettingsSchema } from './importSettings';
 import { DEFAULT_LEDGER_SETTINGS, ledgerSettingsSchema } from './ledgerSettings';
 import { DEFAULT_ONBOARDING_SETTINGS, onboardingSettingsSchema } from './onboardingSettings';
+import { DEFAULT_REMINDER_SETTINGS, reminderSettingsSchema } from './reminderSettings';
 import { DEFAULT_SMS_SETTINGS, smsSettingsSchema } from './smsSettings';
 
 /** Settings are stored as one record for each section, with the section's name as its id. */
@@ -18,6 +19,7 @@ export const settingsSchema = type.or(
   importSettingsSchema,
   ledgerSettingsSchema,
   onboardingSettingsSchema,
+  reminderSettingsSchema,
   smsSettingsSchema,
 );
 
@@ -29,6 +31,7 @@ export const DEFAULT_SETTINGS = {
   import: DEFAULT_IMPORT_SETTINGS,
   ledger: DEFAULT_LEDGER_SETTINGS,
   onboarding: DEFAULT_ONBOARDING_SETTINGS,
+  reminders: DEFAULT_REMINDER_SETTINGS,
   sms: DEFAULT_SMS_SETTINGS,
 };
 export type Settings = typeof DEFAULT_SETTINGS;

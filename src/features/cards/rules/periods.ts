@@ -13,8 +13,8 @@ import type { Card } from '../../../model/records/card';
 
 export type CardCalendar = Pick<Card, 'statementDay' | 'anniversary'>;
 
-// A cycle that closes on day 31 is the calendar month.
-const MONTH_END_DAY = 31;
+/** A cycle that closes on this day is the calendar month. */
+export const MONTH_END_DAY = 31;
 
 function getClosingMonth(date: IsoDate, closingDay: number): IsoMonth {
   return addMonths(getMonth(date), getDayOfMonth(date) <= closingDay ? 0 : 1);

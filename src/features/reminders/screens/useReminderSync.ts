@@ -1,3 +1,10 @@
-import type { ReminderSource } from '../reminderSource';
+import { useEffect } from 'react';
 
-export function useReminderSync(_sources: readonly ReminderSource[]): void {}
+import { useAppContext } from '../../../hooks/useAppContext';
+import type { ReminderSource } from '../reminderSource';
+import { startReminderSync } from '../startReminderSync';
+
+export function useReminderSync(sources: readonly ReminderSource[]): void {
+  const { database, device } = useAppContext();
+  useEffect(() => startReminderSync({ database, device }, sources), [database, device, sources]);
+}

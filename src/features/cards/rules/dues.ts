@@ -1,0 +1,73 @@
+import { addDays, countDaysBetween, type DateRange, type IsoDate } from '../../../model/dates';
+import { toPaise, ZERO_PAISE, type Paise } from '../../../model/money';
+import { settleStatements, type Statement } from './settlement';
+import { closeStatements, estimateTotal, type CardHistory } from './statements';
+import { getOpenCycle } from './statementSchedule';
+
+const DUE_SOON_DAYS = 7;
+
+export type DueStatus = 'overdue' | 'pastDue' | 'due' | 'clear';
+
+export interface CardDues {
+  status: DueStatus;
+  /** The unsettled statement that gives the card its status. Null when the status is `clear`. */
+  dueStatement: Statement | null;
+  /** What is left to pay of all closed statements. Null when unknown. */
+  billedAmount: Paise | null;
+  /** The debits less refunds and cashback since the last statement. */
+  unbilledAmount: Paise;
+  /** Billed and unbilled together, after payments. Null when unknown. */
+  outstandingAmount: Paise | null;
+  /** The statement that closes next. Null when the statement day is unknown. */
+  nextStatement: { cycle: DateRange; dueDate: IsoDate } | null;
+  /** Newest first. */
+  statements: Statement[];
+}
+
+function getStatus(
+  statements: readonly Statement[],
+  graceDays: number,
+  today: IsoDate,
+): Pick<CardDues, 'status' | 'dueStatement'> {
+  const earliestDueDateInGrace = addDays(today, -graceDays);
+  const lastExpired = statements.find(({ dueDate }) => dueDate < earliestDueDateInGrace);
+  if (lastExpired && !lastExpired.isSettled)
+    return { status: 'overdue', dueStatement: lastExpired };
+  const dueStatement = statements.findLast(
+    ({ dueDate, isSettled }) => dueDate >= earliestDueDateInGrace && !isSettled,
+  );
+  if (!dueStatement) return { status: 'clear', dueStatement: null };
+  return { status: dueStatement.dueDate < today ? 'pastDue' : 'due', dueStatement };
+}
+
+/** The newest unsettled statement with a known total already includes the rest of older ones. */
+function getBilledAmount(statements: readonly Statement[], dueStatement: Statement): Paise | null {
+  const payableStatements = statements.slice(0, statements.indexOf(dueStatement) + 1);
+  return payableStatements.find(({ remainingAmount }) => remainingAmount)?.remainingAmount ?? null;
+}
+
+export function calculateDues(history: CardHistory): CardDues {
+  const { statementDay, dueOffsetDays, graceDays } = history.card;
+  const today = history.range.end;
+  const { closedStatements, openSummary } = closeStatements(history);
+  const statements = settleStatements(closedStatements, openSummary);
+  const { status, dueStatement } = getStatus(statements, graceDays, today);
+  const cycle =
+    statementDay === null
+      ? null
+      : getOpenCycle(statementDay, today, statements[0]?.cycle.end ?? null);
+  return {
+    status,
+    dueStatement,
+    billedAmount: dueStatement ? getBilledAmount(statements, dueStatement) : ZERO_PAISE,
+    unbilledAmount: toPaise(openSummary.debits - openSummary.credits),
+    outstandingAmount: estimateTotal(history, openSummary),
+    nextStatement: cycle && { cycle, dueDate: addDays(cycle.end, dueOffsetDays) },
+    statements,
+  };
+}
+
+/** True for a due date that has passed, too. */
+export function isDueSoon({ dueDate }: Statement, today: IsoDate): boolean {
+  return countDaysBetween(today, dueDate) <= DUE_SOON_DAYS;
+}

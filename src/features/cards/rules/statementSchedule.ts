@@ -1,0 +1,103 @@
+import { sortBy } from 'es-toolkit';
+
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  getDateInMonth,
+  getMonth,
+  isInRange,
+  toLedgerDate,
+  type DateRange,
+  type IsoDate,
+} from '../../../model/dates';
+import { inferStatementDate, type StatementNotice } from './inferCycle';
+import { getStatementCycle } from './periods';
+import type { ResolvedCard } from './resolveCard';
+
+/** Two closing dates this near each other belong to one statement. */
+const SAME_STATEMENT_DAYS = 14;
+/** How far an inferred closing date may be from the card's statement day and still move to it. */
+const MAX_INFERENCE_ERROR_DAYS = 7;
+
+export interface ScheduledStatement {
+  date: IsoDate;
+  /** The notices about this statement, the most authoritative first. */
+  notices: StatementNotice[];
+}
+
+export function isSameStatement(date: IsoDate, otherDate: IsoDate): boolean {
+  return Math.abs(countDaysBetween(date, otherDate)) <= SAME_STATEMENT_DAYS;
+}
+
+/** The latest closing date before `date`. */
+export function getPreviousStatementDate(date: IsoDate, statementDay: number): IsoDate {
+  return addDays(getStatementCycle(date, statementDay).start, -1);
+}
+
+/** The cycle that has not closed by `today`. A bank may close a statement a few days early. */
+export function getOpenCycle(
+  statementDay: number,
+  today: IsoDate,
+  lastStatementDate: IsoDate | null,
+): DateRange {
+  const cycle = getStatementCycle(addDays(today, 1), statementDay);
+  if (!lastStatementDate) return cycle;
+  const { end } = isSameStatement(cycle.end, lastStatementDate)
+    ? getStatementCycle(addDays(cycle.end, 1), statementDay)
+    : cycle;
+  return { start: addDays(lastStatementDate, 1), end };
+}
+
+function getClosingDate(notice: StatementNotice, card: ResolvedCard): IsoDate | null {
+  const inferredDate = inferStatementDate(notice, card.dueOffsetDays);
+  if (notice.statementDate || card.statementDay === null) return inferredDate;
+  const arrivalDate = toLedgerDate(notice.observedAt);
+  if (!inferredDate) return getPreviousStatementDate(arrivalDate, card.statementDay);
+  const { end } = getStatementCycle(
+    addDays(inferredDate, -MAX_INFERENCE_ERROR_DAYS),
+    card.statementDay,
+  );
+  const isNear = countDaysBetween(inferredDate, end) <= MAX_INFERENCE_ERROR_DAYS;
+  return isNear && end <= arrivalDate ? end : inferredDate;
+}
+
+/** A reminder ranks last, since its total may be only the rest after a part payment. */
+function getAuthorityRank(notice: StatementNotice): number {
+  if (notice.isReminder) return 2;
+  return notice.origin === 'user' ? 1 : 0;
+}
+
+function listMonthlyDates(statementDay: number, range: DateRange): IsoDate[] {
+  const dates: IsoDate[] = [];
+  for (let month = getMonth(range.start); month <= range.end; month = addMonths(month, 1)) {
+    dates.push(getDateInMonth(month, statementDay));
+  }
+  return dates;
+}
+
+/** The statements that closed in `range`, oldest first: as reported, else on the statement day. */
+export function listScheduledStatements(
+  card: ResolvedCard,
+  notices: readonly StatementNotice[],
+  range: DateRange,
+): ScheduledStatement[] {
+  const statements: ScheduledStatement[] = [];
+  function addStatement(date: IsoDate, statementNotices: StatementNotice[]): void {
+    const existing = statements.find((statement) => isSameStatement(statement.date, date));
+    if (existing) existing.notices.push(...statementNotices);
+    else statements.push({ date, notices: statementNotices });
+  }
+
+  for (const notice of sortBy(notices, [getAuthorityRank, 'observedAt'])) {
+    const date = getClosingDate(notice, card);
+    if (date) addStatement(date, [notice]);
+  }
+  if (card.statementDay !== null) {
+    for (const date of listMonthlyDates(card.statementDay, range)) addStatement(date, []);
+  }
+  return sortBy(
+    statements.filter(({ date }) => isInRange(date, range)),
+    ['date'],
+  );
+}

@@ -1,0 +1,85 @@
+import { takeWhile } from 'es-toolkit';
+
+import {
+  addDays,
+  addMonthsToDate,
+  toLedgerDate,
+  type DateRange,
+  type IsoDate,
+} from '../../../model/dates';
+import type { Paise } from '../../../model/money';
+import { summarizeCycle, type CycleSummary, type DailyTotal } from './dailyTotals';
+import type { StatementNotice } from './inferCycle';
+import type { ResolvedCard } from './resolveCard';
+import { getCarriedBalance } from './carriedBalance';
+import { isAmountOwed, type ClosedStatement } from './settlement';
+import {
+  isSameStatement,
+  listScheduledStatements,
+  type ScheduledStatement,
+} from './statementSchedule';
+
+/** What the ledger holds for one card in `range`, which ends today. */
+export interface CardHistory {
+  card: ResolvedCard;
+  range: DateRange;
+  notices: readonly StatementNotice[];
+  /** Oldest first. */
+  dailyTotals: readonly DailyTotal[];
+  /** Whether the card has any transaction, or any statement from its bank, at any date. */
+  hasActivity: boolean;
+}
+
+/** A payment on the statement date, made after the bank's message, is for that statement. */
+function isInStatement(total: DailyTotal, { date, notices }: ScheduledStatement): boolean {
+  if (total.date !== date || total.type !== 'payment') return total.date <= date;
+  return notices.every(({ observedAt }) => total.lastOccurredAt < observedAt);
+}
+
+/** Returns null where a total of zero would only mean that the ledger has no figure. */
+export function estimateTotal(history: CardHistory, summary: CycleSummary): Paise | null {
+  const hasOnlyUnconverted = summary.unconvertedCount > 0 && !isAmountOwed(summary.closingBalance);
+  return history.hasActivity && !hasOnlyUnconverted ? summary.closingBalance : null;
+}
+
+function closeStatement(
+  history: CardHistory,
+  { date, notices }: ScheduledStatement,
+  previous: ClosedStatement | undefined,
+  totals: readonly DailyTotal[],
+): ClosedStatement {
+  const { card } = history;
+  const summary = summarizeCycle(getCarriedBalance(previous, totals), totals);
+  // A notice from the user with no total says that the bill is unpaid and its amount unknown.
+  const source =
+    notices.find(({ totalDue }) => totalDue !== null) ??
+    notices.find(({ origin }) => origin === 'user');
+  return {
+    cycle: { start: addDays(previous?.cycle.end ?? addMonthsToDate(date, -1), 1), end: date },
+    dueDate: notices.find(({ dueDate }) => dueDate)?.dueDate ?? addDays(date, card.dueOffsetDays),
+    total: source ? source.totalDue : estimateTotal(history, summary),
+    minimumDue: notices.find(({ minimumDue }) => minimumDue)?.minimumDue ?? null,
+    isEstimate: !source,
+    isFromBank: source !== undefined && source.origin !== 'user',
+    isMarkedPaid: card.paidStatementDates.some((paidDate) => isSameStatement(paidDate, date)),
+    summary,
+  };
+}
+
+/** Splits `history` into its closed statements, oldest first, and the cycle that is still open. */
+export function closeStatements(history: CardHistory) {
+  const { card, notices, range } = history;
+  const addedDate = toLedgerDate(card.account.createdAt);
+  const closedStatements: ClosedStatement[] = [];
+  let unbilledTotals = history.dailyTotals;
+  for (const scheduled of listScheduledStatements(card, notices, range)) {
+    const previous = closedStatements.at(-1);
+    const totals = takeWhile(unbilledTotals, (total) => isInStatement(total, scheduled));
+    const hasData = previous !== undefined || totals.length > 0 || scheduled.notices.length > 0;
+    if (!hasData && scheduled.date < addedDate) continue;
+    closedStatements.push(closeStatement(history, scheduled, previous, totals));
+    unbilledTotals = unbilledTotals.slice(totals.length);
+  }
+  const openingBalance = getCarriedBalance(closedStatements.at(-1), unbilledTotals);
+  return { closedStatements, openSummary: summarizeCycle(openingBalance, unbilledTotals) };
+}
