@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatWholeRupees, type Paise } from '../../model/money';
+import { SPACING } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+import { Touchable } from '../Touchable';
+import { BarCanvas, DeferredCanvas } from './DeferredCanvas';
+import { LegendItem } from './LegendItem';
+import { Plot, PlotLabel, ReferenceLine } from './Plot';
+import { createAmountScale, formatCompactAmount, toPercentLength } from './scale';
+
+// A narrower column shows only the first letter of its axis label.
+const MIN_FULL_LABEL_WIDTH = 26;
+
+interface ChartBar {
+  key: string;
+  /** Up to three letters, such as "Jan". */
+  axisLabel: string;
+  /** The full name, such as "January 2027". */
+  name: string;
+  value: Paise;
+  /** A highlighted bar has the accent colour and shows its value. */
+  isHighlighted?: boolean;
+}
+
+interface BarChartProps {
+  /** The accessible name. */
+  label: string;
+  bars: readonly ChartBar[];
+  mean?: Paise;
+  /** The meaning of a highlighted bar, such as "Peak month". */
+  highlightLabel?: string;
+  /** By default a press shows the bar's value in the legend. */
+  onPressBar?: (key: string) => void;
+}
+
+function describeBar({ name, value }: ChartBar): string {
+  return `${name}: ${formatWholeRupees(value)}`;
+}
+
+export function BarChart({ label, bars, mean, highlightLabel, onPressBar }: BarChartProps) {
+  const { colors } = useTheme();
+  const [selectedKey, setSelectedKey] = useState<string | null>(null);
+  const selectedBar = bars.find((bar) => bar.key === selectedKey);
+  const scale = createAmountScale([mean ?? 0, ...bars.map((bar) => bar.value)]);
+  const hasHighlight = bars.some((bar) => bar.isHighlighted);
+
+  function getBarColor(bar: ChartBar): string {
+    if (bar === selectedBar) return colors.ink;
+    return bar.isHighlighted || !hasHighlight ? colors.accent : colors.outline;
+  }
+
+  const legend = (
+    <>
+      {highlightLabel && hasHighlight ? <LegendItem shape="square" color={colors.accent} text={highlightLabel} /> : null}
+      {mean ? <LegendItem shape="line" color={colors.ink} text={`Average ${formatWholeRupees(mean)}`} /> : null}
+      {selectedBar ? <LegendItem shape="square" color={colors.ink} text={describeBar(selectedBar)} /> : null}
+    </>
+  );
+
+  return (
+    <Plot label={label} scale={scale} xAxis={<BarAxis bars={bars} />} legend={legend}>
+      <DeferredCanvas>
+        <BarCanvas bars={bars.map((bar) => ({ height: scale.getFraction(bar.value), color: getBarColor(bar) }))} />
+      </DeferredCanvas>
+      {mean ? <ReferenceLine fraction={scale.getFraction(mean)} /> : null}
+      <View style={[styles.columns, styles.fill]}>
+        {bars.map((bar) => (
+          <Touchable
+            key={bar.key}
+            aria-label={bar.isHighlighted && highlightLabel ? `${describeBar(bar)}, ${highlightLabel}` : describeBar(bar)}
+            onPress={() => (onPressBar ?? setSelectedKey)(bar.key)}
+            style={styles.column}
+          >
+            {bar.isHighlighted ? (
+              <PlotLabel text={formatCompactAmount(bar.value)} tone="accent" style={[styles.valueLabel, { bottom: toPercentLength(scale.getFraction(bar.value)) }]} />
+            ) : null}
+          </Touchable>
+        ))}
+      </View>
+    </Plot>
+  );
+}
+
+function BarAxis({ bars }: Pick<BarChartProps, 'bars'>) {
+  const [width, setWidth] = useState(0);
+  const hasFullLabels = width / bars.length >= MIN_FULL_LABEL_WIDTH;
+  return (
+    <View style={styles.columns} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      {bars.map(({ key, axisLabel, isHighlighted }) => (
+        <PlotLabel key={key} text={hasFullLabels ? axisLabel : axisLabel.charAt(0)} tone={isHighlighted ? 'accent' : 'muted'} style={styles.axisLabel} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1, alignItems: 'center', overflow: 'visible' },
+  valueLabel: { position: 'absolute', width: 48, marginBottom: SPACING.xs, textAlign: 'center' },
+  axisLabel: { flex: 1, textAlign: 'center' },
+});
