@@ -15,13 +15,20 @@ interface DatabaseProviderProps {
 /** Provides the app context and a query cache that follows `database`. */
 export function DatabaseProvider({ session, database, children }: DatabaseProviderProps) {
   const [queryClient] = useState(createQueryClient);
-  const context = useMemo(() => ({ session, database, device: session.device }), [session, database]);
+  const context = useMemo(
+    () => ({ session, database, device: session.device }),
+    [session, database],
+  );
 
   useEffect(() => {
-    const unsubscribeFromCommits = database.subscribeToCommits(() => void refreshQueries(queryClient));
-    const unsubscribeFromVisibility = session.device.lifecycle.subscribeToVisibility((visibility) => {
-      if (visibility === 'foreground') void refreshQueries(queryClient);
-    });
+    const unsubscribeFromCommits = database.subscribeToCommits(
+      () => void refreshQueries(queryClient),
+    );
+    const unsubscribeFromVisibility = session.device.lifecycle.subscribeToVisibility(
+      (visibility) => {
+        if (visibility === 'foreground') void refreshQueries(queryClient);
+      },
+    );
     return () => {
       unsubscribeFromCommits();
       unsubscribeFromVisibility();

@@ -1,4 +1,9 @@
-import { NavigationContainer, StackActions, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+  type ParamListBase,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { isEqual } from 'es-toolkit';
 import { useEffect, useMemo, useState, type ComponentType } from 'react';
@@ -18,7 +23,7 @@ export function RootNavigator() {
   const { notifications } = useAppContext().device;
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
-  const navigationRef = useNavigationContainerRef();
+  const navigationRef = useNavigationContainerRef<ParamListBase>();
   const [isReady, setIsReady] = useState(false);
 
   useInboxCatchUp();
@@ -34,12 +39,19 @@ export function RootNavigator() {
       const currentRoute = navigationRef.getCurrentRoute();
       if (currentRoute?.name === name && isEqual(currentRoute.params, params)) return;
       // A push keeps an open form below it, and what was typed there.
-      navigationRef.dispatch(name === 'Tabs' ? StackActions.popTo(name, params) : StackActions.push(name, params));
+      navigationRef.dispatch(
+        name === 'Tabs' ? StackActions.popTo(name, params) : StackActions.push(name, params),
+      );
     });
   }, [isReady, notifications, navigationRef]);
 
   return (
-    <NavigationContainer ref={navigationRef} theme={navigationTheme} documentTitle={{ enabled: false }} onReady={() => setIsReady(true)}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
       <Stack.Navigator initialRouteName="Tabs" screenOptions={{ headerShown: false }}>
         {Object.entries(STACK_ROUTES).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType} />

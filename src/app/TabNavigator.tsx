@@ -27,7 +27,10 @@ const TAB_ICONS: Record<keyof TabParamList, string> = {
 
 export function TabNavigator() {
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Transactions" component={TransactionsScreen} />
       <Tabs.Screen name="Cards" component={CardsScreen} />
@@ -39,7 +42,11 @@ export function TabNavigator() {
 /** Unlike the default bar, whose height is fixed, this one grows with the user's text size. */
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
-  const barStyle = { paddingBottom: insets.bottom, backgroundColor: colors.surface, borderColor: colors.hairline };
+  const barStyle = {
+    paddingBottom: insets.bottom,
+    backgroundColor: colors.surface,
+    borderColor: colors.hairline,
+  };
 
   function openTab({ key, name }: { key: string; name: string }) {
     // A list scrolls to its top on this event.
@@ -54,11 +61,29 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         const icon = TAB_ICONS[route.name as keyof TabParamList];
         const tone = isSelected ? 'accent' : 'muted';
         return (
-          <Touchable key={route.key} role="tab" aria-selected={isSelected} onPress={() => openTab(route)} style={styles.tab}>
-            <View style={[styles.indicator, { backgroundColor: isSelected ? colors.tint : colors.surface }]}>
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => openTab(route)}
+            style={styles.tab}
+          >
+            <View
+              style={[
+                styles.indicator,
+                { backgroundColor: isSelected ? colors.tint : colors.surface },
+              ]}
+            >
               <Icon name={isSelected ? icon : `${icon}-outline`} tone={tone} />
             </View>
-            <Text variant={isSelected ? 'badge' : 'caption'} tone={tone} numberOfLines={1} adjustsFontSizeToFit>{route.name}</Text>
+            <Text
+              variant={isSelected ? 'badge' : 'caption'}
+              tone={tone}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {route.name}
+            </Text>
           </Touchable>
         );
       })}
@@ -69,5 +94,11 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
   tab: { flex: 1, alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.sm },
-  indicator: { alignItems: 'center', justifyContent: 'center', width: 56, height: 28, borderRadius: RADIUS },
+  indicator: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 56,
+    height: 28,
+    borderRadius: RADIUS,
+  },
 });

@@ -44,7 +44,7 @@ export function parseRupees(text: string): Paise | null {
 }
 
 /** Groups the digits of a non-negative integer in the Indian way: 1,23,456. */
-export function formatCount(count: number): string {
+export function formatCount(count: number | bigint): string {
   return String(count).replace(/\B(?=(?:\d{2})*\d{3}$)/g, ',');
 }
 

@@ -53,28 +53,50 @@ export function BarChart({ label, bars, mean, highlightLabel, onPressBar }: BarC
 
   const legend = (
     <>
-      {highlightLabel && hasHighlight ? <LegendItem shape="square" color={colors.accent} text={highlightLabel} /> : null}
-      {mean ? <LegendItem shape="line" color={colors.ink} text={`Average ${formatWholeRupees(mean)}`} /> : null}
-      {selectedBar ? <LegendItem shape="square" color={colors.ink} text={describeBar(selectedBar)} /> : null}
+      {highlightLabel && hasHighlight ? (
+        <LegendItem shape="square" color={colors.accent} text={highlightLabel} />
+      ) : null}
+      {mean ? (
+        <LegendItem shape="line" color={colors.ink} text={`Average ${formatWholeRupees(mean)}`} />
+      ) : null}
+      {selectedBar ? (
+        <LegendItem shape="square" color={colors.ink} text={describeBar(selectedBar)} />
+      ) : null}
     </>
   );
 
   return (
     <Plot label={label} scale={scale} xAxis={<BarAxis bars={bars} />} legend={legend}>
       <DeferredCanvas>
-        <BarCanvas bars={bars.map((bar) => ({ height: scale.getFraction(bar.value), color: getBarColor(bar) }))} />
+        <BarCanvas
+          bars={bars.map((bar) => ({
+            height: scale.getFraction(bar.value),
+            color: getBarColor(bar),
+          }))}
+        />
       </DeferredCanvas>
       {mean ? <ReferenceLine fraction={scale.getFraction(mean)} /> : null}
       <View style={[styles.columns, styles.fill]}>
         {bars.map((bar) => (
           <Touchable
             key={bar.key}
-            aria-label={bar.isHighlighted && highlightLabel ? `${describeBar(bar)}, ${highlightLabel}` : describeBar(bar)}
+            aria-label={
+              bar.isHighlighted && highlightLabel
+                ? `${describeBar(bar)}, ${highlightLabel}`
+                : describeBar(bar)
+            }
             onPress={() => (onPressBar ?? setSelectedKey)(bar.key)}
             style={styles.column}
           >
             {bar.isHighlighted ? (
-              <PlotLabel text={formatCompactAmount(bar.value)} tone="accent" style={[styles.valueLabel, { bottom: toPercentLength(scale.getFraction(bar.value)) }]} />
+              <PlotLabel
+                text={formatCompactAmount(bar.value)}
+                tone="accent"
+                style={[
+                  styles.valueLabel,
+                  { bottom: toPercentLength(scale.getFraction(bar.value)) },
+                ]}
+              />
             ) : null}
           </Touchable>
         ))}
@@ -89,7 +111,12 @@ function BarAxis({ bars }: Pick<BarChartProps, 'bars'>) {
   return (
     <View style={styles.columns} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       {bars.map(({ key, axisLabel, isHighlighted }) => (
-        <PlotLabel key={key} text={hasFullLabels ? axisLabel : axisLabel.charAt(0)} tone={isHighlighted ? 'accent' : 'muted'} style={styles.axisLabel} />
+        <PlotLabel
+          key={key}
+          text={hasFullLabels ? axisLabel : axisLabel.charAt(0)}
+          tone={isHighlighted ? 'accent' : 'muted'}
+          style={styles.axisLabel}
+        />
       ))}
     </View>
   );

@@ -2,7 +2,13 @@ import { clamp } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDate } from '../../model/dateFormats';
-import { addDays, countDaysBetween, isInRange, type DateRange, type IsoDate } from '../../model/dates';
+import {
+  addDays,
+  countDaysBetween,
+  isInRange,
+  type DateRange,
+  type IsoDate,
+} from '../../model/dates';
 import { formatWholeRupees, ZERO_PAISE, type Paise } from '../../model/money';
 import { Inline } from '../layout';
 import { useTheme } from '../theme/useTheme';
@@ -31,11 +37,18 @@ export function CumulativeChart({ label, range, points, target, today }: Cumulat
   const dayCount = countDaysBetween(originDate, range.end);
 
   function getPosition(date: IsoDate, total: Paise) {
-    return { x: clamp(countDaysBetween(originDate, date) / dayCount, 0, 1), y: scale.getFraction(total) };
+    return {
+      x: clamp(countDaysBetween(originDate, date) / dayCount, 0, 1),
+      y: scale.getFraction(total),
+    };
   }
 
   const todayPosition = getPosition(today, currentTotal);
-  const positions = [{ x: 0, y: 0 }, ...points.map(({ date, total }) => getPosition(date, total)), todayPosition];
+  const positions = [
+    { x: 0, y: 0 },
+    ...points.map(({ date, total }) => getPosition(date, total)),
+    todayPosition,
+  ];
   const isCurrent = isInRange(today, range);
 
   return (
@@ -50,8 +63,18 @@ export function CumulativeChart({ label, range, points, target, today }: Cumulat
       }
       legend={
         <>
-          <LegendItem shape="square" color={colors.accent} text={`${isCurrent ? 'Up to today' : 'Total'} ${formatWholeRupees(currentTotal)}`} />
-          {target ? <LegendItem shape="line" color={colors.ink} text={`Target ${formatWholeRupees(target)}`} /> : null}
+          <LegendItem
+            shape="square"
+            color={colors.accent}
+            text={`${isCurrent ? 'Up to today' : 'Total'} ${formatWholeRupees(currentTotal)}`}
+          />
+          {target ? (
+            <LegendItem
+              shape="line"
+              color={colors.ink}
+              text={`Target ${formatWholeRupees(target)}`}
+            />
+          ) : null}
         </>
       }
     >
@@ -60,12 +83,27 @@ export function CumulativeChart({ label, range, points, target, today }: Cumulat
       </DeferredCanvas>
       {target ? <ReferenceLine fraction={scale.getFraction(target)} /> : null}
       {isCurrent ? (
-        <View style={[styles.marker, { left: toPercentLength(todayPosition.x), bottom: toPercentLength(todayPosition.y), backgroundColor: colors.accent }]} />
+        <View
+          style={[
+            styles.marker,
+            {
+              left: toPercentLength(todayPosition.x),
+              bottom: toPercentLength(todayPosition.y),
+              backgroundColor: colors.accent,
+            },
+          ]}
+        />
       ) : null}
     </Plot>
   );
 }
 
 const styles = StyleSheet.create({
-  marker: { position: 'absolute', width: 2 * MARKER_RADIUS, height: 2 * MARKER_RADIUS, margin: -MARKER_RADIUS, borderRadius: MARKER_RADIUS },
+  marker: {
+    position: 'absolute',
+    width: 2 * MARKER_RADIUS,
+    height: 2 * MARKER_RADIUS,
+    margin: -MARKER_RADIUS,
+    borderRadius: MARKER_RADIUS,
+  },
 });

@@ -22,19 +22,42 @@ interface DonutChartProps<Slice> {
 }
 
 /** Put a list of the same slices beside it, for those who cannot aim at one. */
-export function DonutChart<Slice extends { name: string; value: Paise; color: string }>({ label, slices, onPressSlice, children }: DonutChartProps<Slice>) {
+export function DonutChart<Slice extends { name: string; value: Paise; color: string }>({
+  label,
+  slices,
+  onPressSlice,
+  children,
+}: DonutChartProps<Slice>) {
   const { colors } = useTheme();
-  const description = slices.map(({ name, value }) => `${name} ${formatWholeRupees(value)}`).join(', ');
+  const description = slices
+    .map(({ name, value }) => `${name} ${formatWholeRupees(value)}`)
+    .join(', ');
 
   function handleRelease({ nativeEvent }: GestureResponderEvent) {
-    const offset = { x: nativeEvent.locationX - OUTER_RADIUS, y: nativeEvent.locationY - OUTER_RADIUS };
+    const offset = {
+      x: nativeEvent.locationX - OUTER_RADIUS,
+      y: nativeEvent.locationY - OUTER_RADIUS,
+    };
     const radius = Math.hypot(offset.x, offset.y);
-    const slice = slices[findSliceIndex(slices.map(({ value }) => value), offset)];
+    const slice =
+      slices[
+        findSliceIndex(
+          slices.map(({ value }) => value),
+          offset,
+        )
+      ];
     if (slice && radius >= MIN_PRESS_RADIUS && radius <= OUTER_RADIUS) onPressSlice(slice);
   }
 
   return (
-    <View accessible role="img" aria-label={`${label}: ${description}`} onStartShouldSetResponder={() => true} onResponderRelease={handleRelease} style={styles.donut}>
+    <View
+      accessible
+      role="img"
+      aria-label={`${label}: ${description}`}
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={handleRelease}
+      style={styles.donut}
+    >
       <DeferredCanvas>
         <DonutCanvas slices={slices} innerRadius={INNER_RADIUS} gapColor={colors.page} />
       </DeferredCanvas>
@@ -44,6 +67,12 @@ export function DonutChart<Slice extends { name: string; value: Paise; color: st
 }
 
 const styles = StyleSheet.create({
-  donut: { width: 2 * OUTER_RADIUS, height: 2 * OUTER_RADIUS, alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  donut: {
+    width: 2 * OUTER_RADIUS,
+    height: 2 * OUTER_RADIUS,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   center: { alignItems: 'center', maxWidth: 1.6 * INNER_RADIUS, pointerEvents: 'none' },
 });

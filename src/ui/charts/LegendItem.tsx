@@ -13,7 +13,9 @@ export function LegendItem({ text, color, shape }: LegendItemProps) {
   return (
     <Inline>
       <View style={[styles[shape], { backgroundColor: color }]} />
-      <Text variant="caption" tone="muted">{text}</Text>
+      <Text variant="caption" tone="muted">
+        {text}
+      </Text>
     </Inline>
   );
 }

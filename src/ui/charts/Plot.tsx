@@ -24,13 +24,25 @@ export function Plot({ label, scale, xAxis, legend, children }: PlotProps) {
     <View role="figure" aria-label={label} style={styles.chart}>
       <View style={styles.plot}>
         {scale.ticks.map((tick) => (
-          <View key={tick} aria-hidden style={[styles.gridLine, { bottom: toPercentLength(scale.getFraction(tick)), backgroundColor: colors.hairline }]}>
+          <View
+            key={tick}
+            aria-hidden
+            style={[
+              styles.gridLine,
+              {
+                bottom: toPercentLength(scale.getFraction(tick)),
+                backgroundColor: colors.hairline,
+              },
+            ]}
+          >
             <PlotLabel text={`₹${formatCompactAmount(tick)}`} style={styles.tickLabel} />
           </View>
         ))}
         {children}
       </View>
-      <View aria-hidden style={styles.xAxis}>{xAxis}</View>
+      <View aria-hidden style={styles.xAxis}>
+        {xAxis}
+      </View>
       <View style={styles.legend}>{legend}</View>
     </View>
   );
@@ -44,13 +56,24 @@ interface PlotLabelProps {
 
 /** Text of a fixed size, since larger labels would overlap. The legend's text does scale. */
 export function PlotLabel({ text, tone = 'muted', style }: PlotLabelProps) {
-  return <Text variant="caption" tone={tone} allowFontScaling={false} style={[styles.label, style]}>{text}</Text>;
+  return (
+    <Text variant="caption" tone={tone} allowFontScaling={false} style={[styles.label, style]}>
+      {text}
+    </Text>
+  );
 }
 
 /** A horizontal line for a mean or a target. */
 export function ReferenceLine({ fraction }: { fraction: number }) {
   const { colors } = useTheme();
-  return <View style={[styles.referenceLine, { bottom: toPercentLength(fraction), backgroundColor: colors.ink }]} />;
+  return (
+    <View
+      style={[
+        styles.referenceLine,
+        { bottom: toPercentLength(fraction), backgroundColor: colors.ink },
+      ]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -59,7 +82,13 @@ const styles = StyleSheet.create({
   gridLine: { position: 'absolute', left: 0, right: 0, height: StyleSheet.hairlineWidth },
   referenceLine: { position: 'absolute', left: 0, right: 0, height: 1, pointerEvents: 'none' },
   label: { letterSpacing: -0.5 },
-  tickLabel: { position: 'absolute', left: -Y_AXIS_WIDTH, top: -SPACING.sm, width: Y_AXIS_WIDTH, height: SPACING.lg },
+  tickLabel: {
+    position: 'absolute',
+    left: -Y_AXIS_WIDTH,
+    top: -SPACING.sm,
+    width: Y_AXIS_WIDTH,
+    height: SPACING.lg,
+  },
   xAxis: { marginLeft: Y_AXIS_WIDTH },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, rowGap: SPACING.xs },
 });

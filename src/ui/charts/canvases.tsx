@@ -17,8 +17,15 @@ export function BarCanvas({ bars }: { bars: readonly { height: number; color: st
       {({ points, chartBounds, canvasSize }) =>
         points.y.map((point, index) => (
           <Bar
-            key={index} points={[point]} chartBounds={chartBounds} color={bars[index]?.color} roundedCorners={BAR_CORNERS}
-            barWidth={Math.min(MAX_BAR_WIDTH, (canvasSize.width / bars.length) * BAR_WIDTH_FRACTION)}
+            key={index}
+            points={[point]}
+            chartBounds={chartBounds}
+            color={bars[index]?.color}
+            roundedCorners={BAR_CORNERS}
+            barWidth={Math.min(
+              MAX_BAR_WIDTH,
+              (canvasSize.width / bars.length) * BAR_WIDTH_FRACTION,
+            )}
           />
         ))
       }
@@ -31,8 +38,20 @@ export function LineCanvas({ data, color }: { data: { x: number; y: number }[]; 
     <CartesianChart {...PLOT_PROPS} data={data} xKey="x" yKeys={['y']}>
       {({ points, chartBounds }) => (
         <>
-          <Area points={points.y} y0={chartBounds.bottom} curveType="stepAfter" color={color} opacity={0.12} />
-          <Line points={points.y} curveType="stepAfter" color={color} strokeWidth={2} strokeJoin="round" />
+          <Area
+            points={points.y}
+            y0={chartBounds.bottom}
+            curveType="stepAfter"
+            color={color}
+            opacity={0.12}
+          />
+          <Line
+            points={points.y}
+            curveType="stepAfter"
+            color={color}
+            strokeWidth={2}
+            strokeJoin="round"
+          />
         </>
       )}
     </CartesianChart>
@@ -46,7 +65,10 @@ interface DonutCanvasProps {
 }
 
 export function DonutCanvas({ slices, innerRadius, gapColor }: DonutCanvasProps) {
-  const angularInset = { angularStrokeWidth: slices.length > 1 ? 3 : 0, angularStrokeColor: gapColor };
+  const angularInset = {
+    angularStrokeWidth: slices.length > 1 ? 3 : 0,
+    angularStrokeColor: gapColor,
+  };
   return (
     <PolarChart data={slices} labelKey="name" valueKey="value" colorKey="color">
       <Pie.Chart innerRadius={innerRadius} startAngle={-90}>

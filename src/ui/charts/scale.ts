@@ -23,7 +23,8 @@ export function createAmountScale(amounts: readonly number[]): AmountScale {
   const maxAmount = Math.max(MIN_STEP_PAISE, ...amounts);
   const minStep = Math.max(MIN_STEP_PAISE, maxAmount / MAX_INTERVAL_COUNT);
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
-  const step = magnitude * (STEP_MULTIPLES.find((multiple) => multiple * magnitude >= minStep) ?? 10);
+  const step =
+    magnitude * (STEP_MULTIPLES.find((multiple) => multiple * magnitude >= minStep) ?? 10);
   const intervalCount = Math.ceil(maxAmount / step);
   return {
     ticks: range(intervalCount + 1).map((index) => toPaise(index * step)),

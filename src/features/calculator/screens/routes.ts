@@ -1,4 +1,5 @@
 import type { RouteTable } from '../../../hooks/navigation';
+import { CalculatorScreen } from './CalculatorScreen';
 
 declare module '../../../hooks/navigation' {
   interface RouteParams {
@@ -6,4 +7,4 @@ declare module '../../../hooks/navigation' {
   }
 }
 
-export const CALCULATOR_ROUTES: RouteTable = {};
+export const CALCULATOR_ROUTES: RouteTable = { Calculator: CalculatorScreen };
