@@ -1,14 +1,18 @@
+import type { Reader } from '../../../db/reader';
 import type { Writer } from '../../../db/writer';
 import { createDefaultCard, type Card } from '../../../model/records/card';
 
 export type CardChanges = Partial<Omit<Card, 'id'>>;
 
-/** Creates the record on the first change: a card found in the inbox has only an account. */
+/** A card found in the inbox has only an account until its first change. */
+export async function getCardRecord(reader: Reader, cardId: string): Promise<Card> {
+  return (await reader.getById('cards', cardId)) ?? createDefaultCard(cardId);
+}
+
 export async function updateCard(
   writer: Writer,
   cardId: string,
   changes: CardChanges,
 ): Promise<void> {
-  const card = (await writer.getById('cards', cardId)) ?? createDefaultCard(cardId);
-  await writer.upsertRecords('cards', [{ ...card, ...changes }]);
+  await writer.upsertRecords('cards', [{ ...(await getCardRecord(writer, cardId)), ...changes }]);
 }

@@ -18,12 +18,16 @@ export function listLimitPartners<Member extends Card>(card: Card, cards: readon
   );
 }
 
+export function getGroupLimit(group: readonly Pick<Card, 'limit'>[]): Paise | null {
+  return maxBy(compact(group.map(({ limit }) => limit)), (limit) => limit) ?? null;
+}
+
 /** The bank's available limit wins: it includes EMI balances and spend that sent no alert. */
 export function calculateLimitUsage(
   group: readonly { limit: Paise | null; outstandingAmount: Paise | null }[],
   reportedAvailableAmount: Paise | null,
 ): LimitUsage {
-  const limit = maxBy(compact(group.map((member) => member.limit)), Number) ?? null;
+  const limit = getGroupLimit(group);
   if (limit !== null && reportedAvailableAmount !== null) {
     const usedAmount = toPaise(Math.max(0, limit - reportedAvailableAmount));
     return { limit, usedAmount, availableAmount: reportedAvailableAmount };

@@ -19,7 +19,7 @@ export function resolveCard(
   notices: readonly StatementNotice[],
 ): ResolvedCard {
   const card = storedCard ?? createDefaultCard(account.id);
-  const cycle = inferCycle(notices);
+  const cycle = inferCycle(notices.filter(({ origin }) => origin !== 'user'));
   return {
     ...card,
     account,

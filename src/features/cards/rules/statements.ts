@@ -1,12 +1,6 @@
 import { takeWhile } from 'es-toolkit';
 
-import {
-  addDays,
-  addMonthsToDate,
-  toLedgerDate,
-  type DateRange,
-  type IsoDate,
-} from '../../../model/dates';
+import { addDays, addMonthsToDate, toLedgerDate, type DateRange } from '../../../model/dates';
 import type { Paise } from '../../../model/money';
 import { summarizeCycle, type CycleSummary, type DailyTotal } from './dailyTotals';
 import type { StatementNotice } from './inferCycle';
