@@ -26,6 +26,8 @@ export const rewardRuleSchema = type({
   maximumAmount: paiseSchema.or('null'),
   validFrom: isoDateSchema.or('null'),
   validUntil: isoDateSchema.or('null'),
+  /** A reduced rate that applies even where another rule pays more. */
+  isOverride: 'boolean',
   kind: rewardKindSchema,
   /** Points for each whole `blockSize`. Without a block, a percentage or points per ₹100. */
   rate: 'number >= 0',
@@ -45,6 +47,7 @@ export const EMPTY_RULE: RuleDefinition = {
   maximumAmount: null,
   validFrom: null,
   validUntil: null,
+  isOverride: false,
   kind: 'cashback',
   rate: 0,
   blockSize: null,

@@ -50,5 +50,6 @@ export function findBestRule(
   if (matches.length < 2) return matches[0] ?? null;
   const calculateRuleValue = (rule: RuleDefinition) =>
     calculateValue(createEarning(rule.kind, calculateQuantity(rule, purchase.amount)), pointValue);
-  return maxBy(matches, calculateRuleValue) ?? null;
+  const overrides = matches.filter(({ isOverride }) => isOverride);
+  return maxBy(overrides.length > 0 ? overrides : matches, calculateRuleValue) ?? null;
 }
