@@ -4,6 +4,7 @@ declare module '../../../hooks/navigation' {
   interface RouteParams {
     BestCard: { billId: string } | undefined;
     CardCatalogue: { cardId: string };
+    CardPoints: { cardId: string };
     RewardRules: { cardId: string } | undefined;
   }
 }

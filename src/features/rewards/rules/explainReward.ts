@@ -1,0 +1,54 @@
+import { minBy } from 'es-toolkit';
+
+import type { Category } from '../../../model/categories';
+import type { RuleDefinition } from '../../../model/records/rewardRule';
+import type { CapBalance, RuleMatch } from './applyCaps';
+import type { Purchase } from './purchase';
+import type { Reward } from './rewardEngine';
+import { calculateQuantity } from './rewardRate';
+import { CHANNEL_PHRASES, formatQuantity, formatRate, listCategoryNames } from './rewardText';
+
+function describeMatchedScope(rule: RuleDefinition, purchase: Purchase, categoryName: string) {
+  if (rule.merchants.includes(purchase.merchant)) return `at ${purchase.merchant}`;
+  if (rule.categories.length > 0) return `on ${categoryName}`;
+  return rule.channel ? CHANNEL_PHRASES[rule.channel] : 'base rate';
+}
+
+/** The cap that leaves the least to earn under the matched rule. */
+function findTightestCap({ rule, capBalances }: RuleMatch): CapBalance | undefined {
+  return minBy(
+    capBalances.filter(({ cap }) => cap.unit === 'spend' || cap.unit === rule.kind),
+    ({ cap, remaining }) => (cap.unit === 'spend' ? calculateQuantity(rule, remaining) : remaining),
+  );
+}
+
+/** "5% online", "Nothing on fuel" */
+export function explainRate(
+  { match, exclusion }: Reward,
+  purchase: Purchase,
+  categories: readonly Category[],
+): string {
+  const categoryName = listCategoryNames([purchase.category], categories).join().toLowerCase();
+  if (exclusion === 'category') return `Nothing on ${categoryName}`;
+  if (exclusion === 'merchant') return `Nothing at ${purchase.merchant}`;
+  if (exclusion === 'abroad') return 'Nothing abroad';
+  if (!match) return 'No reward rule covers this';
+  return `${formatRate(match.rule)} ${describeMatchedScope(match.rule, purchase, categoryName)}`;
+}
+
+/** "₹320 left under the cap", as it was before the purchase. Null when no cap applies. */
+export function explainCap({ match }: Reward): string | null {
+  const balance = match ? findTightestCap(match) : undefined;
+  if (!balance) return null;
+  const { cap, remaining } = balance;
+  if (remaining > 0) return `${formatQuantity(cap.unit, remaining)} left under the cap`;
+  return cap.mode === 'hard'
+    ? 'the cap is used up'
+    : 'the cap is used up, so the base rate applies';
+}
+
+export function isReducedByCap({ match, earning }: Reward, purchase: Purchase): boolean {
+  if (!match) return false;
+
+  return earning[match.rule.kind] < calculateQuantity(match.rule, purchase.amount);
+}
