@@ -1,0 +1,39 @@
+import { AbortError, chunk, delay } from 'es-toolkit';
+
+export interface WorkOptions {
+  signal?: AbortSignal;
+  /** `fraction` is from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+// Bounds the time for which the UI cannot render.
+const ITEMS_PER_CHUNK = 500;
+
+/** Reports progress and lets the UI render. Rejects with AbortError once `signal` is aborted. */
+export async function yieldToEventLoop(options: WorkOptions, fraction: number): Promise<void> {
+  options.onProgress?.(fraction);
+  await delay(0);
+  if (options.signal?.aborted) throw new AbortError();
+}
+
+/** Like `items.map(mapItem)`, but yields to the event loop between chunks. */
+export async function mapInChunks<Item, Result>(
+  items: readonly Item[],
+  mapItem: (item: Item, index: number) => Result,
+  options: WorkOptions,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (const itemChunk of chunk(items, ITEMS_PER_CHUNK)) {
+    if (results.length > 0) await yieldToEventLoop(options, results.length / items.length);
+    for (const item of itemChunk) results.push(mapItem(item, results.length));
+  }
+  return results;
+}
+
+/** The options of one step of a job, whose own progress runs from `start` to `end` of the job's. */
+export function scaleProgress(options: WorkOptions, start: number, end: number): WorkOptions {
+  return {
+    signal: options.signal,
+    onProgress: (fraction) => options.onProgress?.(start + fraction * (end - start)),
+  };
+}
