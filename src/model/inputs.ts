@@ -35,7 +35,9 @@ function parseAmount(text: string, context: Traversal) {
 }
 
 function parseInteger(text: string, context: Traversal, { min, max }: NumberRange) {
-  const value = /^\d[\d,]*$/.test(text.trim()) ? Number(text.replaceAll(',', '')) : NaN;
+  const value = /^\d+(?:(?:,\d{2,3})*,\d{3})?$/.test(text.trim())
+    ? Number(text.replaceAll(',', ''))
+    : NaN;
   if (value >= min && value <= max) return value;
   return rejectInput(
     context,

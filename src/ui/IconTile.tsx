@@ -8,14 +8,21 @@ interface IconTileProps {
   name: string;
   tone?: Tone;
   size?: number;
+  /** A solid background, which makes the tile a chart's legend. */
+  fillColor?: string;
 }
 
-export function IconTile({ name, tone = 'ink', size = 40 }: IconTileProps) {
+export function IconTile({ name, tone = 'ink', size = 40, fillColor }: IconTileProps) {
   const { colors } = useTheme();
-  const backgroundColor = tone === 'ink' ? colors.tint : getTranslucentColor(colors[tone]);
+  const toneBackground = tone === 'ink' ? colors.tint : getTranslucentColor(colors[tone]);
   return (
-    <View style={[styles.tile, { width: size, height: size, backgroundColor }]}>
-      <Icon name={name} tone={tone} size={size / 2} />
+    <View
+      style={[
+        styles.tile,
+        { width: size, height: size, backgroundColor: fillColor ?? toneBackground },
+      ]}
+    >
+      <Icon name={name} tone={fillColor ? 'page' : tone} size={size / 2} />
     </View>
   );
 }

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { Icon } from './Icon';
 import type { Option } from './option';
 import { Row } from './Row';
@@ -9,18 +11,28 @@ const ICONS = {
 
 interface OptionRowProps extends Omit<Option, 'value'> {
   role: keyof typeof ICONS;
+  /** Replaces the icon. */
+  leading?: ReactNode;
   isChecked: boolean;
   onPress: () => void;
 }
 
-export function OptionRow({ label, description, icon, role, isChecked, onPress }: OptionRowProps) {
+export function OptionRow({
+  label,
+  description,
+  icon,
+  leading,
+  role,
+  isChecked,
+  onPress,
+}: OptionRowProps) {
   return (
     <Row
       role={role}
       aria-checked={isChecked}
       title={label}
       subtitle={description}
-      leading={icon ? <Icon name={icon} tone="muted" /> : null}
+      leading={leading ?? (icon ? <Icon name={icon} tone="muted" /> : null)}
       trailing={
         isChecked ? (
           <Icon name={ICONS[role].checked} tone="accent" />

@@ -14,7 +14,7 @@ const MIN_PRESS_RADIUS = 48;
 interface DonutChartProps<Slice> {
   /** The accessible name, to which each slice's amount is added. */
   label: string;
-  /** Every value must be positive. */
+  /** Every amount must be positive. */
   slices: Slice[];
   onPressSlice: (slice: Slice) => void;
   /** Shown in the centre. */
@@ -22,7 +22,7 @@ interface DonutChartProps<Slice> {
 }
 
 /** Put a list of the same slices beside it, for those who cannot aim at one. */
-export function DonutChart<Slice extends { name: string; value: Paise; color: string }>({
+export function DonutChart<Slice extends { name: string; amount: Paise; color: string }>({
   label,
   slices,
   onPressSlice,
@@ -30,7 +30,7 @@ export function DonutChart<Slice extends { name: string; value: Paise; color: st
 }: DonutChartProps<Slice>) {
   const { colors } = useTheme();
   const description = slices
-    .map(({ name, value }) => `${name} ${formatWholeRupees(value)}`)
+    .map(({ name, amount }) => `${name} ${formatWholeRupees(amount)}`)
     .join(', ');
 
   function handleRelease({ nativeEvent }: GestureResponderEvent) {
@@ -42,7 +42,7 @@ export function DonutChart<Slice extends { name: string; value: Paise; color: st
     const slice =
       slices[
         findSliceIndex(
-          slices.map(({ value }) => value),
+          slices.map(({ amount }) => amount),
           offset,
         )
       ];

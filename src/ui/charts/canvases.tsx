@@ -59,7 +59,7 @@ export function LineCanvas({ data, color }: { data: { x: number; y: number }[]; 
 }
 
 interface DonutCanvasProps {
-  slices: { name: string; value: number; color: string }[];
+  slices: { name: string; amount: number; color: string }[];
   innerRadius: number;
   gapColor: string;
 }
@@ -70,7 +70,7 @@ export function DonutCanvas({ slices, innerRadius, gapColor }: DonutCanvasProps)
     angularStrokeColor: gapColor,
   };
   return (
-    <PolarChart data={slices} labelKey="name" valueKey="value" colorKey="color">
+    <PolarChart data={slices} labelKey="name" valueKey="amount" colorKey="color">
       <Pie.Chart innerRadius={innerRadius} startAngle={-90}>
         {() => (
           <>

@@ -1,3 +1,110 @@
+import { useState } from 'react';
+
+import { useAppNavigation } from '../../../hooks/navigation';
+import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import { useToday } from '../../../hooks/useToday';
+import { getMonth, type IsoMonth } from '../../../model/dates';
+import { Button } from '../../../ui/Button';
+import { IconButton } from '../../../ui/IconButton';
+import { Block, Inline } from '../../../ui/layout';
+import { MonthPicker } from '../../../ui/MonthPicker';
+import { QueryResult } from '../../../ui/QueryResult';
+import { Row } from '../../../ui/Row';
+import { Screen } from '../../../ui/Screen';
+import { Section } from '../../../ui/Section';
+import { PermissionBanner } from '../../sms/screens/PermissionBanner';
+import { getMonthOverview } from '../getMonthOverview';
+import { AttentionRows } from './AttentionRows';
+import { BalanceSection } from './BalanceSection';
+import { CategorySection } from './CategorySection';
+import { EmptyMonth } from './EmptyMonth';
+import { SpendHeadline } from './SpendHeadline';
+
 export function HomeScreen() {
-  return null;
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const currentMonth = getMonth(today);
+  // Null follows the current month when a new one begins.
+  const [pastMonth, setPastMonth] = useState<IsoMonth | null>(null);
+  const month = pastMonth ?? currentMonth;
+  const query = useDatabaseQuery(getMonthOverview, { month, dimension: 'category', today });
+
+  return (
+    <Screen
+      title="Home"
+      actions={
+        <IconButton
+          icon="cog-outline"
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+    >
+      <MonthPicker
+        month={month}
+        maxMonth={currentMonth}
+        onChange={(selectedMonth) =>
+          setPastMonth(selectedMonth < currentMonth ? selectedMonth : null)
+        }
+      />
+      <QueryResult query={query}>
+        {(overview) => (
+          <>
+            <SpendHeadline overview={overview} />
+            <Block>
+              <Inline>
+                <Button
+                  isExpanded
+                  icon="credit-card-check-outline"
+                  label="Best card"
+                  onPress={() => navigation.navigate('BestCard')}
+                />
+                <Button
+                  isExpanded
+                  variant="secondary"
+                  icon="plus"
+                  label="Add"
+                  accessibilityLabel="Add transaction"
+                  onPress={() => navigation.navigate('AddTransaction')}
+                />
+              </Inline>
+            </Block>
+            <PermissionBanner />
+            <AttentionRows />
+            {overview.entries.length > 0 ? (
+              <CategorySection overview={overview} />
+            ) : (
+              <EmptyMonth month={overview.month} />
+            )}
+            <BalanceSection />
+            <MoreSection month={overview.month} />
+          </>
+        )}
+      </QueryResult>
+    </Screen>
+  );
+}
+
+function MoreSection({ month }: { month: IsoMonth }) {
+  const navigation = useAppNavigation();
+  return (
+    <Section title="More">
+      <Row
+        icon="chart-bar"
+        title="Spend over 12 months"
+        onPress={() => navigation.navigate('Breakdown', { month, view: 'year' })}
+      />
+      <Row icon="bank-outline" title="Accounts" onPress={() => navigation.navigate('Accounts')} />
+      <Row
+        icon="text-box-search-outline"
+        title="Fee audit"
+        onPress={() => navigation.navigate('FeeAudit')}
+      />
+      <Row
+        icon="file-import-outline"
+        title="Import a statement"
+        onPress={() => navigation.navigate('Import')}
+      />
+    </Section>
+  );
 }

@@ -1,0 +1,32 @@
+import { useAppNavigation } from '../../../hooks/navigation';
+import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import { QueryResult } from '../../../ui/QueryResult';
+import { Section } from '../../../ui/Section';
+import { getAccountBalances } from '../../ledger/queries/getAccountBalances';
+import { BalanceRow } from './BalanceRow';
+
+/** Leaves out cards, whose reported figure is an available limit and not the user's money. */
+export function BalanceSection() {
+  const navigation = useAppNavigation();
+  const query = useDatabaseQuery(getAccountBalances);
+  return (
+    <QueryResult query={query}>
+      {(allBalances) => {
+        const balances = allBalances.filter(({ account }) => account.type !== 'card');
+        if (balances.length === 0) return null;
+        return (
+          <Section title="Balances">
+            {balances.map(({ account, balance }) => (
+              <BalanceRow
+                key={account.id}
+                account={account}
+                balance={balance}
+                onPress={() => navigation.navigate('AccountDetail', { accountId: account.id })}
+              />
+            ))}
+          </Section>
+        );
+      }}
+    </QueryResult>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { formatCount } from '../../../model/money';
+import { Amount } from '../../../ui/Amount';
+import { Row } from '../../../ui/Row';
+import { formatShare, type SpendEntry } from '../rules/spendShares';
+
+interface SpendEntryRowProps {
+  entry: SpendEntry & { share: number };
+  leading?: ReactNode;
+  onPress: () => void;
+  children?: ReactNode;
+}
+
+export function SpendEntryRow({ entry, ...rowProps }: SpendEntryRowProps) {
+  const { name, icon, amount, count, share } = entry;
+  const countText = `${formatCount(count)} ${count === 1 ? 'transaction' : 'transactions'}`;
+  return (
+    <Row
+      {...rowProps}
+      icon={icon}
+      title={name}
+      subtitle={amount > 0 ? `${formatShare(share)} · ${countText}` : countText}
+      trailing={<Amount value={amount} isRounded />}
+    />
+  );
+}
