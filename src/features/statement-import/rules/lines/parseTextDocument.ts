@@ -1,0 +1,48 @@
+import { maxBy } from 'es-toolkit';
+
+import { yieldToEventLoop, type WorkOptions } from '../../../../model/progress';
+import { UserError } from '../../../../model/userError';
+import { REFUSALS } from '../../data/refusals';
+import { MAX_LINE_COUNT } from '../limits';
+import { hasDateAndAmount, type Line, type StatementDocument } from './document';
+import { splitDelimitedText } from './splitDelimitedText';
+import { splitFixedWidthText } from './splitFixedWidthText';
+
+/** In order of preference. Null stands for columns that are aligned with spaces. */
+const DELIMITERS = ['~|~', ';', '~', ',', '\t', '|', null];
+const SAMPLE_LINE_COUNT = 120;
+const LINES_PER_CHUNK = 500;
+
+function splitText(textLines: readonly string[], delimiter: string | null): Iterable<Line> {
+  return delimiter ? splitDelimitedText(textLines, delimiter) : splitFixedWidthText(textLines);
+}
+
+/** Counts the lines that split into a date and an amount. Other split lines only break ties. */
+function scoreDelimiter(sample: readonly string[], delimiter: string | null): number {
+  const lines = [...splitText(sample, delimiter)].filter((line) => line.cells.length > 1);
+  const wideLineCount = lines.filter((line) => line.cells.length > 2).length;
+  const score = lines.filter(hasDateAndAmount).length + wideLineCount / (sample.length + 1);
+  // Tabs and padded fields split at runs of spaces too, but into the wrong columns.
+  return delimiter ? score : score / 2;
+}
+
+export async function parseTextDocument(
+  text: string,
+  options: WorkOptions,
+): Promise<StatementDocument> {
+  const textLines = text.split(/\r{0,2}\n|\r/);
+  const sample = textLines.filter((line) => line !== '').slice(0, SAMPLE_LINE_COUNT);
+  const delimiter = maxBy(DELIMITERS, (candidate) => scoreDelimiter(sample, candidate)) ?? null;
+
+  const lines: Line[] = [];
+  for (const line of splitText(textLines, delimiter)) {
+    if (line.cells.length === 0) continue;
+    lines.push(line);
+    if (lines.length > MAX_LINE_COUNT) throw new UserError(REFUSALS.tooManyRows);
+    if (lines.length % LINES_PER_CHUNK === 0) {
+      await yieldToEventLoop(options, line.number / textLines.length);
+    }
+  }
+  if (!delimiter) return { format: 'fixedWidth', lines };
+  return { format: 'delimited', lines, isUnterminated: textLines.at(-1) !== '' };
+}

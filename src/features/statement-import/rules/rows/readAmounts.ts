@@ -1,0 +1,42 @@
+import { MAX_AMOUNT, toPaise, type Paise } from '../../../../model/money';
+import type { Fields } from '../table/groupRecords';
+import { parseAmount, parseDirection, type WrittenAmount } from '../values/amountText';
+
+type AmountRole = 'debit' | 'credit' | 'amount';
+
+/** `error` is in the user's words. */
+export type AmountResult = { amount: WrittenAmount } | { error: string };
+
+function applyColumnDirection(
+  amount: WrittenAmount,
+  role: AmountRole,
+  fields: Fields,
+): WrittenAmount {
+  const marker = role === 'amount' ? parseDirection(fields.direction ?? '') : role;
+  return { ...amount, marker: amount.marker ?? marker };
+}
+
+/** Reads the one amount of a row. Its magnitude is 0 when the row moves no money. */
+export function readAmount(fields: Fields): AmountResult {
+  const amounts: WrittenAmount[] = [];
+  for (const role of ['debit', 'credit', 'amount'] as const) {
+    const text = fields[role];
+    const isRedundant = role === 'amount' && amounts.some(({ magnitude }) => magnitude > 0);
+    if (!text || isRedundant) continue;
+    const amount = parseAmount(text);
+    if (!amount) return { error: `“${text}” is not an amount in rupees and paise` };
+    amounts.push(applyColumnDirection(amount, role, fields));
+  }
+  const [amount = amounts[0], secondAmount] = amounts.filter(({ magnitude }) => magnitude > 0);
+  if (!amount) return { error: 'It has no amount' };
+  if (secondAmount) return { error: 'It has both a debit and a credit' };
+  return amount.magnitude > MAX_AMOUNT ? { error: 'It is over the limit of ₹1 crore' } : { amount };
+}
+
+export function readBalance(fields: Fields): Paise | null {
+  const balance = parseAmount(fields.balance ?? '');
+  if (!balance) return null;
+  const marker = balance.marker ?? parseDirection(fields.balanceDirection ?? '');
+  const isNegative = balance.sign === '-' || marker === 'debit';
+  return isNegative ? toPaise(0 - balance.magnitude) : balance.magnitude;
+}

@@ -1,0 +1,101 @@
+import { maxBy, sortBy, sumBy, uniq } from 'es-toolkit';
+
+import type { ColumnRole } from '../../../../model/settings/importSettings';
+import { hasDateAndAmount, measureOverlap, type Line } from '../lines/document';
+import { isAmountText, parseAmount, parseDirection } from '../values/amountText';
+import { isDateText } from '../values/dateText';
+import type { AlignedLine } from './alignCells';
+import { findColumnIndex, isAmountRole, type Column } from './column';
+
+/** The share of a column's values that must be of one type. The rest may be malformed. */
+const MIN_TYPED_SHARE = 0.6;
+
+interface SampledColumn extends Column {
+  /** One text for each sampled row, empty ones included. */
+  texts: string[];
+}
+
+/** For a file with no known header: a column wherever the cells of its rows line up. */
+export function findUntitledColumns(lines: readonly Line[]): Column[] {
+  const rowLines = lines.filter((line) => hasDateAndAmount(line) && line.cells.length > 2);
+  const columns: Column[] = [];
+  for (const { left, right } of sortBy(
+    rowLines.flatMap((line) => line.cells),
+    ['left'],
+  )) {
+    const last = columns.at(-1);
+    if (last && left < last.right) last.right = Math.max(last.right, right);
+    else columns.push({ title: '', left, right, role: 'ignored' });
+  }
+  const titles = lines[lines.findIndex((line) => line === rowLines[0]) - 1]?.cells ?? [];
+  if (titles.length < columns.length) return columns;
+  return columns.map((column) => ({
+    ...column,
+    title: titles.find((title) => measureOverlap(title, column) > 0)?.text ?? '',
+  }));
+}
+
+function holdsMostly({ texts }: SampledColumn, isOfType: (text: string) => boolean): boolean {
+  const values = texts.filter((text) => text !== '');
+  return values.length > 0 && values.filter(isOfType).length >= values.length * MIN_TYPED_SHARE;
+}
+
+/** A column of Dr and Cr has many titles, and may belong to the amount or to the balance. */
+function assignDirectionRoles(columns: SampledColumn[]): void {
+  for (const [index, column] of columns.entries()) {
+    if (column.role === 'description' || column.role === 'status') continue;
+    if (!holdsMostly(column, (text) => parseDirection(text) !== null)) continue;
+    const isDirectionKnown = columns.some(({ role }) => role === 'direction' || role === 'debit');
+    const isConstant = uniq(column.texts).every((text) => parseDirection(text) === 'credit');
+    const isAfterBalance = columns[index - 1]?.role === 'balance';
+    if (isAfterBalance && (isDirectionKnown || isConstant)) column.role = 'balanceDirection';
+    else column.role = isDirectionKnown ? 'ignored' : 'direction';
+  }
+}
+
+/** Whether each row has an amount in exactly one of the two columns. */
+function areComplementary(first: SampledColumn, second: SampledColumn): boolean {
+  const hasAmount = (text = '') => Boolean(parseAmount(text)?.magnitude);
+  return first.texts.every((text, index) => hasAmount(text) !== hasAmount(second.texts[index]));
+}
+
+function assignMoneyRoles(columns: SampledColumn[]): void {
+  // A number at the left of the date is a serial number.
+  const numeric = columns
+    .slice(findColumnIndex(columns, 'date') + 1)
+    .filter((column) => column.role === 'ignored' && holdsMostly(column, isAmountText));
+  const pairIndex = numeric.findIndex((column, index) => {
+    const next = numeric[index + 1];
+    return next !== undefined && areComplementary(column, next);
+  });
+  const roles: ColumnRole[] =
+    pairIndex < 0 ? ['amount', 'balance'] : ['debit', 'credit', 'balance'];
+  const moneyColumns = pairIndex < 0 ? numeric.slice(-2) : numeric.slice(pairIndex);
+  moneyColumns.forEach((column, index) => (column.role = roles[index] ?? 'ignored'));
+}
+
+/** Assigns, from the content of `sample`, the roles that no title gave. */
+export function inferRoles(
+  columns: readonly Column[],
+  sample: readonly AlignedLine[],
+): ColumnRole[] {
+  const sampled = columns.map((column, index) => ({
+    ...column,
+    texts: sample.map(({ texts }) => texts[index] ?? ''),
+  }));
+  const listUnassigned = () => sampled.filter(({ role }) => role === 'ignored');
+  const assignIfMissing = (role: ColumnRole, column: SampledColumn | undefined) => {
+    if (column && findColumnIndex(sampled, role) < 0) column.role = role;
+  };
+  const countLetters = ({ texts }: SampledColumn) =>
+    sumBy(texts, (text) => text.replace(/[\d\s.,/-]/g, '').length);
+
+  assignIfMissing(
+    'date',
+    listUnassigned().find((column) => holdsMostly(column, isDateText)),
+  );
+  assignDirectionRoles(sampled);
+  if (!sampled.some(({ role }) => isAmountRole(role))) assignMoneyRoles(sampled);
+  assignIfMissing('description', maxBy(listUnassigned(), countLetters));
+  return sampled.map(({ role }) => role);
+}

@@ -1,0 +1,88 @@
+import { computeDigest } from '../../../../model/identifiers';
+import { mapInChunks, type WorkOptions } from '../../../../model/progress';
+import type { ColumnMappings, ColumnRole } from '../../../../model/settings/importSettings';
+import { hasCellOfKind, isGrid, type Line, type StatementDocument } from '../lines/document';
+import { addDateColumn, alignCells, splitJoinedCell, widenColumns } from './alignCells';
+import { findColumnIndex, type Column, type Table } from './column';
+import { findTables, isRowCandidate } from './findTables';
+import { groupRecords, type Fields, type TableRecord } from './groupRecords';
+import { findUntitledColumns, inferRoles } from './inferColumns';
+import { createDescriptionRejoiner } from './rejoinDescriptions';
+
+/** The columns of a table, as the user sees and maps them. */
+export interface Layout {
+  /** The same for every file with these column titles. */
+  id: string;
+  source: 'header' | 'content' | 'user';
+  columns: { title: string; example: string; role: ColumnRole }[];
+}
+
+export interface ParsedTable {
+  layout: Layout;
+  records: TableRecord[];
+}
+
+const SAMPLE_LINE_COUNT = 200;
+
+function fitColumns(table: Table, mappings: ColumnMappings): { columns: Column[]; layout: Layout } {
+  const rowLines = table.lines.slice(0, SAMPLE_LINE_COUNT).filter(isRowCandidate);
+  const fitted = widenColumns(addDateColumn(table.columns, rowLines), rowLines);
+  const sample = rowLines.map((line) => alignCells(line, fitted));
+  const id = computeDigest(fitted.map(({ title }) => title.toLowerCase()).join('|'));
+  const roles = mappings[id] ?? inferRoles(fitted, sample);
+  const columns = fitted.map((column, index) => ({ ...column, role: roles[index] ?? 'ignored' }));
+  const detectedSource = table.hasHeader ? 'header' : 'content';
+  const layoutColumns = columns.map(({ title, role }, index) => {
+    const example = sample.find(({ texts }) => texts[index])?.texts[index] ?? '';
+    return { title, role, example };
+  });
+  return {
+    columns,
+    layout: { id, source: mappings[id] ? 'user' : detectedSource, columns: layoutColumns },
+  };
+}
+
+function createLineReader(table: Table, document: StatementDocument): (line: Line) => TableRecord {
+  const { columns } = table;
+  const repairLine = isGrid(document)
+    ? createDescriptionRejoiner(table)
+    : (line: Line) => ({
+        ...line,
+        cells: line.cells.flatMap((cell) => splitJoinedCell(cell, columns)),
+      });
+
+  return (line) => {
+    const repairedLine = repairLine(line);
+    const { texts } = alignCells(repairedLine ?? line, columns);
+    const fields: Fields = {};
+    columns.forEach(({ role }, index) => {
+      if (texts[index])
+        fields[role] = fields[role] ? `${fields[role]} ${texts[index]}` : texts[index];
+    });
+    return { line, fields, isMisaligned: repairedLine === null };
+  };
+}
+
+export function findTransactionTables(lines: readonly Line[]): Table[] {
+  const titledTables = findTables(lines).filter((table) =>
+    findColumnIndex(table.columns, 'date') < 0
+      ? table.lines.some(isRowCandidate)
+      : table.lines.some((line) => hasCellOfKind(line, 'amount') || hasCellOfKind(line, 'date')),
+  );
+  if (titledTables.length > 0) return titledTables;
+  const columns = findUntitledColumns(lines);
+  return columns.length > 0 ? findTables(lines, { columns, lines: [], hasHeader: false }) : [];
+}
+
+export async function readTable(
+  table: Table,
+  document: StatementDocument,
+  mappings: ColumnMappings,
+  options: WorkOptions,
+): Promise<ParsedTable> {
+  const { columns, layout } = fitColumns(table, mappings);
+  const readLine = createLineReader({ ...table, columns }, document);
+  const lineRecords = await mapInChunks(table.lines, readLine, options);
+  const inTable = lineRecords.filter(({ fields }) => Object.keys(fields).length > 0);
+  return { layout, records: groupRecords(inTable, document.format) };
+}
