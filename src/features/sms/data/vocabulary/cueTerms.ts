@@ -1,0 +1,135 @@
+import type { Term } from './term';
+
+export const CUE_TERMS: readonly Term[] = [
+  {
+    tag: 'future',
+    phrases: [
+      "will|would|shall|scheduled|upcoming|you'll|we'll|it'll",
+      'to|can|may|should|must be',
+      'due for debit|presentation|presentment',
+      'maintain|ensure|keep sufficient|adequate',
+    ],
+  },
+  {
+    tag: 'failure',
+    phrases: [
+      'declined|failed|failure|unsuccessful|rejected|denied|bounced|dishonoured|dishonored',
+      'returned|cancelled|canceled|aborted|insufficient|unable|incorrect|invalid|voided',
+      'timed out',
+      "not|didn't|couldn't go through",
+    ],
+  },
+  {
+    tag: 'pending',
+    phrases: [
+      'pending|awaiting|awaited|attempt|attempted|lodged|presented|suspicious|unusual',
+      'for|under|in processing|process|progress|clearing|collection|approval',
+      'being processed',
+      'did you',
+      'to|please|pls|kindly confirm|verify',
+    ],
+  },
+  {
+    tag: 'request',
+    phrases: ['request|requested|requesting|requests|approve|approving|authorize|authorise'],
+  },
+  {
+    tag: 'hold',
+    phrases: [
+      'blocked|unblocked|hold|held|lien|asba|earmarked|released|preauth',
+      'pre auth|authorization|authorisation|authorized|authorised',
+    ],
+  },
+  {
+    tag: 'setup',
+    phrases: [
+      'created|registered|registration|activated|active|enabled|disabled|modified|changed|set|setup',
+      'revoked|paused|resumed|deactivated|deleted|stopped|updated|creation|accepted',
+      'increased|enhanced|reduced|decreased|opened|booked|renewed|sanctioned|dispatched|issued',
+    ],
+  },
+  { tag: 'conversion', phrases: ['converted|conversion|eligible|qualifies'] },
+  {
+    tag: 'summary',
+    phrases: ['so far', 'till date|now', 'this|last month|week|quarter|year', 'total spend|spends'],
+  },
+  {
+    tag: 'offer',
+    phrases: [
+      'get|avail|enjoy|earn|win|won|save|grab|apply|unlock|claim|shop|spend|use|make|convert|split',
+      'offer|offers|discount|off|flat|hurry|upgrade|invest|redeem|refer|chance|preapproved',
+      'lakh|lakhs|lac|lacs|crore|effective|wef|revised|applicable|attract|attracts',
+      'pre approved|qualified',
+      'w e f',
+    ],
+  },
+  {
+    tag: 'code',
+    phrases: [
+      'otp|pin|mpin|tpin|ipin|code|password|passcode|otac|ओटीपी',
+      'one time password|passcode|pin|code',
+    ],
+  },
+  {
+    tag: 'due',
+    phrases: [
+      'due|dues|overdue|payable|unpaid',
+      'payment? due date|dt',
+      'pay by|before',
+      'last date',
+    ],
+  },
+  { tag: 'statement', phrases: ['e? statement|stmt', 'estatement|estmt'] },
+  { tag: 'bill', phrases: ['e? bill', 'invoice'] },
+  {
+    tag: 'mandate',
+    phrases: [
+      'e? mandate|nach',
+      'emandate|enach|autopay|autodebit|si|smartpay',
+      'auto pay|debit|payment',
+      'standing instruction|instructions',
+      'recurring payment|charge',
+    ],
+  },
+  {
+    tag: 'points',
+    phrases: ['reward|rewards|bonus|cashback|edge? points|pts', 'neucoins|cashpoints|rps'],
+  },
+  { tag: 'expiry', phrases: ['expire|expires|expiring|expired|expiry|lapse|lapsing'] },
+
+  {
+    // Each opens a warning or an instruction, which says nothing about what happened.
+    tag: 'advice',
+    phrases: [
+      'if|incase|ignore|never|beware|tnc|helpline|tollfree|dispute|fraud|fwd',
+      "not|wasn't you|u|yours",
+      'txn|trxn|transaction? not done|made|initiated|authorised|authorized|performed by',
+      'not your txn|trxn|transaction|spend',
+      'in case',
+      'do not share|disclose',
+      "don't|dont share|disclose",
+      't c|cs|ca',
+      'sms block|blk|blockupi|blockcard|blockall',
+      'to block|report|dispute|raise|know|view|check|manage|cancel|avoid|stop|deactivate|convert',
+      'for any? dispute|disputes|help|assistance|query|queries|details|more|support',
+      'know more',
+      'subject to',
+      'opted for',
+    ],
+  },
+  {
+    tag: 'advice',
+    instrument: 'creditCard',
+    phrases: ['sms? block cc', 'sms? blkcc|ccblock|blockcc|cblock'],
+  },
+  {
+    tag: 'advice',
+    instrument: 'debitCard',
+    phrases: ['sms? block dc', 'sms? blkdc|dcblock|blockdc|dblock'],
+  },
+  // These open an instruction too, but also occur in names: Fast Call Taxi.
+  {
+    tag: 'contact',
+    phrases: ['call|sms|dial|click|tap|visit|contact|report|download|whatsapp|block'],
+  },
+];

@@ -1,0 +1,40 @@
+import type { AccountHint, Alert } from '../../../../../model/alert';
+import { toPaise, type Paise } from '../../../../../model/money';
+import type { ParsedMessage } from '../parseMessage';
+import { isTrackable } from '../spans/accounts';
+import { parsePastDate } from '../spans/dates';
+import { findFigure, type Figure } from '../spans/figures';
+import { createAccountHint } from './accountHint';
+
+function toSignedPaise(figure: Figure | undefined): Paise | null {
+  if (figure === undefined) return null;
+  const { hundredths, sign } = figure.money;
+  return toPaise(sign === 'minus' || sign === 'dr' ? -hundredths : hundredths);
+}
+
+export function findBalances(
+  { figures }: ParsedMessage,
+  account: AccountHint,
+): { balance: Paise | null; availableLimit: Paise | null } {
+  const available = findFigure(figures, 'availableBalance');
+  // What is "available" on a credit card is its limit.
+  return account.type === 'card'
+    ? {
+        balance: null,
+        availableLimit: toSignedPaise(findFigure(figures, 'availableLimit') ?? available),
+      }
+    : { balance: toSignedPaise(available ?? findFigure(figures, 'balance')), availableLimit: null };
+}
+
+/** Reads a message that only reports a balance or an available limit. */
+export function readBalance(message: ParsedMessage): Alert | null {
+  const mention = message.accounts.find(({ digits }) => digits !== null) ?? message.accounts[0];
+  if (mention === undefined || !isTrackable(mention)) return null;
+  const account = createAccountHint(message, mention);
+  const { balance, availableLimit } = findBalances(message, account);
+  if (balance === null && availableLimit === null) return null;
+
+  const date = message.tokens.find(({ tag }) => tag === 'date');
+  const statedDate = date === undefined ? null : parsePastDate(date.text, message.receivedAt);
+  return { kind: 'balance', account, balance, availableLimit, statedDate };
+}
