@@ -1,0 +1,45 @@
+import { mean } from 'es-toolkit';
+
+import { addMonths, getMonth, type IsoDate } from '../../../model/dates';
+import { calculatePercent, toPaise, type Paise } from '../../../model/money';
+import type { Bill } from '../../../model/records/bill';
+import { BILL_TYPES } from '../data/billTypes';
+import { getKnownAmount, getPaidDate, isSettled, type Period } from './period';
+
+export const DEFAULT_TOLERANCE_PCT = 20;
+const CALIBRATION_PERIOD_COUNT = 3;
+/** How many times larger or smaller than the entered amount a period's amount can plausibly be. */
+const MAX_AMOUNT_RATIOS = { metered: 5, plan: 1.5, fixed: 1.5 };
+
+export function isWithinTolerance(bill: Bill, amount: Paise, reference: Paise): boolean {
+  return Math.abs(amount - reference) <= calculatePercent(reference, bill.tolerancePct);
+}
+
+export function isPlausibleAmount({ type, expectedAmount }: Bill, amount: Paise): boolean {
+  const maxRatio = MAX_AMOUNT_RATIOS[BILL_TYPES[type].pricing];
+  return Math.max(amount, expectedAmount) <= maxRatio * Math.min(amount, expectedAmount);
+}
+
+/** The mean of the last paid `periods`, or the last price of a fixed-price bill. */
+export function calibrateAmount(bill: Bill, periods: readonly Period[], date: IsoDate): Paise {
+  const { amountEditedOn } = bill;
+  const restartDate = amountEditedOn !== null && amountEditedOn <= date ? amountEditedOn : '';
+  const periodCount = BILL_TYPES[bill.type].pricing === 'fixed' ? 1 : CALIBRATION_PERIOD_COUNT;
+  const amounts = periods
+    .filter((period) => isSettled(period) && (getPaidDate(period) ?? '') > restartDate)
+    .flatMap((period) => getKnownAmount(period) ?? [])
+    .slice(-periodCount);
+  return amounts.length > 0 ? toPaise(mean(amounts)) : bill.expectedAmount;
+}
+
+/** Null for a fixed-price bill too, where last year's amount is only an old price. */
+export function findLastYearAmount(
+  bill: Bill,
+  periods: readonly Period[],
+  scheduledDate: IsoDate,
+): Paise | null {
+  if (BILL_TYPES[bill.type].pricing === 'fixed') return null;
+  const month = addMonths(getMonth(scheduledDate), -12);
+  const period = periods.find((candidate) => candidate.scheduledDate.startsWith(month));
+  return period ? getKnownAmount(period) : null;
+}
