@@ -29,6 +29,7 @@ import {
   readSummary,
   type StatementSummary,
 } from './summary/readSummary';
+import { findHeader } from './table/findHeader';
 import type { Layout } from './table/readTable';
 import { resolveDate, type DateContext, type DateOrder, type DateParts } from './values/dateText';
 
@@ -62,7 +63,7 @@ function listSummaryLines({ lines }: StatementDocument, entries: readonly Entry[
   );
   return lines
     .slice(0, exampleIndex < 0 ? lines.length : exampleIndex)
-    .filter((line) => !rowLines.has(line))
+    .filter((line, index) => !rowLines.has(line) && !findHeader(lines, index))
     .filter((_, index, { length }) => Math.min(index, length - index) < SUMMARY_LINE_COUNT);
 }
 

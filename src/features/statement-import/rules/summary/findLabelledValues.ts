@@ -56,7 +56,7 @@ function listLabelsAbove(cell: Cell, line: Line, linesAbove: readonly Line[]): s
 /** Finds the values that have a known label above them, at their left or in their own cell. */
 export function findLabelledValues(lines: readonly Line[]): LabelledValue[] {
   return lines.flatMap((line, lineIndex) =>
-    line.cells.flatMap((cell, cellIndex) => {
+    line.cells.flatMap((cell, cellIndex): LabelledValue | [] => {
       const linesAbove = lines.slice(Math.max(0, lineIndex - MAX_LINES_ABOVE), lineIndex);
       const [, inlineLabel = '', inlineText = ''] = INLINE_VALUE.exec(cell.text) ?? [];
       const text = isValue(cell) ? cell.text : inlineText;
@@ -65,6 +65,9 @@ export function findLabelledValues(lines: readonly Line[]): LabelledValue[] {
         : [inlineLabel];
       for (const label of labels) {
         const field = findField(label);
+        // "Minimum Payment Due" labels a date as well as an amount.
+        if (field === 'minimumDue' && cell.kind === 'date')
+          return { field: 'dueDate', label, text, line };
         if (field) return { field, label, text, line };
       }
       return [];

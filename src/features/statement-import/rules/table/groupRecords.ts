@@ -47,6 +47,15 @@ function canContinue(main: TableRecord, { line, fields }: TableRecord): boolean 
   );
 }
 
+/** A Cr under an amount belongs to it, even where a heading shares its line. */
+export function isolateMarker(record: TableRecord): TableRecord {
+  const { amount } = record.fields;
+  if (!amount || !parseDirection(amount) || canContinue({ ...record, fields: {} }, record))
+    return record;
+  const cells = record.line.cells.filter(({ text }) => text === amount);
+  return { line: { ...record.line, cells }, fields: { amount } };
+}
+
 function mergeFields(records: readonly TableRecord[]): Fields {
   const merged: Fields = {};
   for (const { fields } of records) {

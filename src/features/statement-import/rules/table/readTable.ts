@@ -5,7 +5,7 @@ import { hasCellOfKind, isGrid, type Line, type StatementDocument } from '../lin
 import { addDateColumn, alignCells, splitJoinedCell, widenColumns } from './alignCells';
 import { findColumnIndex, type Column, type Table } from './column';
 import { findTables, isRowCandidate } from './findTables';
-import { groupRecords, type Fields, type TableRecord } from './groupRecords';
+import { groupRecords, isolateMarker, type Fields, type TableRecord } from './groupRecords';
 import { findUntitledColumns, inferRoles } from './inferColumns';
 import { createDescriptionRejoiner } from './rejoinDescriptions';
 
@@ -84,5 +84,5 @@ export async function readTable(
   const readLine = createLineReader({ ...table, columns }, document);
   const lineRecords = await mapInChunks(table.lines, readLine, options);
   const inTable = lineRecords.filter(({ fields }) => Object.keys(fields).length > 0);
-  return { layout, records: groupRecords(inTable, document.format) };
+  return { layout, records: groupRecords(inTable.map(isolateMarker), document.format) };
 }
