@@ -32,8 +32,8 @@ export const rewardProgramSchema = type({
   excludedCategories: 'string[]',
   excludedMerchants: 'string[]',
   excludesAbroad: 'boolean',
-  /** Null when unknown. */
-  supportsUpi: 'boolean | null',
+  /** True unless the card is known not to work on UPI. */
+  supportsUpi: 'boolean',
   caps: programCapSchema.array(),
   milestones: milestoneSchema.array(),
 });
@@ -47,7 +47,7 @@ export const DEFAULT_REWARD_PROGRAM: RewardProgram = {
   excludedCategories: ['cash'],
   excludedMerchants: [],
   excludesAbroad: false,
-  supportsUpi: null,
+  supportsUpi: true,
   caps: [],
   milestones: [],
 };

@@ -10,8 +10,7 @@ import {
 } from '../../../model/dates';
 import type { Lot } from '../rules/pointsLots';
 import { replayPoints, type PointsEarning, type PointsNotice } from '../rules/replayPoints';
-import { earnsPoints } from '../rules/rewardTerms';
-import type { RewardCard } from './listRewardCards';
+import { earnsPoints, type RewardCard } from '../rules/rewardTerms';
 import { loadRewardHistory } from './loadRewardHistory';
 
 /** How far back the earnings of points that never expire are estimated. */

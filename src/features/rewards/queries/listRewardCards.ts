@@ -1,11 +1,9 @@
 import type { Reader } from '../../../db/reader';
 import type { RewardRule } from '../../../model/records/rewardRule';
+import { UserError } from '../../../model/userError';
 import { getCard, listCards } from '../../cards/queries/listCards';
 import type { ResolvedCard } from '../../cards/rules/resolveCard';
-
-export interface RewardCard extends ResolvedCard {
-  rules: RewardRule[];
-}
+import type { RewardCard } from '../rules/rewardTerms';
 
 export function listCardRules(reader: Reader, cardId: string): Promise<RewardRule[]> {
   return reader.findRecords('rewardRules', { selector: { cardId } });
@@ -15,14 +13,27 @@ async function loadRules(reader: Reader, card: ResolvedCard): Promise<RewardCard
   return { ...card, rules: await listCardRules(reader, card.id) };
 }
 
-/** Every card that is not archived, with its reward rules. */
+/** Every card that is not archived. */
 export async function listRewardCards(reader: Reader): Promise<RewardCard[]> {
   const cards = await listCards(reader);
   return Promise.all(cards.map((card) => loadRules(reader, card)));
 }
 
-/** Returns null when `cardId` is not the id of a card account. */
-export async function getRewardCard(reader: Reader, cardId: string): Promise<RewardCard | null> {
-  const card = await getCard(reader, cardId);
+export async function listCardsWithRules(reader: Reader): Promise<RewardCard[]> {
+  return (await listRewardCards(reader)).filter(({ rules }) => rules.length > 0);
+}
+
+/** Returns null when `accountId` is not the id of a card account. */
+export async function findRewardCard(
+  reader: Reader,
+  accountId: string,
+): Promise<RewardCard | null> {
+  const card = await getCard(reader, accountId);
   return card && loadRules(reader, card);
+}
+
+export async function getRewardCard(reader: Reader, cardId: string): Promise<RewardCard> {
+  const card = await findRewardCard(reader, cardId);
+  if (!card) throw new UserError('This card no longer exists.');
+  return card;
 }

@@ -1,7 +1,7 @@
 import type { Reader } from '../../../db/reader';
 import type { DateRange } from '../../../model/dates';
 import type { Paise } from '../../../model/money';
-import { getRewardCard } from './listRewardCards';
+import { findRewardCard } from './listRewardCards';
 import { loadRewardHistory } from './loadRewardHistory';
 
 interface TransactionRewardValue {
@@ -19,7 +19,7 @@ export async function listTransactionRewards(
   const rules = await reader.findRecords('rewardRules');
   const values: TransactionRewardValue[] = [];
   for (const cardId of new Set(rules.map((rule) => rule.cardId))) {
-    const card = await getRewardCard(reader, cardId);
+    const card = await findRewardCard(reader, cardId);
     if (!card) continue;
     const { entries } = await loadRewardHistory(reader, card, range);
     for (const { transaction, reward } of entries) {

@@ -6,8 +6,7 @@ import { trackMilestones, type MilestoneBonus, type MilestoneProgress } from '..
 import type { CardTransaction } from '../rules/purchase';
 import { createRewardEngine, type RewardEngine } from '../rules/rewardEngine';
 import { recordTransactions, type RewardedTransaction } from '../rules/rewardHistory';
-import { getLookbackStart } from '../rules/rewardTerms';
-import type { RewardCard } from './listRewardCards';
+import { getLookbackStart, type RewardCard } from '../rules/rewardTerms';
 
 export interface RewardHistory {
   card: RewardCard;

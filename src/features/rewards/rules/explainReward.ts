@@ -5,6 +5,7 @@ import type { RuleDefinition } from '../../../model/records/rewardRule';
 import type { CapBalance, RuleMatch } from './applyCaps';
 import type { Purchase } from './purchase';
 import type { Reward } from './rewardEngine';
+import type { RewardedTransaction } from './rewardHistory';
 import { calculateQuantity } from './rewardRate';
 import { CHANNEL_PHRASES, formatQuantity, formatRate, listCategoryNames } from './rewardText';
 
@@ -47,8 +48,20 @@ export function explainCap({ match }: Reward): string | null {
     : 'the cap is used up, so the base rate applies';
 }
 
-export function isReducedByCap({ match, earning }: Reward, purchase: Purchase): boolean {
-  if (!match) return false;
-
-  return earning[match.rule.kind] < calculateQuantity(match.rule, purchase.amount);
+/** "30 points · 5 points per ₹150 base rate · reduced by a cap" */
+export function explainTransactionReward(
+  { transaction, reward }: RewardedTransaction,
+  categories: readonly Category[],
+): string {
+  const { match, earning } = reward;
+  const phrases = earning.points === 0 ? [] : [formatQuantity('points', Math.abs(earning.points))];
+  if (transaction.kind === 'refund') {
+    phrases.push(reward.value < 0 ? 'Taken back with the refund' : 'Nothing to take back');
+  } else {
+    phrases.push(explainRate(reward, transaction, categories));
+    const isCapped =
+      match && earning[match.rule.kind] < calculateQuantity(match.rule, transaction.amount);
+    if (isCapped) phrases.push('reduced by a cap');
+  }
+  return phrases.join(' · ');
 }

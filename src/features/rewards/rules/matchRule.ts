@@ -3,7 +3,7 @@ import { maxBy } from 'es-toolkit';
 import type { RewardProgram } from '../../../model/records/rewardProgram';
 import type { RuleDefinition } from '../../../model/records/rewardRule';
 import type { Purchase } from './purchase';
-import { calculateQuantity, calculateValue, createEarning } from './rewardRate';
+import { calculateRuleValue } from './rewardRate';
 
 export type Exclusion = 'category' | 'merchant' | 'abroad';
 
@@ -48,8 +48,7 @@ export function findBestRule(
       matchesBounds(rule, purchase),
   );
   if (matches.length < 2) return matches[0] ?? null;
-  const calculateRuleValue = (rule: RuleDefinition) =>
-    calculateValue(createEarning(rule.kind, calculateQuantity(rule, purchase.amount)), pointValue);
   const overrides = matches.filter(({ isOverride }) => isOverride);
-  return maxBy(overrides.length > 0 ? overrides : matches, calculateRuleValue) ?? null;
+  const candidates = overrides.length > 0 ? overrides : matches;
+  return maxBy(candidates, (rule) => calculateRuleValue(rule, purchase.amount, pointValue)) ?? null;
 }

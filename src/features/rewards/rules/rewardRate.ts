@@ -8,7 +8,9 @@ export const CENTIPOINTS_PER_POINT = 100;
 export type Earning = Record<RewardKind, number>;
 
 export function createEarning(kind: RewardKind, quantity: number): Earning {
-  return kind === 'cashback' ? { cashback: quantity, points: 0 } : { cashback: 0, points: quantity };
+  return kind === 'cashback'
+    ? { cashback: quantity, points: 0 }
+    : { cashback: 0, points: quantity };
 }
 
 /** The paise or centipoints that `amount` earns under `rule`, before any cap. */
@@ -29,4 +31,13 @@ export function calculateRequiredSpend(
 /** `pointValue` is in paise. */
 export function calculateValue({ cashback, points }: Earning, pointValue: number): Paise {
   return toPaise(cashback + (points * pointValue) / CENTIPOINTS_PER_POINT);
+}
+
+/** The value of what `amount` earns under `rule`, before any cap. */
+export function calculateRuleValue(
+  rule: RuleDefinition,
+  amount: number,
+  pointValue: number,
+): Paise {
+  return calculateValue(createEarning(rule.kind, calculateQuantity(rule, amount)), pointValue);
 }

@@ -1,12 +1,22 @@
-import type { RewardProgram } from '../../../model/records/rewardProgram';
-import type { RuleDefinition } from '../../../model/records/rewardRule';
-import { getPeriodRange, type CardCalendar } from '../../cards/rules/periods';
 import type { IsoDate } from '../../../model/dates';
+import type { RewardProgram } from '../../../model/records/rewardProgram';
+import type { RewardRule, RuleDefinition } from '../../../model/records/rewardRule';
+import { getPeriodRange, type CardCalendar } from '../../cards/rules/periods';
+import type { ResolvedCard } from '../../cards/rules/resolveCard';
+import type { Purchase } from './purchase';
 
 /** Everything about a card that determines its rewards. */
 export interface RewardTerms extends CardCalendar {
   rewardProgram: RewardProgram;
   rules: readonly RuleDefinition[];
+}
+
+export interface RewardCard extends ResolvedCard {
+  rules: RewardRule[];
+}
+
+export function canPayWith({ rewardProgram }: RewardTerms, { channel }: Purchase): boolean {
+  return channel !== 'upi' || rewardProgram.supportsUpi;
 }
 
 export function isBaseRule({ categories, merchants, channel }: RuleDefinition): boolean {

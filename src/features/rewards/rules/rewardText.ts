@@ -49,9 +49,9 @@ export function describeCap({ unit, limit, period, mode }: RewardCap): string {
   return mode === 'hard' ? `Up to ${text}` : `Up to ${text}, then the base rate`;
 }
 
-/** "₹1,000 bonus" or "10,000 points bonus" */
+/** "a bonus of ₹1,000" */
 export function describeMilestoneBonus({ kind, quantity }: Milestone): string {
-  return `${formatQuantity(kind, quantity)} bonus`;
+  return `a bonus of ${formatQuantity(kind, quantity)}`;
 }
 
 export function listCategoryNames(

@@ -1,0 +1,34 @@
+import type { AppContext } from '../../../db/appContext';
+import type { IsoDate } from '../../../model/dates';
+import { createId } from '../../../model/identifiers';
+import { getCardRecord, updateCard } from '../../cards/actions/updateCard';
+import { listCardRules } from '../queries/listRewardCards';
+import { applyEntryTerms, findCatalogueEntry } from '../rules/catalogue';
+
+/** Replaces the card's terms and rules with those of a product. Custom rules stay. */
+export async function applyCatalogueEntry(
+  { database }: AppContext,
+  { cardId, catalogueId }: { cardId: string; catalogueId: string },
+): Promise<void> {
+  const entry = findCatalogueEntry(catalogueId);
+  if (!entry) throw new Error(`catalogueId "${catalogueId}" is not in the catalogue`);
+  await database.write(async (writer) => {
+    await updateCard(writer, cardId, applyEntryTerms(await getCardRecord(writer, cardId), entry));
+    const replacedRules = (await listCardRules(writer, cardId)).filter(({ isCustom }) => !isCustom);
+    await writer.removeRecords(
+      'rewardRules',
+      replacedRules.map(({ id }) => id),
+    );
+    await writer.insertRecords(
+      'rewardRules',
+      entry.rules.map((rule) => ({ ...rule, id: createId(), cardId, isCustom: false })),
+    );
+  });
+}
+
+export function setAnniversary(
+  { database }: AppContext,
+  { cardId, anniversary }: { cardId: string; anniversary: IsoDate },
+): Promise<void> {
+  return database.write((writer) => updateCard(writer, cardId, { anniversary }));
+}
