@@ -15,7 +15,7 @@ const CREDIT = String.raw`\b(credit(s|ed)?|cr|deposit\w*|(paid|money) in|inflow|
 export const TITLE_RULES: readonly TitleRule[] = (
   [
     [
-      /\b(due|limit|count|opening|statement (date|period)|(start|end|from|to) date)\b/,
+      /\b(due|limit|count|opening|previous|statement (date|period)|(start|end|from|to) date)\b/,
       'ignored',
       0,
     ],
@@ -34,7 +34,7 @@ export const TITLE_RULES: readonly TitleRule[] = (
     [/\binstrument$|^(your )?account( no| number)?$/, 'account', 0],
     [/^(other|extended|additional) /, 'description', 4],
     [/\bdetails?\b/, 'description', 1],
-    [/\b(merchant|payee|beneficiary|paid to)\b/, 'description', 2],
+    [/\b(merchant|payee|beneficiary|paid to|destination)\b/, 'description', 2],
     [/\bremarks?\b|^(transactions?|activity)$/, 'description', 3],
     [/^(notes?|memo|comments?|name)$/, 'description', 4],
     [/\b(intl|international|foreign|forex|fx|fcy|original|source|usd)\b/, 'foreign', 0],

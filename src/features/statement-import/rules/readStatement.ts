@@ -1,15 +1,9 @@
 import { memoize, sortBy } from 'es-toolkit';
 
 import { isInRange } from '../../../model/dates';
-import {
-  mapInChunks,
-  scaleProgress,
-  yieldToEventLoop,
-  type WorkOptions,
-} from '../../../model/progress';
+import { scaleProgress, yieldToEventLoop, type WorkOptions } from '../../../model/progress';
 import type { ColumnMappings } from '../../../model/settings/importSettings';
-import { EXAMPLE_HEADING } from '../data/wording';
-import { getLineText, type Line, type StatementDocument } from './lines/document';
+import type { StatementDocument } from './lines/document';
 import {
   checkBalances,
   negateOwedBalances,
@@ -17,9 +11,10 @@ import {
   type BalanceCheck,
 } from './rows/checkBalances';
 import { collectEntries } from './rows/collectEntries';
-import { createFailedRow, type Entry, type FailedRow, type StatementRow } from './rows/entry';
+import type { FailedRow, StatementRow } from './rows/entry';
+import { resolveDates } from './rows/resolveDates';
 import { settleDateOrder, type DateOrderDecision } from './rows/settleDateOrder';
-import { reverseRows, settleDirections, type UndirectedRow } from './rows/settleDirections';
+import { reverseRows, settleDirections } from './rows/settleDirections';
 import { detectAccount, type DetectedAccount } from './summary/detectAccount';
 import {
   findWrittenSummary,
@@ -29,9 +24,9 @@ import {
   readSummary,
   type StatementSummary,
 } from './summary/readSummary';
-import { findHeader } from './table/findHeader';
+import { listSummaryLines } from './summary/listSummaryLines';
 import type { Layout } from './table/readTable';
-import { resolveDate, type DateContext, type DateOrder, type DateParts } from './values/dateText';
+import { resolveDate, type DateOrder } from './values/dateText';
 
 /** The user's corrections to what the reader detects. */
 export interface ReadingChoices {
@@ -52,41 +47,13 @@ export interface Statement {
   balanceCheck: BalanceCheck;
 }
 
-/** A summary is within this many lines of the start or the end of a file, its rows aside. */
-const SUMMARY_LINE_COUNT = 200;
-
-function listSummaryLines({ lines }: StatementDocument, entries: readonly Entry[]): Line[] {
-  const rowLines = new Set(entries.map(({ line }) => line));
-  const lastRowIndex = lines.findLastIndex((line) => rowLines.has(line));
-  const exampleIndex = lines.findIndex(
-    (line, index) => index > lastRowIndex && EXAMPLE_HEADING.test(getLineText(line)),
-  );
-  return lines
-    .slice(0, exampleIndex < 0 ? lines.length : exampleIndex)
-    .filter((line, index) => !rowLines.has(line) && !findHeader(lines, index))
-    .filter((_, index, { length }) => Math.min(index, length - index) < SUMMARY_LINE_COUNT);
-}
-
-function createRowResolver(context: DateContext): (entry: Entry) => UndirectedRow | FailedRow {
-  const formatParts = (parts: DateParts) => Object.values(parts).filter(Boolean).join('/');
-  const resolve = memoize((parts: DateParts) => resolveDate(parts, context), {
-    getCacheKey: formatParts,
-  });
-  return ({ line, dateParts, amount: { magnitude, sign, marker }, details }) => {
-    const date = resolve(dateParts);
-    if (date) return { date, amount: magnitude, sign, marker, ...details };
-    const problem = (dateParts.year ?? context.latestDate) ? 'is not a date' : 'has no year';
-    return createFailedRow(line, `“${formatParts(dateParts)}” ${problem}`);
-  };
-}
-
 /** Reads the rows and the summary of any bank's statement. Throws UserError to refuse it. */
 export async function readStatement(
   document: StatementDocument,
   choices: ReadingChoices = {},
   options: WorkOptions = {},
 ): Promise<Statement> {
-  const { layout, entries, failedRows, openingBalance } = await collectEntries(
+  const { layout, entries, failedRows, openingBalance, headerPages } = await collectEntries(
     document,
     choices.columnMappings ?? {},
     scaleProgress(options, 0, 0.7),
@@ -102,9 +69,11 @@ export async function readStatement(
   });
   const order = choices.dateOrder ?? detectedOrder.order;
   const summary = getSummary(order);
-  const latestDate = summary.dueDate ?? summary.statementDate ?? summary.period?.end ?? null;
-  const resolveRow = createRowResolver({ order, latestDate });
-  const resolved = await mapInChunks(entries, resolveRow, scaleProgress(options, 0.7, 0.8));
+  const resolved = await resolveDates(
+    entries,
+    { order, summary, headerPages },
+    scaleProgress(options, 0.7, 0.8),
+  );
   const undirectedRows = sortOldestFirst(resolved.filter((row) => 'date' in row));
   await yieldToEventLoop(options, 0.9);
 

@@ -1,6 +1,6 @@
 import { MAX_CELL_LENGTH, MAX_COLUMN_COUNT } from '../limits';
 import { isAmountText } from '../values/amountText';
-import { isDateText } from '../values/dateText';
+import { isDateText, parseDateCell } from '../values/dateText';
 
 /** A horizontal extent: in column indexes for a grid, characters for plain text, points for a PDF. */
 export interface Span {
@@ -74,6 +74,12 @@ export function hasCellOfKind(line: Line, kind: Cell['kind']): boolean {
 
 export function hasDateAndAmount(line: Line): boolean {
   return hasCellOfKind(line, 'date') && hasCellOfKind(line, 'amount');
+}
+
+/** Whether `line` can be a row. Its date may be a plain number, or run into the next cell. */
+export function isRowCandidate(line: Line): boolean {
+  const dateCell = line.cells.find((cell) => parseDateCell(cell.text));
+  return !!dateCell && line.cells.some((cell) => cell !== dateCell && cell.kind === 'amount');
 }
 
 /** The distance in line heights: 1 for single spacing, Infinity across pages. */

@@ -4,7 +4,7 @@ import { yieldToEventLoop, type WorkOptions } from '../../../../model/progress';
 import { UserError } from '../../../../model/userError';
 import { REFUSALS } from '../../data/refusals';
 import { MAX_LINE_COUNT } from '../limits';
-import { hasDateAndAmount, type Line, type StatementDocument } from './document';
+import { hasDateAndAmount, isRowCandidate, type Line, type StatementDocument } from './document';
 import { splitDelimitedText } from './splitDelimitedText';
 import { splitFixedWidthText } from './splitFixedWidthText';
 
@@ -21,7 +21,8 @@ function splitText(textLines: readonly string[], delimiter: string | null): Iter
 function scoreDelimiter(sample: readonly string[], delimiter: string | null): number {
   const lines = [...splitText(sample, delimiter)].filter((line) => line.cells.length > 1);
   const wideLineCount = lines.filter((line) => line.cells.length > 2).length;
-  const score = lines.filter(hasDateAndAmount).length + wideLineCount / (sample.length + 1);
+  const rowCount = lines.filter(delimiter ? hasDateAndAmount : isRowCandidate).length;
+  const score = rowCount + wideLineCount / (sample.length + 1);
   // Tabs and padded fields split at runs of spaces too, but into the wrong columns.
   return delimiter ? score : score / 2;
 }

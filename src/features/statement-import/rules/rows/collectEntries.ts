@@ -17,6 +17,8 @@ export interface CollectedEntries {
   entries: Entry[];
   failedRows: FailedRow[];
   openingBalance: Paise | null;
+  /** The pages on which the header of `layout` is printed. */
+  headerPages: number[];
 }
 
 /** Whether a delimited file stops in the middle of a row. */
@@ -40,8 +42,8 @@ export async function collectEntries(
   mappings: ColumnMappings,
   options: WorkOptions,
 ): Promise<CollectedEntries> {
-  const tables = findTransactionTables(document.lines);
-  const readings: { layout: Layout; results: RecordResult[] }[] = [];
+  const tables = findTransactionTables(document);
+  const readings: { layout: Layout; page: number; results: RecordResult[] }[] = [];
   for (const [index, table] of tables.entries()) {
     const tableOptions = scaleProgress(options, index / tables.length, (index + 1) / tables.length);
     await yieldToEventLoop(tableOptions, 0);
@@ -52,7 +54,7 @@ export async function collectEntries(
       scaleProgress(tableOptions, 0, 0.5),
     );
     const results = await readEntries(records, document, scaleProgress(tableOptions, 0.5, 1));
-    readings.push({ layout, results });
+    readings.push({ layout, page: table.lines[0]?.page ?? 1, results });
   }
 
   const countEntries = ({ results }: (typeof readings)[number]) =>
@@ -72,5 +74,8 @@ export async function collectEntries(
   if (isTruncated(document, entries)) throw new UserError(REFUSALS.damaged);
   const openingBalance =
     results.find((result) => result.type === 'openingBalance')?.balance ?? null;
-  return { layout: main.layout, entries, failedRows, openingBalance };
+  const headerPages = readings
+    .filter(({ layout }) => layout.id === main.layout.id)
+    .map(({ page }) => page);
+  return { layout: main.layout, entries, failedRows, openingBalance, headerPages };
 }

@@ -1,14 +1,14 @@
 import { END_OF_TABLE, EXAMPLE_HEADING } from '../../data/wording';
-import { getLineText, hasCellOfKind, measureOverlap, type Line } from '../lines/document';
-import { parseDateCell } from '../values/dateText';
+import {
+  getLineText,
+  hasCellOfKind,
+  isRowCandidate,
+  measureOverlap,
+  type Line,
+} from '../lines/document';
+
 import { isMoneyRole, type Table } from './column';
 import { findHeader, findTitleRule, isOtherTableTitle } from './findHeader';
-
-/** Whether `line` can be a row. Its date may be a plain number, or run into the next cell. */
-export function isRowCandidate(line: Line): boolean {
-  const dateCell = line.cells.find((cell) => parseDateCell(cell.text));
-  return !!dateCell && line.cells.some((cell) => cell !== dateCell && cell.kind === 'amount');
-}
 
 /** Whether `line` holds the titles of a table of another kind, such as a summary. */
 function isOtherHeader(line: Line, table: Table): boolean {

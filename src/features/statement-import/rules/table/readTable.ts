@@ -1,12 +1,19 @@
 import { computeDigest } from '../../../../model/identifiers';
 import { mapInChunks, type WorkOptions } from '../../../../model/progress';
 import type { ColumnMappings, ColumnRole } from '../../../../model/settings/importSettings';
-import { hasCellOfKind, isGrid, type Line, type StatementDocument } from '../lines/document';
+import {
+  hasCellOfKind,
+  isGrid,
+  isRowCandidate,
+  type Line,
+  type StatementDocument,
+} from '../lines/document';
 import { addDateColumn, alignCells, splitJoinedCell, widenColumns } from './alignCells';
 import { findColumnIndex, type Column, type Table } from './column';
-import { findTables, isRowCandidate } from './findTables';
+import { findTables } from './findTables';
+import { findUntitledTables } from './findUntitledTables';
 import { groupRecords, isolateMarker, type Fields, type TableRecord } from './groupRecords';
-import { findUntitledColumns, inferRoles } from './inferColumns';
+import { inferRoles } from './inferRoles';
 import { createDescriptionRejoiner } from './rejoinDescriptions';
 
 /** The columns of a table, as the user sees and maps them. */
@@ -63,15 +70,13 @@ function createLineReader(table: Table, document: StatementDocument): (line: Lin
   };
 }
 
-export function findTransactionTables(lines: readonly Line[]): Table[] {
-  const titledTables = findTables(lines).filter((table) =>
+export function findTransactionTables(document: StatementDocument): Table[] {
+  const titledTables = findTables(document.lines).filter((table) =>
     findColumnIndex(table.columns, 'date') < 0
       ? table.lines.some(isRowCandidate)
       : table.lines.some((line) => hasCellOfKind(line, 'amount') || hasCellOfKind(line, 'date')),
   );
-  if (titledTables.length > 0) return titledTables;
-  const columns = findUntitledColumns(lines);
-  return columns.length > 0 ? findTables(lines, { columns, lines: [], hasHeader: false }) : [];
+  return titledTables.length > 0 ? titledTables : findUntitledTables(document);
 }
 
 export async function readTable(

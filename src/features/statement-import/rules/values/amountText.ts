@@ -9,7 +9,8 @@ export interface WrittenAmount {
 }
 
 // SBI Card marks an instalment M and a temporary credit T.
-const DEBIT_MARKER = /^\(?(?:dr?|db|m|debit(?:ed)?|withdrawal|paid|sent|expense)\.?\)?$/i;
+const DEBIT_MARKER =
+  /^\(?(?:dr?|db|m|debit(?:ed)?|withdrawal|paid|sent|expense|purchase|(?:monthly )?instal+ments?)\.?\)?$/i;
 const CREDIT_MARKER = /^\(?(?:cr?|t|credit(?:ed)?|deposit|received|refund|income)\.?\)?$/i;
 
 export function parseDirection(text: string): Direction | null {

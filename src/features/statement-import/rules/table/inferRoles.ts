@@ -1,7 +1,6 @@
-import { maxBy, sortBy, sumBy, uniq } from 'es-toolkit';
+import { maxBy, sumBy, uniq } from 'es-toolkit';
 
 import type { ColumnRole } from '../../../../model/settings/importSettings';
-import { hasDateAndAmount, measureOverlap, type Line } from '../lines/document';
 import { isAmountText, parseAmount, parseDirection } from '../values/amountText';
 import { isDateText } from '../values/dateText';
 import type { AlignedLine } from './alignCells';
@@ -13,26 +12,6 @@ const MIN_TYPED_SHARE = 0.6;
 interface SampledColumn extends Column {
   /** One text for each sampled row, empty ones included. */
   texts: string[];
-}
-
-/** For a file with no known header: a column wherever the cells of its rows line up. */
-export function findUntitledColumns(lines: readonly Line[]): Column[] {
-  const rowLines = lines.filter((line) => hasDateAndAmount(line) && line.cells.length > 2);
-  const columns: Column[] = [];
-  for (const { left, right } of sortBy(
-    rowLines.flatMap((line) => line.cells),
-    ['left'],
-  )) {
-    const last = columns.at(-1);
-    if (last && left < last.right) last.right = Math.max(last.right, right);
-    else columns.push({ title: '', left, right, role: 'ignored' });
-  }
-  const titles = lines[lines.findIndex((line) => line === rowLines[0]) - 1]?.cells ?? [];
-  if (titles.length < columns.length) return columns;
-  return columns.map((column) => ({
-    ...column,
-    title: titles.find((title) => measureOverlap(title, column) > 0)?.text ?? '',
-  }));
 }
 
 function holdsMostly({ texts }: SampledColumn, isOfType: (text: string) => boolean): boolean {
