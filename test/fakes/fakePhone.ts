@@ -90,6 +90,7 @@ export function createFakePhone({ sqlite, getBaseTime, storage, systemUi = {} }:
       fakeSms.controls.addInboxMessages([message]);
       if (fakeSms.shouldBroadcast(message)) await getBackgroundTasks().handleSms(message);
     },
+    postDueNotifications: fakeNotifications.postDueNotifications,
     getTime: clock.getNow,
     /** Changes the time as the phone's settings do: monotonic time is not affected. */
     setTime(instant: Instant) {

@@ -1,17 +1,9 @@
 import { sortedIndexBy } from 'es-toolkit/compat';
 
 import type { Sms } from '../../src/device/sms';
+import { parseSenderHeader } from '../../src/features/sms/rules/senders';
 import type { SmsMessage } from '../../src/model/smsMessage';
 import type { StateStore } from './stateStore';
-
-/** Mirrors the native check: "VM-HDFCBK-S" has the header "HDFCBK". */
-function extractHeader(sender: string): string {
-  return sender
-    .trim()
-    .toUpperCase()
-    .replace(/^[A-Z]{2}-/, '')
-    .replace(/-[STGP]$/, '');
-}
 
 export function createFakeSms(store: StateStore, hasPermission: () => boolean) {
   const settings = store.createState('sms', { isSupported: true, allowedHeaders: [] as string[] });
@@ -20,7 +12,8 @@ export function createFakeSms(store: StateStore, hasPermission: () => boolean) {
   let allowedHeaders = new Set(settings.get().allowedHeaders);
 
   const canReadMessages = () => settings.get().isSupported && hasPermission();
-  const hasAllowedSender = ({ sender }: SmsMessage) => allowedHeaders.has(extractHeader(sender));
+  const hasAllowedSender = ({ sender }: SmsMessage) =>
+    allowedHeaders.has(parseSenderHeader(sender) ?? '');
 
   const sms: Sms = {
     get isSupported() {
@@ -50,6 +43,7 @@ export function createFakeSms(store: StateStore, hasPermission: () => boolean) {
   const controls = {
     /** False plays an iPhone. */
     setSmsSupported: (isSupported: boolean) => settings.update({ isSupported }),
+    setAllowedHeaders: sms.setAllowedHeaders,
     getAllowedHeaders: () => settings.get().allowedHeaders,
     getInboxCount: () => inbox.get().messages.length,
     /** Adds messages with no broadcast, like those that arrived before the app was installed. */

@@ -3,6 +3,7 @@ import type { PermissionName, PermissionResult } from '../../src/device/permissi
 
 /** `fail` is one unrecognised fingerprint, after which the prompt stays open. */
 export type BiometricResponse = 'approve' | 'passcode' | 'fail' | 'cancel';
+export type PurchaseResponse = 'buy' | 'pending' | 'cancel';
 
 export interface ExportedFile {
   name: string;
@@ -10,13 +11,14 @@ export interface ExportedFile {
   text: string;
 }
 
-/** The system's dialogs, for a person to answer. A response queued by a test takes precedence. */
+/**
+ * The system's dialogs, for a person to answer. A response queued by a test takes precedence. With
+ * no response from either, a prompt is accepted.
+ */
 export interface SystemUi {
-  showPermissionPrompt?: (name: PermissionName) => Promise<PermissionResult>;
-  showBiometricPrompt?: (failureCount: number) => Promise<BiometricResponse>;
-  showPurchasePrompt?: (price: string) => Promise<PurchaseResponse>;
+  showPermissionPrompt?: (name: PermissionName) => Promise<PermissionResult | undefined>;
+  showBiometricPrompt?: (failureCount: number) => Promise<BiometricResponse | undefined>;
+  showPurchasePrompt?: (price: string) => Promise<PurchaseResponse | undefined>;
   showFilePicker?: () => Promise<PickedFile | null>;
   exportFile?: (file: ExportedFile) => void;
 }
-
-export type PurchaseResponse = 'buy' | 'pending' | 'cancel';

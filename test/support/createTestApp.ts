@@ -5,7 +5,9 @@ import type { AppContext } from '../../src/db/appContext';
 import type { Database } from '../../src/db/database';
 import type { Reader } from '../../src/db/reader';
 import { createSession, type Session } from '../../src/db/session';
+import { listAllowedHeaders } from '../../src/features/sms/rules/senders';
 import type { Instant } from '../../src/model/dates';
+import { DEFAULT_SMS_SETTINGS } from '../../src/model/settings/smsSettings';
 import { createNodePhone } from '../fakes/nodePhone';
 import { createTemporaryDirectory } from './temporaryDirectory';
 
@@ -27,6 +29,7 @@ export async function createTestApp({ startTime }: { startTime?: Instant } = {})
     return database;
   }
 
+  await phone.device.sms.setAllowedHeaders(listAllowedHeaders(DEFAULT_SMS_SETTINGS));
   await startSession();
   onTestFinished(() => session.close());
 

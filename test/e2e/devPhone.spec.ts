@@ -1,0 +1,15 @@
+import { getSettings, updateSettings } from '../../src/db/settings';
+import { expect, test } from '../support/browserTest';
+
+test('stored data survives a reload of the page', async ({ page, phone }) => {
+  await phone.runWrite(updateSettings, 'sms', { addedHeaders: ['MYBANK'] });
+  await page.reload();
+  expect(await phone.runQuery(getSettings, 'sms')).toMatchObject({ addedHeaders: ['MYBANK'] });
+});
+
+test('stored data survives closing the app', async ({ page, phone }) => {
+  await phone.runWrite(updateSettings, 'sms', { addedHeaders: ['MYBANK'] });
+  await phone.closeApp();
+  await page.getByRole('button', { name: 'Open the app' }).click();
+  expect(await phone.runQuery(getSettings, 'sms')).toMatchObject({ addedHeaders: ['MYBANK'] });
+});

@@ -1,0 +1,75 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { updateSettings } from '../../src/db/settings';
+import type { PermissionResult } from '../../src/device/permissions';
+import { listAllowedHeaders } from '../../src/features/sms/rules/senders';
+import type { Instant } from '../../src/model/dates';
+import { DEFAULT_SMS_SETTINGS } from '../../src/model/settings/smsSettings';
+import { DEFAULT_START_TIME } from '../fakes/fakeClock';
+import { createRemotePhone, type RemotePhone } from './remotePhone';
+
+interface PhoneOptions {
+  /** The clock stays at this instant until the test moves it. */
+  startTime: Instant;
+  /** The initial state of both permissions. */
+  initialPermission: PermissionResult;
+  isOnboarded: boolean;
+  isPro: boolean;
+  isAppOpen: boolean;
+}
+
+interface PhoneFixtures {
+  phone: RemotePhone;
+  /** Page errors, console errors and external requests. Any that remains fails the test. */
+  pageErrors: string[];
+}
+
+export const test = baseTest.extend<PhoneOptions & PhoneFixtures>({
+  startTime: [DEFAULT_START_TIME, { option: true }],
+  initialPermission: ['granted', { option: true }],
+  isOnboarded: [true, { option: true }],
+  isPro: [false, { option: true }],
+  isAppOpen: [true, { option: true }],
+
+  pageErrors: [
+    async ({ context }, provide) => {
+      const errors: string[] = [];
+      context.on('weberror', (webError) => errors.push(`page error: ${webError.error().stack}`));
+      context.on('console', (message) => {
+        if (message.type() === 'error') errors.push(`console error: ${message.text()}`);
+      });
+      context.on('request', (request) => {
+        const { hostname } = new URL(request.url());
+        // The hostname of a blob: or data: URL is empty.
+        if (!['localhost', ''].includes(hostname))
+          errors.push(`external request: ${request.url()}`);
+      });
+      await provide(errors);
+      expect(errors).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  phone: [
+    async ({ page, startTime, initialPermission, isOnboarded, isPro, isAppOpen }, provide) => {
+      await page.addInitScript((config) => (window.testConfig = config), { startTime });
+      await page.goto('/');
+      const phone = createRemotePhone(page);
+      await phone.setPermission('sms', initialPermission);
+      await phone.setPermission('notifications', initialPermission);
+      if (isOnboarded) {
+        await phone.runWrite(updateSettings<'onboarding'>, 'onboarding', { isComplete: true });
+        await phone.setAllowedHeaders(listAllowedHeaders(DEFAULT_SMS_SETTINGS));
+      }
+      if (isPro) {
+        await phone.completePurchase();
+        await phone.runWrite(updateSettings<'entitlement'>, 'entitlement', { isPro: true });
+      }
+      if (isAppOpen) await phone.openApp();
+      await provide(phone);
+    },
+    { auto: true },
+  ],
+});
+
+export { expect };
