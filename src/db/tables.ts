@@ -60,10 +60,15 @@ export const TABLES: Record<CollectionName, TableDefinition> = {
           'direction',
           'merchant',
           'reportedBalance',
+          'linkedId',
+          'chargeType',
+          'includedSurcharge',
         ],
       },
       byCategory: { columns: ['category', ...ORDER_COLUMNS, ...SPEND_COLUMNS, 'accountId'] },
-      byMerchant: { columns: ['merchant', ...ORDER_COLUMNS, ...SPEND_COLUMNS, 'accountId'] },
+      byMerchant: {
+        columns: ['merchant', ...ORDER_COLUMNS, ...SPEND_COLUMNS, 'accountId', 'direction'],
+      },
       byKind: { columns: ['kind', ...ORDER_COLUMNS, 'status', 'amount', 'accountId'] },
       byStatus: {
         columns: ['status', ...ORDER_COLUMNS, 'kind', 'amount', 'accountId', 'category'],
@@ -73,6 +78,10 @@ export const TABLES: Record<CollectionName, TableDefinition> = {
       byLink: { columns: ['linkedId'], where: 'linkedId IS NOT NULL' },
       bySourceDate: { columns: ['sourceDate'], where: 'sourceDate IS NOT NULL' },
       withBalance: { columns: ['accountId', 'date'], where: 'reportedBalance IS NOT NULL' },
+      withForeign: {
+        columns: ['accountId', 'date', 'id'],
+        where: "json_type(data, '$.foreign') = 'object'",
+      },
       withSurcharge: { columns: ['date'], where: 'includedSurcharge IS NOT NULL' },
     },
   },

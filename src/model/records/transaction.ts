@@ -71,8 +71,8 @@ export type AlertSource = typeof alertSourceSchema.infer;
 const rowSourceSchema = sourceBaseSchema.merge({
   type: "'row'",
   importId: 'string > 0',
-  /** Equal for the same row of the same account in any file. */
-  identity: 'string > 0',
+  /** The row's number among the rows of its file that are identical to it, from 0. */
+  ordinal: 'number.integer >= 0',
 });
 export type RowSource = typeof rowSourceSchema.infer;
 
@@ -127,8 +127,8 @@ export const transactionSchema = type({
   /** The other leg of a possible transfer or card payment, until the user answers. */
   suggestedLinkId: 'string | null',
   /**
-   * The date that the sources give. Set only while the account, amount or date differs from a
-   * source's, when a lookup by those columns would miss the transaction.
+   * The date that the sources give. Set only when a lookup by account, amount and date could miss
+   * the transaction: one of them differs from a source's, or the amount is foreign.
    */
   sourceDate: isoDateSchema.or('null'),
 });

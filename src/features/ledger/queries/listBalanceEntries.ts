@@ -2,6 +2,7 @@ import type { Reader } from '../../../db/reader';
 import { addDays, getStartOfDay, toLedgerDate, type IsoDate } from '../../../model/dates';
 import type { Account } from '../../../model/records/account';
 import type { BalanceEntry } from '../rules/balance';
+import { listAccounts } from './listAccounts';
 
 const BALANCE_NOTICES = "FROM notices WHERE kind = 'balance' AND accountId = ?";
 
@@ -31,6 +32,25 @@ async function findLatestReportDate(
   return dates.sort().at(-1);
 }
 
+/** An ATM withdrawal has no second leg. It counts toward the user's first cash account. */
+async function listWithdrawals(
+  reader: Reader,
+  account: Account,
+  startDate: IsoDate,
+): Promise<BalanceEntry[]> {
+  const accounts = account.type === 'cash' ? await listAccounts(reader) : [];
+  if (accounts.find(({ type, isArchived }) => type === 'cash' && !isArchived)?.id !== account.id)
+    return [];
+  return reader.selectRows(
+    `SELECT date, occurredAt, NULL AS reportedBalance,
+            iif(direction = 'debit', 1, -1) * coalesce(amount, 0) AS change
+     FROM transactions INDEXED BY transactions_byCategory
+     WHERE category = 'cash' AND date >= ? AND kind = 'transfer' AND accountId != ?
+       AND status != 'discarded'`,
+    [startDate, account.id],
+  );
+}
+
 /** The account's entries from `lookbackDays` before its latest reported figure. */
 export async function listBalanceEntries(
   reader: Reader,
@@ -54,6 +74,7 @@ export async function listBalanceEntries(
   );
   return [
     ...transactions,
+    ...(await listWithdrawals(reader, account, startDate)),
     ...notices.map((notice) => ({ ...notice, date: toLedgerDate(notice.occurredAt) })),
   ];
 }

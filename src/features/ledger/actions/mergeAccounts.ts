@@ -1,0 +1,52 @@
+import type { AppContext } from '../../../db/appContext';
+import type { Writer } from '../../../db/writer';
+import type { Account } from '../../../model/records/account';
+import { UserError } from '../../../model/userError';
+import { getRequiredAccount } from '../queries/getRequiredRecords';
+import { loadEditDraft } from '../queries/loadEditDraft';
+import { planAccountMerge } from '../rules/reconcile/planAccountMerge';
+import { applyChanges } from './applyChanges';
+import { replaceIdInRecords } from './replaceIdInRecords';
+
+/** One card has one set of terms, so the source's go unless the target is a card without any. */
+async function removeSurplusCardTerms(
+  writer: Writer,
+  source: Account,
+  target: Account,
+): Promise<void> {
+  if (target.type === 'card' && !(await writer.getById('cards', target.id))) return;
+  await writer.removeRecords('cards', [source.id]);
+  for (const name of ['rewardRules', 'pointsLots'] as const) {
+    const records = await writer.selectRecords(name, 'WHERE cardId = ?', [source.id]);
+    await writer.removeRecords(
+      name,
+      records.map(({ id }) => id),
+    );
+  }
+}
+
+/** Moves everything of the source account to the target, and removes the source. */
+export function mergeAccounts(
+  { database }: AppContext,
+  { sourceId, targetId }: { sourceId: string; targetId: string },
+): Promise<{ duplicateCount: number }> {
+  return database.write(async (writer) => {
+    if (sourceId === targetId) throw new UserError('Choose two different accounts.');
+    const source = await getRequiredAccount(writer, sourceId);
+    const target = await getRequiredAccount(writer, targetId);
+    const transactions = await writer.selectRecords('transactions', 'WHERE instr(data, ?)', [
+      sourceId,
+    ]);
+    const draft = await loadEditDraft(writer, transactions, transactions);
+    const survivingIds = planAccountMerge(draft, transactions, { source, target });
+
+    await applyChanges(writer, draft.getChanges());
+    await writer.removeRecords('accounts', [sourceId]);
+    await removeSurplusCardTerms(writer, source, target);
+    await replaceIdInRecords(writer, { oldId: sourceId, newId: targetId });
+    for (const [oldId, newId] of survivingIds) {
+      await replaceIdInRecords(writer, { oldId, newId }, ['bills', 'billPeriods', 'feeFlags']);
+    }
+    return { duplicateCount: survivingIds.size };
+  });
+}

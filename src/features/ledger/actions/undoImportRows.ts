@@ -1,0 +1,24 @@
+import type { Writer } from '../../../db/writer';
+import { loadEditDraft } from '../queries/loadEditDraft';
+import { listSourcesWithout, removeImport } from '../rules/reconcile/removeImport';
+import { applyChanges } from './applyChanges';
+
+/** Removes the transactions that an import created, and restores those that it filled in. */
+export async function undoImportRows(
+  writer: Writer,
+  { importId, accountId }: { importId: string; accountId: string },
+): Promise<void> {
+  const affected = await writer.selectRecords(
+    'transactions',
+    `WHERE rowid IN (SELECT rowid FROM transactions WHERE accountId = ?
+                     UNION ALL SELECT rowid FROM transactions WHERE sourceDate IS NOT NULL)
+       AND instr(data, ?)`,
+    [accountId, `"importId":${JSON.stringify(importId)}`],
+  );
+  const remaining = affected.filter(
+    (transaction) => listSourcesWithout(transaction, importId).length > 0,
+  );
+  const draft = await loadEditDraft(writer, affected, remaining);
+  removeImport(draft, affected, importId);
+  await applyChanges(writer, draft.getChanges());
+}

@@ -1,0 +1,67 @@
+import type { Transaction } from '../../../../model/records/transaction';
+import { isDifferentMerchant } from '../../../merchants/rules/isSameMerchant';
+import { rankAlertMatch } from './compareAlerts';
+import { rankRowMatch } from './compareRow';
+import { hasSharedAccount, sortByProximity } from './comparisons';
+import type { LedgerDraft } from './ledgerDraft';
+import { listMatchingAmounts } from './postedAmounts';
+
+export interface DuplicateMatch {
+  candidate: Transaction;
+  existing: Transaction;
+  /** Lower is better. */
+  rank: number;
+}
+
+function listAlerts({ sources }: Transaction) {
+  return sources.filter((source) => source.type === 'alert');
+}
+
+function findRow({ sources }: Transaction) {
+  return sources.find((source) => source.type === 'row');
+}
+
+function rankDuplicate(candidate: Transaction, existing: Transaction): number | null {
+  const [alert] = listAlerts(candidate);
+  const existingAlerts = listAlerts(existing);
+  if (alert && existingAlerts.length > 0) return rankAlertMatch(alert, existingAlerts);
+
+  const row = findRow(candidate);
+  if (row) return rankRowMatch(row, candidate, existing);
+  const existingRow = findRow(existing);
+  if (existingRow) return rankRowMatch(existingRow, existing, candidate);
+
+  const isAlertOfManualEntry =
+    (alert !== undefined || existingAlerts.length > 0) &&
+    candidate.date === existing.date &&
+    candidate.amount === existing.amount &&
+    !isDifferentMerchant(candidate.description, existing.description);
+  return isAlertOfManualEntry ? Number.MAX_SAFE_INTEGER : null;
+}
+
+/** The transactions of `draft` that can be the same payment as `candidate`, nearest first. */
+export function findDuplicates(draft: LedgerDraft, candidate: Transaction): DuplicateMatch[] {
+  const [source] = candidate.sources;
+  if (!source) return [];
+  const nearby = draft
+    .listNearby(candidate.direction, listMatchingAmounts(source), source.date)
+    .filter((existing) => hasSharedAccount(existing, source));
+  return sortByProximity(nearby, candidate).flatMap((existing) => {
+    const rank = rankDuplicate(candidate, existing);
+    return rank === null ? [] : { candidate, existing, rank };
+  });
+}
+
+/** Pairs candidates with transactions one to one, best rank first. Keyed by candidate id. */
+export function assignDuplicates(matches: readonly DuplicateMatch[]): Map<string, Transaction> {
+  const assigned = new Map<string, Transaction>();
+  const claimedIds = new Set<string>();
+  for (const { candidate, existing } of [...matches].sort(
+    (first, second) => first.rank - second.rank,
+  )) {
+    if (assigned.has(candidate.id) || claimedIds.has(existing.id)) continue;
+    assigned.set(candidate.id, existing);
+    claimedIds.add(existing.id);
+  }
+  return assigned;
+}

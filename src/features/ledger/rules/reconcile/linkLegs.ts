@@ -1,0 +1,139 @@
+import type { Account } from '../../../../model/records/account';
+import type { Transaction, TransactionKind } from '../../../../model/records/transaction';
+import { identifyMerchant } from '../../../merchants/rules/identifyMerchant';
+import { applyUnlessEdited } from '../applyEdits';
+import { hasDigits } from '../findFittingAccounts';
+import { hasSharedReference, isWithinDays, sortByProximity } from './comparisons';
+import type { LedgerDraft } from './ledgerDraft';
+
+const LEG_WINDOW_DAYS = 4;
+const SUGGESTED_TRANSFER_WINDOW_DAYS = 1;
+const LEG_KINDS: readonly TransactionKind[] = ['purchase', 'income', 'transfer', 'cardPayment'];
+
+interface Leg {
+  transaction: Transaction;
+  account: Account;
+}
+
+function listCounterpartyDigits({ sources }: Transaction): string[] {
+  return sources.flatMap((source) =>
+    source.type === 'alert' ? (source.counterpartyDigits ?? []) : [],
+  );
+}
+
+function namesAccount({ transaction }: Leg, { account }: Leg): boolean {
+  return listCounterpartyDigits(transaction).some((digits) => hasDigits(account, digits));
+}
+
+function isOpenLeg({ linkedId, status, kind, channel, editedFields }: Transaction): boolean {
+  const isDecided =
+    editedFields.includes('linkedId') ||
+    (editedFields.includes('kind') && (kind === 'purchase' || kind === 'income'));
+  return (
+    linkedId === null &&
+    status !== 'discarded' &&
+    channel !== 'atm' &&
+    LEG_KINDS.includes(kind) &&
+    !isDecided
+  );
+}
+
+function canPayCard({ kind, description }: Transaction): boolean {
+  if (kind === 'cardPayment') return true;
+  const { name, role } = identifyMerchant(description);
+  return name === '' || role === 'cardIssuer' || role === 'billPaymentApp';
+}
+
+function rateLegs(debit: Leg, credit: Leg): 'certain' | 'possible' | null {
+  const isCardPayment = credit.account.type === 'card';
+  if (debit.account.id === credit.account.id) return null;
+  if (isCardPayment && credit.transaction.kind !== 'cardPayment') return null;
+  if (hasSharedReference(debit.transaction, credit.transaction)) return 'certain';
+  if (namesAccount(debit, credit) || namesAccount(credit, debit)) return 'certain';
+  if (debit.account.type === 'card') return null;
+  if (isCardPayment) return canPayCard(debit.transaction) ? 'certain' : 'possible';
+  const isClose = isWithinDays(
+    debit.transaction.date,
+    credit.transaction.date,
+    SUGGESTED_TRANSFER_WINDOW_DAYS,
+  );
+  return isClose && debit.transaction.kind !== 'cardPayment' ? 'possible' : null;
+}
+
+function isReversed(draft: LedgerDraft, { id, amount, date }: Transaction): boolean {
+  return draft
+    .listNearby('credit', [amount ?? 'foreign'], date)
+    .some(({ linkedId }) => linkedId === id);
+}
+
+function listOtherLegs(draft: LedgerDraft, leg: Leg) {
+  const { direction, amount, date } = leg.transaction;
+  const others = draft
+    .listNearby(direction === 'debit' ? 'credit' : 'debit', amount === null ? [] : [amount], date)
+    .filter(
+      (other) =>
+        other.amount === amount &&
+        isOpenLeg(other) &&
+        isWithinDays(other.date, date, LEG_WINDOW_DAYS),
+    );
+  return sortByProximity(others, leg.transaction).flatMap((transaction) => {
+    const account = draft.findAccount(transaction.accountId);
+    if (!account || isReversed(draft, transaction)) return [];
+    const [debit, credit] =
+      direction === 'debit' ? [leg, { transaction, account }] : [{ transaction, account }, leg];
+    return { transaction, rating: rateLegs(debit, credit), kind: getTransferKind(credit.account) };
+  });
+}
+
+/** The kind of both legs when money moves to `destination` from another of the user's accounts. */
+export function getTransferKind(destination: Account): 'cardPayment' | 'transfer' {
+  return destination.type === 'card' ? 'cardPayment' : 'transfer';
+}
+
+/** The other bank may send no alert, so one leg that names the user's other account suffices. */
+function markNamedTransfer(draft: LedgerDraft, { transaction, account }: Leg): void {
+  const [digits] = listCounterpartyDigits(transaction);
+  const named = draft.accounts.find(
+    (other) => other !== account && digits?.length === 4 && other.digits.includes(digits),
+  );
+  if (!named) return;
+  const kind = getTransferKind(transaction.direction === 'debit' ? named : account);
+  draft.putTransaction(applyUnlessEdited(transaction, { kind }));
+}
+
+function setLeg(
+  draft: LedgerDraft,
+  transaction: Transaction,
+  link: Pick<Transaction, 'kind' | 'linkedId'>,
+): void {
+  draft.putTransaction(applyUnlessEdited(transaction, { ...link, suggestedLinkId: null }));
+}
+
+/** Pairs `transaction` with the other leg of its transfer or card payment, or suggests one. */
+export function linkLegs(draft: LedgerDraft, transaction: Transaction): void {
+  const account = draft.findAccount(transaction.accountId);
+  if (!account || !isOpenLeg(transaction)) return;
+  const otherLegs = listOtherLegs(draft, { transaction, account });
+
+  const certain = otherLegs.filter(({ rating }) => rating === 'certain');
+  const match =
+    certain.find((other) => hasSharedReference(other.transaction, transaction)) ?? certain[0];
+  if (match) {
+    for (const { suggestedLinkId } of [transaction, match.transaction]) {
+      const suggested = draft.findTransaction(suggestedLinkId);
+      if (suggested) draft.putTransaction({ ...suggested, suggestedLinkId: null });
+    }
+    setLeg(draft, transaction, { kind: match.kind, linkedId: match.transaction.id });
+    setLeg(draft, match.transaction, { kind: match.kind, linkedId: transaction.id });
+    return;
+  }
+
+  const possible = otherLegs.find(
+    (other) => other.rating === 'possible' && other.transaction.suggestedLinkId === null,
+  );
+  if (possible && transaction.suggestedLinkId === null) {
+    draft.putTransaction({ ...transaction, suggestedLinkId: possible.transaction.id });
+    draft.putTransaction({ ...possible.transaction, suggestedLinkId: transaction.id });
+  }
+  markNamedTransfer(draft, { transaction: draft.getTransaction(transaction.id), account });
+}

@@ -1,0 +1,60 @@
+import { isEqual, union } from 'es-toolkit';
+
+import type { AccountHint } from '../../../../model/alert';
+import type { Instant } from '../../../../model/dates';
+import { getIssuer } from '../../../../model/issuers';
+import type { Account } from '../../../../model/records/account';
+import { createAccount, formatAccountName } from '../createAccount';
+import { findFittingAccounts } from '../findFittingAccounts';
+import type { LedgerDraft } from './ledgerDraft';
+
+function getDefaultName({ type, issuerId, digits }: Account): string {
+  return formatAccountName({ type, issuerId, digits: digits[0] });
+}
+
+/** Adds `digits` to the account. A longer mask replaces the shorter one that it ends with. */
+export function addDigits(
+  account: Account,
+  { digits, isDebitCard }: Pick<AccountHint, 'digits' | 'isDebitCard'>,
+): Account {
+  if (digits === null || account.digits.some((known) => known.endsWith(digits))) return account;
+  const extend = (masks: string[]) =>
+    masks.map((known) => (digits.endsWith(known) ? digits : known));
+  const debitCardDigits = union(extend(account.debitCardDigits), isDebitCard ? [digits] : []);
+  const ownDigits = union(extend(account.digits), [digits]).filter(
+    (known) => !debitCardDigits.includes(known),
+  );
+  return { ...account, digits: [...ownDigits, ...debitCardDigits], debitCardDigits };
+}
+
+function learnFromHint(account: Account, hint: AccountHint): Account {
+  const learned = {
+    ...addDigits(account, hint),
+    issuerId: account.issuerId ?? hint.issuerId,
+    type: hint.type ?? account.type,
+    isTypeAssumed: account.isTypeAssumed && hint.type === null,
+  };
+  if (isEqual(learned, account)) return account;
+  return account.name === getDefaultName(account)
+    ? { ...learned, name: getDefaultName(learned) }
+    : learned;
+}
+
+/** Returns the ids of the accounts that `hint` fits, and creates the account when none does. */
+export function resolveAccount(
+  draft: LedgerDraft,
+  hint: AccountHint,
+  seenAt: Instant,
+): [string, ...string[]] {
+  const [first, ...others] = findFittingAccounts(draft.accounts, hint);
+  if (first && others.length > 0) return [first.id, ...others.map(({ id }) => id)];
+
+  const { issuerId } = hint;
+  const known = first ?? {
+    ...createAccount({ type: getIssuer(issuerId)?.kind ?? 'bank', issuerId }, seenAt),
+    isTypeAssumed: true,
+  };
+  const account = learnFromHint(known, hint);
+  if (account !== first) draft.putAccount(account);
+  return [account.id];
+}
