@@ -1,3 +1,41 @@
+import { type } from 'arktype';
+
+import { getToday } from '../../src/device/clock';
+import { addBill } from '../../src/features/bills/actions/billActions';
+import { getBillsOverview } from '../../src/features/bills/queries/getBillsOverview';
+import { DEFAULT_TOLERANCE_PCT } from '../../src/features/bills/rules/expectedAmount';
+import { createMonthlySchedule } from '../../src/features/bills/rules/schedule';
+import { getMonth } from '../../src/model/dates';
+import { paiseSchema } from '../../src/model/money';
+import { billTypeSchema } from '../../src/model/records/bill';
 import type { ReplayPlugin } from './replayPlugin';
 
-export const billsPlugin: ReplayPlugin = { eventHandlers: {} };
+const billEventSchema = type({
+  '+': 'delete',
+  provider: 'string > 0',
+  type: billTypeSchema.default('other'),
+  consumerNo: "string = ''",
+  dueDay: '1 <= number.integer <= 31',
+  expectedAmount: paiseSchema,
+  tolerancePct: type.number.default(DEFAULT_TOLERANCE_PCT),
+});
+
+export const billsPlugin: ReplayPlugin = {
+  eventHandlers: {
+    async bill(context, payload) {
+      const { dueDay, ...fields } = billEventSchema.assert(payload);
+      const schedule = createMonthlySchedule(dueDay, getToday(context.device.clock));
+      await addBill(context, { ...fields, schedule, nickname: '', accountId: null });
+    },
+  },
+  async getSummary(reader, today) {
+    const { agenda, radar } = await getBillsOverview(reader, today);
+    const statuses = [...agenda.settled, ...agenda.open]
+      .filter(({ period }) => getMonth(period.dueDate) === getMonth(today))
+      .map(({ bill, period }) => [bill.consumerNo, period.status] as const);
+    return {
+      billStatus: Object.fromEntries(statuses),
+      radar: radar.flatMap(({ payments }) => payments.map(({ amount }) => amount)),
+    };
+  },
+};

@@ -27,7 +27,7 @@ export function isDueSoon(dueDate: IsoDate, today: IsoDate): boolean {
   return dueDate <= addDays(today, DUE_SOON_DAYS);
 }
 
-export function listEntries(bills: readonly ResolvedBill[]): AgendaEntry[] {
+function listEntries(bills: readonly ResolvedBill[]): AgendaEntry[] {
   const entries = bills
     .filter(({ bill }) => bill.active)
     .flatMap(({ bill, periods }) => periods.map((period) => ({ bill, period })));
@@ -58,21 +58,15 @@ export function buildAgenda(bills: readonly ResolvedBill[], today: IsoDate): Age
   };
 }
 
-/** The periods of the provider's other bills that could trade payments with `period`. */
+/** The periods of `siblings`, in the same month, that could trade payments with `period`. */
 export function listSwapCandidates(
-  bills: readonly ResolvedBill[],
   period: ResolvedPeriod,
+  siblings: readonly ResolvedBill[],
 ): AgendaEntry[] {
-  const providerKey = bills.find(({ bill }) => bill.id === period.billId)?.providerKey;
   if (!period.payment) return [];
-  return bills
-    .filter((other) => other.providerKey === providerKey && other.bill.id !== period.billId)
-    .flatMap(({ bill, periods }) => {
-      const sameMonthPeriod = periods.find(
-        ({ dueDate }) => getMonth(dueDate) === getMonth(period.dueDate),
-      );
-      const isAvailable =
-        sameMonthPeriod && (sameMonthPeriod.payment !== null || isUnpaid(sameMonthPeriod));
-      return isAvailable ? { bill, period: sameMonthPeriod } : [];
-    });
+  return listEntries(siblings).filter(
+    ({ period: other }) =>
+      getMonth(other.dueDate) === getMonth(period.dueDate) &&
+      (other.payment !== null || isUnpaid(other)),
+  );
 }

@@ -48,6 +48,13 @@ function createPeriod(timeline: Timeline, scheduledDate: IsoDate): Period {
   };
 }
 
+/** An early recharge is queued behind the running plan. A late one starts when it is paid. */
+export function getPlanEnd(schedule: Schedule, period: Period): IsoDate {
+  const { scheduledDate } = period;
+  const paidDate = getPaidDate(period) ?? scheduledDate;
+  return addIntervals(schedule, paidDate > scheduledDate ? paidDate : scheduledDate, 1);
+}
+
 /** Null while a prepaid plan awaits its recharge: missed recharges do not pile up. */
 function getNextScheduledDate({
   bill: { schedule },
@@ -60,10 +67,7 @@ function getNextScheduledDate({
   if (schedule.unit === 'month' || scheduledDate < schedule.firstDueDate) {
     return addIntervals(schedule, scheduledDate, 1);
   }
-  if (period.isTracked && !isSettled(period)) return null;
-  // An early recharge is queued behind the running plan. A late one starts when it is paid.
-  const paidDate = getPaidDate(period) ?? scheduledDate;
-  return addIntervals(schedule, paidDate > scheduledDate ? paidDate : scheduledDate, 1);
+  return period.isTracked && !isSettled(period) ? null : getPlanEnd(schedule, period);
 }
 
 /** Appends periods until `isComplete` accepts the last one. */

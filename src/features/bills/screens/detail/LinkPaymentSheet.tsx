@@ -1,0 +1,46 @@
+import { useDatabaseQuery } from '../../../../hooks/useDatabaseQuery';
+import { formatDate } from '../../../../model/dateFormats';
+import { Amount } from '../../../../ui/Amount';
+import { EmptyState } from '../../../../ui/EmptyState';
+import { QueryResult } from '../../../../ui/QueryResult';
+import { Row } from '../../../../ui/Row';
+import { Sheet } from '../../../../ui/Sheet';
+import { linkPayment } from '../../actions/periodActions';
+import { listLinkablePayments } from '../../queries/listLinkablePayments';
+import type { ResolvedPeriod } from '../../rules/resolveBill';
+import { useBillAction } from '../useBillAction';
+
+export function LinkPaymentSheet({
+  period,
+  onClose,
+}: {
+  period: ResolvedPeriod;
+  onClose: () => void;
+}) {
+  const query = useDatabaseQuery(listLinkablePayments, period.dueDate, period.amount);
+  const link = useBillAction(linkPayment, 'Payment linked', onClose);
+  return (
+    <Sheet isOpen title="Which payment was it?" onClose={onClose}>
+      <QueryResult query={query}>
+        {(payments) =>
+          payments.length === 0 ? (
+            <EmptyState
+              icon="magnify"
+              message="There is no payment near this due date. Add or import it first, or choose Paid elsewhere."
+            />
+          ) : (
+            payments.map(({ id, merchant, date, amount }) => (
+              <Row
+                key={id}
+                title={merchant || 'Unnamed payee'}
+                subtitle={formatDate(date)}
+                trailing={amount === null ? null : <Amount value={amount} />}
+                onPress={() => link.run(period, id)}
+              />
+            ))
+          )
+        }
+      </QueryResult>
+    </Sheet>
+  );
+}
