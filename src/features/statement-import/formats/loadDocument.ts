@@ -15,6 +15,7 @@ const ZIP_SIGNATURE = 'PK\x03\x04';
 const XLS_SIGNATURE = '\xd0\xcf\x11\xe0';
 /** JPEG, PNG, GIF, WebP and HEIC. */
 const IMAGE_SIGNATURE = /^(?:\xff\xd8\xff|\x89PNG|GIF8|RIFF[^]{4}WEBP|[^]{4}ftyp)/;
+const BINARY_CONTENT = /\0[^\0]*\0/;
 /** An HTML or XML table, which some banks name .xls. */
 const MARKUP_TABLE = /<table[\s>]/i;
 
@@ -37,7 +38,8 @@ export async function loadDocument(
 
   const text = legacyHookDecode(bytes);
   if (text.trim() === '') throw new UserError(REFUSALS.empty);
-  if (text.slice(0, SIGNATURE_BYTE_COUNT).includes('\0')) throw new UserError(REFUSALS.unsupported);
+  if (BINARY_CONTENT.test(text.slice(0, SIGNATURE_BYTE_COUNT)))
+    throw new UserError(REFUSALS.unsupported);
   const isMarkup = text.trimStart().startsWith('<') && MARKUP_TABLE.test(text);
   return isMarkup ? loadSpreadsheet(text.trimStart(), options) : parseTextDocument(text, options);
 }

@@ -48,7 +48,8 @@ export function createCell(rawText: string, left: number, right: number): Cell |
   const text = rawText
     .trim()
     .slice(0, MAX_CELL_LENGTH)
-    .replace(/^'|[\u200b-\u200f]/g, '')
+    .normalize('NFKC')
+    .replace(/^'|[\0\u200b\u200e\u200f]/g, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/\s+/g, ' ');
   if (PLACEHOLDER.test(text)) return null;

@@ -1,4 +1,4 @@
-import { maxBy, sumBy, uniq } from 'es-toolkit';
+import { maxBy, sumBy } from 'es-toolkit';
 
 import type { ColumnRole } from '../../../../model/settings/importSettings';
 import { isAmountText, parseAmount, parseDirection } from '../values/amountText';
@@ -21,15 +21,27 @@ function holdsMostly({ texts }: SampledColumn, isOfType: (text: string) => boole
 
 /** A column of Dr and Cr has many titles, and may belong to the amount or to the balance. */
 function assignDirectionRoles(columns: SampledColumn[]): void {
-  for (const [index, column] of columns.entries()) {
-    if (column.role === 'description' || column.role === 'status') continue;
-    if (!holdsMostly(column, (text) => parseDirection(text) !== null)) continue;
-    const isDirectionKnown = columns.some(({ role }) => role === 'direction' || role === 'debit');
-    const isConstant = uniq(column.texts).every((text) => parseDirection(text) === 'credit');
-    const isAfterBalance = columns[index - 1]?.role === 'balance';
-    if (isAfterBalance && (isDirectionKnown || isConstant)) column.role = 'balanceDirection';
-    else column.role = isDirectionKnown ? 'ignored' : 'direction';
-  }
+  const markerColumns = columns.filter(
+    (column) =>
+      column.role !== 'description' &&
+      column.role !== 'status' &&
+      holdsMostly(column, (text) => parseDirection(text) !== null),
+  );
+  for (const column of markerColumns) column.role = 'ignored';
+  const hasDebitColumn = findColumnIndex(columns, 'debit') >= 0;
+  const isAlwaysCredit = ({ texts }: SampledColumn) =>
+    texts.every((text) => parseDirection(text) === 'credit');
+
+  const hasSpareMarker = markerColumns.length > 1 || hasDebitColumn;
+  const afterBalance = markerColumns.find(
+    (column) => columns[columns.indexOf(column) - 1]?.role === 'balance',
+  );
+  const ofBalance = hasSpareMarker
+    ? (markerColumns.findLast(isAlwaysCredit) ?? afterBalance)
+    : markerColumns.find((column) => column === afterBalance && isAlwaysCredit(column));
+  const ofAmount = markerColumns.find((column) => column !== ofBalance);
+  if (ofBalance) ofBalance.role = 'balanceDirection';
+  if (ofAmount && !hasDebitColumn) ofAmount.role = 'direction';
 }
 
 /** Whether each row has an amount in exactly one of the two columns. */
@@ -75,6 +87,6 @@ export function inferRoles(
   );
   assignDirectionRoles(sampled);
   if (!sampled.some(({ role }) => isAmountRole(role))) assignMoneyRoles(sampled);
-  assignIfMissing('description', maxBy(listUnassigned(), countLetters));
+  assignIfMissing('description', maxBy(listUnassigned().filter(countLetters), countLetters));
   return sampled.map(({ role }) => role);
 }

@@ -11,7 +11,7 @@ export interface WrittenAmount {
 // SBI Card marks an instalment M and a temporary credit T.
 const DEBIT_MARKER =
   /^\(?(?:dr?|db|m|debit(?:ed)?|withdrawal|paid|sent|expense|purchase|(?:monthly )?instal+ments?)\.?\)?$/i;
-const CREDIT_MARKER = /^\(?(?:cr?|t|credit(?:ed)?|deposit|received|refund|income)\.?\)?$/i;
+const CREDIT_MARKER = /^\(?(?:cr?|t|credit(?:ed)?|deposit|received|refund|reversal|income)\.?\)?$/i;
 
 export function parseDirection(text: string): Direction | null {
   if (DEBIT_MARKER.test(text)) return 'debit';
@@ -19,7 +19,7 @@ export function parseDirection(text: string): Direction | null {
 }
 
 // PDF fonts map ₹ to a backtick, C or r. A legacy encoding turns it into ? or â‚¹.
-const CURRENCY = '(?:₹|rs\\.?|inr|[`cr?\\ufffd]|â‚¹)';
+const CURRENCY = '(?:₹|rs\\.?|inr|[`cr?\\ufffd]|â‚1)';
 const AMOUNT = new RegExp(
   String.raw`^(?:([dc]r)\.? ?)?([-+(])? ?${CURRENCY}? ?([-+(])? ?(\.?\d[\d.,' ]{0,24}?) ?(?:₹|inr|rs\.?|/-)?([-+)])? ?(\(?[a-z]{1,6}\.?\)?)?$`,
   'i',
