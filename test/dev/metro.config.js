@@ -2,18 +2,16 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+const repositoryRoot = path.resolve(__dirname, '../..');
 const config = getDefaultConfig(__dirname);
-config.watchFolders = [path.resolve(__dirname, '../..')];
+config.watchFolders = [repositoryRoot];
 // In a browser, expo-sqlite loads SQLite as WebAssembly.
 config.resolver.assetExts.push('wasm');
 
-// The URL of expo-sqlite's worker starts with /../../node_modules, and a browser drops the dots.
-// Metro serves the repository root as watch folder 1, after this directory.
+// A worker or a dynamic import has a URL only when its file is below the server root.
+config.server.unstable_serverRoot = repositoryRoot;
 const { rewriteRequestUrl } = config.server;
 config.server.rewriteRequestUrl = (url) =>
-  rewriteRequestUrl(url).replace(
-    /(?:\/\.\.)*(\/node_modules\/[^?]+\.bundle\?)/,
-    '/[metro-watchFolders]/1$1',
-  );
+  rewriteRequestUrl(url).replace(/(?:\/test\/dev)?\/index\.ts\.bundle/, '/test/dev/index.ts.bundle');
 
 module.exports = config;
