@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 
 import { EmptyState } from './EmptyState';
 import { Block } from './layout';
@@ -10,42 +10,64 @@ import { Sheet } from './Sheet';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 9;
 
-interface OptionListProps<Value> {
+interface OptionSheetProps<Value> {
+  title: string;
+  isOpen: boolean;
+  onClose: () => void;
   options: readonly Option<Value>[];
   selectedValues: readonly Value[];
   /** Shows checkboxes, and keeps the sheet open after a press. */
   isMultiple?: boolean;
   onSelect: (value: Value) => void;
-}
-
-interface OptionSheetProps<Value> extends OptionListProps<Value> {
-  title: string;
-  isOpen: boolean;
-  onClose: () => void;
   footer?: ReactNode;
 }
 
-function OptionList<Value extends string>({
+/** A sheet of options, with a search box when there are many. */
+export function OptionSheet<Value extends string>({
   options,
   selectedValues,
   isMultiple,
   onSelect,
-}: OptionListProps<Value>) {
-  return options.map(({ value, ...option }) => (
-    <OptionRow
-      key={value}
-      {...option}
-      role={isMultiple ? 'checkbox' : 'radio'}
-      isChecked={selectedValues.includes(value)}
-      onPress={() => onSelect(value)}
-    />
-  ));
+  ...sheetProps
+}: OptionSheetProps<Value>) {
+  const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
+
+  function selectValue(value: Value) {
+    if (!isMultiple) sheetProps.onClose();
+    onSelect(value);
+  }
+
+  function renderOption({ value, ...option }: Option<Value>) {
+    return (
+      <OptionRow
+        {...option}
+        role={isMultiple ? 'checkbox' : 'radio'}
+        isChecked={selectedValues.includes(value)}
+        onPress={() => selectValue(value)}
+      />
+    );
+  }
+
+  return (
+    <Sheet {...sheetProps} isScrollable={!isSearchable}>
+      {isSearchable ? (
+        <SearchableList options={options} renderOption={renderOption} />
+      ) : (
+        options.map((option) => <Fragment key={option.value}>{renderOption(option)}</Fragment>)
+      )}
+    </Sheet>
+  );
 }
 
-function SearchableOptionList<Value extends string>({
+interface SearchableListProps<Value> {
+  options: readonly Option<Value>[];
+  renderOption: (option: Option<Value>) => ReactElement;
+}
+
+function SearchableList<Value extends string>({
   options,
-  ...listProps
-}: OptionListProps<Value>) {
+  renderOption,
+}: SearchableListProps<Value>) {
   const [searchText, setSearchText] = useState('');
   const searchTerm = searchText.trim().toLowerCase();
   const matches = options.filter(({ label, description = '' }) =>
@@ -56,42 +78,17 @@ function SearchableOptionList<Value extends string>({
       <Block>
         <SearchInput label="Search" value={searchText} onChange={setSearchText} />
       </Block>
-      <ScrollView keyboardShouldPersistTaps="handled">
-        <OptionList {...listProps} options={matches} />
-        {matches.length === 0 ? (
+      <FlashList
+        // A new search starts at the top of its results.
+        key={searchTerm}
+        data={matches}
+        keyExtractor={({ value }) => value}
+        renderItem={({ item }) => renderOption(item)}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
           <EmptyState icon="magnify" message="Nothing matches. Try fewer letters." />
-        ) : null}
-      </ScrollView>
+        }
+      />
     </>
-  );
-}
-
-/** A sheet of options, with a search box when there are many. */
-export function OptionSheet<Value extends string>({
-  title,
-  isOpen,
-  onClose,
-  footer,
-  onSelect,
-  ...listProps
-}: OptionSheetProps<Value>) {
-  const isSearchable = listProps.options.length >= MIN_SEARCHABLE_OPTION_COUNT;
-  const List = isSearchable ? SearchableOptionList : OptionList;
-
-  function selectValue(value: Value) {
-    if (!listProps.isMultiple) onClose();
-    onSelect(value);
-  }
-
-  return (
-    <Sheet
-      title={title}
-      isOpen={isOpen}
-      onClose={onClose}
-      isScrollable={!isSearchable}
-      footer={footer}
-    >
-      <List {...listProps} onSelect={selectValue} />
-    </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { formatCount } from '../../../model/money';
+import { formatQuantity } from '../../../model/text';
 import { Amount } from '../../../ui/Amount';
 import { Row } from '../../../ui/Row';
 import { formatShare, type SpendEntry } from '../rules/spendShares';
@@ -14,7 +14,7 @@ interface SpendEntryRowProps {
 
 export function SpendEntryRow({ entry, ...rowProps }: SpendEntryRowProps) {
   const { name, icon, amount, count, share } = entry;
-  const countText = `${formatCount(count)} ${count === 1 ? 'transaction' : 'transactions'}`;
+  const countText = formatQuantity(count, 'transaction');
   return (
     <Row
       {...rowProps}
