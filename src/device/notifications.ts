@@ -1,21 +1,7 @@
 import type { Instant } from '../model/dates';
+import type { AppNotification } from '../model/notification';
 
-export interface NotificationAction {
-  id: string;
-  title: string;
-  opensApp: boolean;
-}
-
-export interface AppNotification {
-  /** Showing a notification with the id of a visible one replaces it silently. */
-  id: string;
-  channel: 'transactions' | 'reminders';
-  title: string;
-  body: string;
-  /** Android shows at most three. */
-  actions: NotificationAction[];
-  data: Record<string, string>;
-}
+export type { AppNotification };
 
 export interface ScheduledNotification extends AppNotification {
   showAt: Instant;

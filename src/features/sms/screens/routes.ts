@@ -1,4 +1,8 @@
 import type { RouteTable } from '../../../hooks/navigation';
+import { InboxScanScreen } from './InboxScanScreen';
+import { PasteMessageScreen } from './PasteMessageScreen';
+import { SenderAllowlistScreen } from './SenderAllowlistScreen';
+import { UnreadAlertsScreen } from './UnreadAlertsScreen';
 
 declare module '../../../hooks/navigation' {
   interface RouteParams {
@@ -9,4 +13,9 @@ declare module '../../../hooks/navigation' {
   }
 }
 
-export const SMS_ROUTES: RouteTable = {};
+export const SMS_ROUTES: RouteTable = {
+  InboxScan: InboxScanScreen,
+  PasteMessage: PasteMessageScreen,
+  SenderAllowlist: SenderAllowlistScreen,
+  UnreadAlerts: UnreadAlertsScreen,
+};

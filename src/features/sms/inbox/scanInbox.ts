@@ -1,0 +1,51 @@
+import type { AppContext } from '../../../db/appContext';
+import type { Writer } from '../../../db/writer';
+import { DAY_MS, type Instant } from '../../../model/dates';
+import { yieldToEventLoop } from '../../../model/progress';
+import { smsMessageSchema, type SmsMessage } from '../../../model/smsMessage';
+import { recordAlerts } from '../../ledger/actions/recordAlerts';
+import { getAllowedHeaders } from '../capture/captureConfig';
+import { captureAlert } from '../rules/captureAlert';
+
+/** A scan starts this long before the previous one ended, for messages that were held back. */
+export const SCAN_OVERLAP_MS = 3 * DAY_MS;
+
+const ROWS_PER_PAGE = 500;
+
+interface InboxScan {
+  since: Instant;
+  until: Instant;
+  status: 'pending' | 'saved';
+  includesMessage?: (message: SmsMessage) => boolean;
+  signal?: AbortSignal;
+  /** Runs inside the write of each page, so that a stored position is never ahead of its rows. */
+  onPage?: (writer: Writer, scannedUntil: Instant, createdCount: number) => Promise<void>;
+}
+
+/** Records the inbox's alerts, one commit for each page. Returns the count of new transactions. */
+export async function scanInbox(
+  { database, device }: AppContext,
+  scan: InboxScan,
+): Promise<number> {
+  const { since, until, status, includesMessage = () => true, signal, onPage } = scan;
+  await device.sms.setAllowedHeaders(await database.read(getAllowedHeaders));
+  let createdCount = 0;
+  let cursor: string | null = null;
+  do {
+    const page = await device.sms.queryInbox({ since, until, cursor, limit: ROWS_PER_PAGE });
+    cursor = page.nextCursor;
+    const messages = page.messages.filter(
+      (message) => smsMessageSchema.allows(message) && includesMessage(message),
+    );
+    const lastMessage = messages.at(-1);
+    if (!lastMessage) continue;
+    const alerts = messages.map(captureAlert).filter((alert) => alert !== null);
+    await yieldToEventLoop({ signal }, 0);
+    await database.write(async (writer) => {
+      const outcomes = await recordAlerts(writer, alerts, { status });
+      createdCount += outcomes.filter(({ result }) => result === 'created').length;
+      await onPage?.(writer, lastMessage.receivedAt, createdCount);
+    });
+  } while (cursor !== null);
+  return createdCount;
+}
