@@ -1,4 +1,5 @@
 import type { RouteTable } from '../../../hooks/navigation';
+import { LockSettingsScreen } from './LockSettingsScreen';
 
 declare module '../../../hooks/navigation' {
   interface RouteParams {
@@ -6,4 +7,4 @@ declare module '../../../hooks/navigation' {
   }
 }
 
-export const LOCK_ROUTES: RouteTable = {};
+export const LOCK_ROUTES: RouteTable = { LockSettings: LockSettingsScreen };
