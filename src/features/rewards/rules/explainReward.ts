@@ -7,7 +7,7 @@ import type { Purchase } from './purchase';
 import type { Reward } from './rewardEngine';
 import type { RewardedTransaction } from './rewardHistory';
 import { calculateQuantity } from './rewardRate';
-import { CHANNEL_PHRASES, formatQuantity, formatRate, listCategoryNames } from './rewardText';
+import { CHANNEL_PHRASES, formatRewardQuantity, formatRate, listCategoryNames } from './rewardText';
 
 function describeMatchedScope(rule: RuleDefinition, purchase: Purchase, categoryName: string) {
   if (rule.merchants.includes(purchase.merchant)) return `at ${purchase.merchant}`;
@@ -42,7 +42,7 @@ export function explainCap({ match }: Reward): string | null {
   const balance = match ? findTightestCap(match) : undefined;
   if (!balance) return null;
   const { cap, remaining } = balance;
-  if (remaining > 0) return `${formatQuantity(cap.unit, remaining)} left under the cap`;
+  if (remaining > 0) return `${formatRewardQuantity(cap.unit, remaining)} left under the cap`;
   return cap.mode === 'hard'
     ? 'the cap is used up'
     : 'the cap is used up, so the base rate applies';
@@ -54,7 +54,8 @@ export function explainTransactionReward(
   categories: readonly Category[],
 ): string {
   const { match, earning } = reward;
-  const phrases = earning.points === 0 ? [] : [formatQuantity('points', Math.abs(earning.points))];
+  const phrases =
+    earning.points === 0 ? [] : [formatRewardQuantity('points', Math.abs(earning.points))];
   if (transaction.kind === 'refund') {
     phrases.push(reward.value < 0 ? 'Taken back with the refund' : 'Nothing to take back');
   } else {

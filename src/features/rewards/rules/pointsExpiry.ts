@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit';
 
-import type { IsoDate } from '../../../model/dates';
+import { countDaysBetween, type IsoDate } from '../../../model/dates';
 import { toPaise, type Paise } from '../../../model/money';
 import { sumPoints, type Lot } from './pointsLots';
 import { formatPoints } from './rewardText';
@@ -29,4 +29,8 @@ export function groupByExpiry(lots: readonly Lot[], pointValue: number): PointsE
 export function describeExpiry({ points, isEstimate }: PointsExpiry): string {
   const verb = points === 1 ? 'expires' : 'expire';
   return `${isEstimate ? 'About ' : ''}${formatPoints(points)} ${verb}`;
+}
+
+export function isExpiringSoon({ expiresOn }: PointsExpiry, today: IsoDate): boolean {
+  return countDaysBetween(today, expiresOn) <= EXPIRY_WARNING_DAYS;
 }

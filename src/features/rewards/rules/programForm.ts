@@ -11,6 +11,7 @@ import { toPaise } from '../../../model/money';
 import { rewardCapSchema } from '../../../model/records/rewardCap';
 import type { RewardProgram } from '../../../model/records/rewardProgram';
 import { rewardKindSchema } from '../../../model/records/rewardRule';
+import { formatPointValue } from './rewardText';
 
 export const programFormSchema = type({
   // Typed in rupees, and stored in paise with two decimals.
@@ -43,7 +44,7 @@ export type ProgramFormOutput = typeof programFormSchema.infer;
 
 export function toProgramFormValues(program: RewardProgram): ProgramFormValues {
   return {
-    pointValue: String(Math.round(program.pointValue * 100) / 10_000),
+    pointValue: formatPointValue(program.pointValue),
     pointValidityMonths: String(program.pointValidityMonths ?? ''),
     excludedCategories: program.excludedCategories,
     excludedMerchants: program.excludedMerchants,

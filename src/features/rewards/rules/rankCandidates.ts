@@ -26,6 +26,7 @@ export interface CandidateCard {
 export interface RankedCard {
   cardId: string;
   cardName: string;
+  hasRules: boolean;
   /** The reward's value less any forex markup. Null when the card cannot be ranked. */
   value: Paise | null;
   /** For example "5% online; ₹320 left under the cap". */
@@ -47,10 +48,11 @@ function quoteCandidate(
   const unranked = {
     cardId: card.id,
     cardName: getCardLabel(card),
+    hasRules: card.rules.length > 0,
     value: null,
     progressLines: [],
   };
-  if (card.rules.length === 0) return { ...unranked, reason: 'Rewards not set up yet' };
+  if (!unranked.hasRules) return { ...unranked, reason: 'Rewards not set up yet' };
   if (!canPayWith(card, purchase)) return { ...unranked, reason: 'Does not work on UPI' };
 
   const reward = engine.quotePurchase(purchase);

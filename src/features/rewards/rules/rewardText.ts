@@ -31,9 +31,14 @@ export function formatPoints(points: number): string {
 }
 
 /** `hundredths` is a non-negative number of paise or centipoints. */
-export function formatQuantity(unit: RewardCap['unit'], hundredths: number): string {
+export function formatRewardQuantity(unit: RewardCap['unit'], hundredths: number): string {
   if (unit === 'points') return formatPoints(hundredths / CENTIPOINTS_PER_POINT);
   return formatRupees(toPaise(hundredths)) + (unit === 'spend' ? ' of spend' : '');
+}
+
+/** "0.25", "0.50" or "1": the rupees that a point of `pointValue` paise is worth. */
+export function formatPointValue(pointValue: number): string {
+  return (pointValue / 100).toFixed(4).replace(/\.0000$|0{1,2}$/, '');
 }
 
 /** "5%" or "5 points per ₹150" */
@@ -44,14 +49,14 @@ export function formatRate({ kind, rate, blockSize }: RuleDefinition): string {
 
 /** "Up to ₹1,000 a month" */
 export function describeCap({ unit, limit, period, mode }: RewardCap): string {
-  const text = `${formatQuantity(unit, limit)} ${PERIOD_PHRASES[period]}`;
+  const text = `${formatRewardQuantity(unit, limit)} ${PERIOD_PHRASES[period]}`;
   if (mode === 'bonusOnly') return `Bonus up to ${text}`;
   return mode === 'hard' ? `Up to ${text}` : `Up to ${text}, then the base rate`;
 }
 
 /** "a bonus of ₹1,000" */
 export function describeMilestoneBonus({ kind, quantity }: Milestone): string {
-  return `a bonus of ${formatQuantity(kind, quantity)}`;
+  return `a bonus of ${formatRewardQuantity(kind, quantity)}`;
 }
 
 export function listCategoryNames(
@@ -61,12 +66,15 @@ export function listCategoryNames(
   return categories.filter(({ id }) => categoryIds.includes(id)).map(({ name }) => name);
 }
 
-/** "Dining, Swiggy", "Any spend online" or "Base rate" */
+/** "on Dining, Grocery", "at Swiggy online" or "base rate" */
 export function describeScope(rule: RuleDefinition, categories: readonly Category[]): string {
-  const names = [...listCategoryNames(rule.categories, categories), ...rule.merchants].join(', ');
-  if (names === '' && rule.categories.length > 0) return 'A deleted category';
-  if (rule.channel === null) return names || 'Base rate';
-  return `${names || 'Any spend'} ${CHANNEL_PHRASES[rule.channel]}`;
+  const categoryNames = listCategoryNames(rule.categories, categories).join(', ');
+  const targets = [
+    rule.categories.length > 0 ? `on ${categoryNames || 'a deleted category'}` : null,
+    rule.merchants.length > 0 ? `at ${rule.merchants.join(', ')}` : null,
+  ].filter((phrase) => phrase !== null);
+  const channel = rule.channel ? CHANNEL_PHRASES[rule.channel] : '';
+  return `${targets.join(' and ')} ${channel}`.trim() || 'base rate';
 }
 
 /** The amounts and dates that limit `rule`, one phrase each. */
@@ -78,4 +86,14 @@ export function describeBounds(rule: RuleDefinition): string[] {
     validFrom === null ? null : `From ${formatDate(validFrom)}`,
     validUntil === null ? null : `Until ${formatDate(validUntil)}`,
   ].filter((phrase) => phrase !== null);
+}
+
+export function describeRule(
+  rule: RuleDefinition,
+  categories: readonly Category[],
+): { title: string; subtitle: string } {
+  return {
+    title: `${formatRate(rule)} ${describeScope(rule, categories)}`,
+    subtitle: [...(rule.cap ? [describeCap(rule.cap)] : []), ...describeBounds(rule)].join(' · '),
+  };
 }

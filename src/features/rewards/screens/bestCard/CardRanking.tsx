@@ -1,0 +1,70 @@
+import { View } from 'react-native';
+
+import { useAppNavigation } from '../../../../hooks/navigation';
+import { formatRupees, type Paise } from '../../../../model/money';
+import { Amount } from '../../../../ui/Amount';
+import { Headline } from '../../../../ui/Headline';
+import { Row } from '../../../../ui/Row';
+import { Text } from '../../../../ui/Text';
+import type { RankedCard } from '../../rules/rankCandidates';
+
+function RankedCardRow({ rankedCard, isBest }: { rankedCard: RankedCard; isBest: boolean }) {
+  const navigation = useAppNavigation();
+  const { cardId, cardName, value, reason, progressLines } = rankedCard;
+  return (
+    <Row
+      title={cardName}
+      subtitle={reason}
+      trailing={
+        value === null ? undefined : (
+          <Amount value={value} tone={isBest && value > 0 ? 'moneyIn' : 'ink'} />
+        )
+      }
+      onPress={() =>
+        navigation.navigate(rankedCard.hasRules ? 'CardDetail' : 'CardCatalogue', { cardId })
+      }
+    >
+      {progressLines.length > 0 ? (
+        <View>
+          {progressLines.map((line) => (
+            <Text key={line} variant="detail" tone="accent">
+              {line}
+            </Text>
+          ))}
+        </View>
+      ) : null}
+    </Row>
+  );
+}
+
+export function CardRanking({
+  ranking,
+  amount,
+}: {
+  ranking: readonly RankedCard[];
+  amount: Paise;
+}) {
+  const [best] = ranking;
+  return (
+    <>
+      {best && best.value !== null ? (
+        <View aria-live="polite">
+          <Headline
+            label={best.value === 0 ? 'No card gains on this purchase' : `Use ${best.cardName}`}
+            value={best.value}
+            isRounded={false}
+            tone={best.value > 0 ? 'moneyIn' : 'ink'}
+            caption={`Estimated ${best.value < 0 ? 'cost' : 'reward'} on ${formatRupees(amount)}`}
+          />
+        </View>
+      ) : null}
+      <View role="list" aria-label="Cards, best first">
+        {ranking.map((rankedCard) => (
+          <View key={rankedCard.cardId} role="listitem">
+            <RankedCardRow rankedCard={rankedCard} isBest={rankedCard === best} />
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { formatDate } from '../../../../model/dateFormats';
+import { Banner } from '../../../../ui/Banner';
+import { CATALOGUE_CREDIT } from '../../data/cardCatalogue';
+import type { CatalogueEntry } from '../../data/catalogueEntry';
+import { LinkRow } from './LinkRow';
+
+/** What the estimate for a catalogue card omits, and where its terms come from. */
+export function EntryNotes({ entry }: { entry: CatalogueEntry }) {
+  const lacksPointValue =
+    !entry.pointValuesByUse && entry.rules.some(({ kind }) => kind === 'points');
+  const notes = [
+    entry.omissions,
+    lacksPointValue ? 'The bank publishes no value for a point, so set your own.' : undefined,
+  ].filter((note) => note !== undefined);
+  return (
+    <>
+      {notes.length > 0 ? <Banner message={notes.join(' ')} /> : null}
+      <LinkRow
+        title={`The bank’s terms, as of ${formatDate(entry.checkedOn)}`}
+        url={entry.sourceUrl}
+      />
+      <LinkRow title={CATALOGUE_CREDIT.text} url={CATALOGUE_CREDIT.url} />
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import { useAppNavigation } from '../../../../hooks/navigation';
+import { Row } from '../../../../ui/Row';
+
+export function MissedRewardsRow() {
+  const navigation = useAppNavigation();
+  return (
+    <Row
+      icon="swap-horizontal"
+      title="Rewards missed this month"
+      subtitle="Purchases where another card paid more"
+      onPress={() => navigation.navigate('MissedRewards')}
+    />
+  );
+}
