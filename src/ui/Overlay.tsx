@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 
+import { ContentVisibilityContext, PrivacyCover } from './PrivacyCover';
 import { BACKDROP_COLOR } from './theme/tokens';
 
 interface OverlayProps {
@@ -15,8 +16,11 @@ interface OverlayProps {
  * of its parent and confines a screen reader on Android.
  */
 export function Overlay({ label, onClose, children }: OverlayProps) {
+  const contentVisibility = use(ContentVisibilityContext);
   return (
     <Modal
+      // A Modal is a window of its own, and would show above the lock screen.
+      visible={contentVisibility !== 'hidden'}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -26,6 +30,7 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
     >
       <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.backdrop} />
       {children}
+      <PrivacyCover />
     </Modal>
   );
 }

@@ -1,11 +1,12 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { DatePickerModal, enGB, registerTranslation } from 'react-native-paper-dates';
 
 import { formatDateInput, parseTypedDate } from '../../model/typedDates';
 import { IconButton } from '../IconButton';
+import { ContentVisibilityContext } from '../PrivacyCover';
 import { TextField } from './TextField';
 import { useField, type FieldProps } from './useField';
 
@@ -17,6 +18,7 @@ registerTranslation(LOCALE, enGB);
 export function DateField<Values extends FieldValues, Output>(props: FieldProps<Values, Output>) {
   const { value, onChange } = useField(props, '');
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const contentVisibility = use(ContentVisibilityContext);
   const typedDate = parseTypedDate(value);
 
   // The calendar works with dates in the phone's own time zone.
@@ -42,7 +44,7 @@ export function DateField<Values extends FieldValues, Output>(props: FieldProps<
       />
       {isCalendarOpen ? (
         <DatePickerModal
-          visible
+          visible={contentVisibility !== 'hidden'}
           mode="single"
           locale={LOCALE}
           label={props.label}
