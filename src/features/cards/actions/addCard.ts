@@ -3,11 +3,13 @@ import type { Reader } from '../../../db/reader';
 import { toLedgerDate, type Instant } from '../../../model/dates';
 import type { Account } from '../../../model/records/account';
 import { UserError } from '../../../model/userError';
+import { applyChanges } from '../../ledger/actions/applyChanges';
 import { listAccounts } from '../../ledger/queries/listAccounts';
+import { loadLedgerDraft } from '../../ledger/queries/loadLedgerDraft';
 import { createAccount } from '../../ledger/rules/createAccount';
 import type { NewCard } from '../rules/cardInputs';
 import { createUserStatement } from '../rules/createUserStatement';
-import { getPreviousStatementDate } from '../rules/statementSchedule';
+import { getPreviousStatementDate } from '../rules/statementDates';
 import { updateCard } from './updateCard';
 
 /** Adding a deleted card again restores its account, and with it its transactions. */
@@ -30,7 +32,9 @@ export function addCard({ database, device }: AppContext, newCard: NewCard): Pro
   const isLastBillPaid = lastBillStatus === 'paid';
   return database.write(async (writer) => {
     const account = await prepareAccount(writer, newCard, now);
-    await writer.upsertRecords('accounts', [account]);
+    const draft = await loadLedgerDraft(writer, []);
+    draft.putAccount(account);
+    await applyChanges(writer, draft.getChanges());
     const paidStatementDates = isLastBillPaid ? [statementDate] : [];
     await updateCard(writer, account.id, { ...terms, paidStatementDates });
     if (!isLastBillPaid) {

@@ -1,6 +1,6 @@
 import type { AppContext } from '../../../db/appContext';
 import type { IsoDate } from '../../../model/dates';
-import { isSameStatement } from '../rules/statementSchedule';
+import { isSameStatement } from '../rules/statementDates';
 import { getCardRecord, updateCard } from './updateCard';
 
 export interface StatementMark {

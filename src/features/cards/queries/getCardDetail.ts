@@ -26,12 +26,8 @@ export async function getCardDetail(
       attachDues(reader, partner, today),
     ),
   );
-  const summary = await summarizeCard(
-    reader,
-    await attachDues(reader, card, today),
-    partners,
-    today,
-  );
+  const cardWithDues = await attachDues(reader, card, today, { statements: 'lastYear' });
+  const summary = await summarizeCard(reader, cardWithDues, partners, today);
   const previousYearEnd = summary.waiver && addDays(summary.waiver.cardYear.start, -1);
   return {
     ...summary,

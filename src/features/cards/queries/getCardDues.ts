@@ -1,14 +1,19 @@
 import type { Reader } from '../../../db/reader';
-import { addMonthsToDate, type DateRange, type IsoDate } from '../../../model/dates';
+import { addMonthsToDate, getStartOfDay, type DateRange, type IsoDate } from '../../../model/dates';
 import { translateFilter } from '../../ledger/queries/translateFilter';
 import type { DailyTotal } from '../rules/dailyTotals';
 import { calculateDues, type CardDues } from '../rules/dues';
 import { getPeriodRange } from '../rules/periods';
 import type { ResolvedCard } from '../rules/resolveCard';
+import { findHistoryCutoff } from '../rules/statementSchedule';
 import { listStatementNotices } from './listStatementNotices';
 
 const HISTORY_MONTH_COUNT = 12;
 const MAX_NOTICES_PER_STATEMENT = 6;
+
+export interface DuesOptions {
+  statements: 'recent' | 'lastYear';
+}
 
 function listDailyTotals(reader: Reader, accountId: string, dateRange: DateRange) {
   const { sql, params } = translateFilter({ accountId, dateRange });
@@ -30,17 +35,26 @@ async function hasTransactions(reader: Reader, accountId: string): Promise<boole
   return (await reader.selectRows(`SELECT date ${sql} LIMIT 1`, params)).length > 0;
 }
 
+/** With the default `statements`, the result lists only as many as the status depends on. */
 export async function getCardDues(
   reader: Reader,
   card: ResolvedCard,
   today: IsoDate,
+  { statements }: DuesOptions = { statements: 'recent' },
 ): Promise<CardDues> {
-  const { start } = getPeriodRange('cycle', addMonthsToDate(today, -HISTORY_MONTH_COUNT), card);
-  const range = { start, end: today };
   const noticeCount = HISTORY_MONTH_COUNT * MAX_NOTICES_PER_STATEMENT;
   const notices = await listStatementNotices(reader, card.id, noticeCount);
-  const dailyTotals = await listDailyTotals(reader, card.id, range);
-  const hasActivity =
-    notices.some(({ origin }) => origin !== 'user') || (await hasTransactions(reader, card.id));
-  return calculateDues({ card, range, notices, dailyTotals, hasActivity });
+  const firstCycle = getPeriodRange('cycle', addMonthsToDate(today, -HISTORY_MONTH_COUNT), card);
+  const cutoffDate = statements === 'recent' ? findHistoryCutoff(card, notices, today) : null;
+  const start = cutoffDate && cutoffDate > firstCycle.start ? cutoffDate : firstCycle.start;
+  const range = { start, end: today };
+  const startTime = getStartOfDay(start);
+  return calculateDues({
+    card,
+    range,
+    notices: notices.filter(({ observedAt }) => observedAt >= startTime),
+    dailyTotals: await listDailyTotals(reader, card.id, range),
+    hasActivity:
+      notices.some(({ origin }) => origin !== 'user') || (await hasTransactions(reader, card.id)),
+  });
 }

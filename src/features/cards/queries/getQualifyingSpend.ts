@@ -1,7 +1,7 @@
 import type { Reader } from '../../../db/reader';
 import type { CategoryId } from '../../../model/categories';
 import type { DateRange, IsoDate } from '../../../model/dates';
-import type { Paise } from '../../../model/money';
+import { toPaise, type Paise } from '../../../model/money';
 import { translateFilter } from '../../ledger/queries/translateFilter';
 import { calculateSpend, sumSpend, type SpendItem } from '../../ledger/rules/spend';
 
@@ -36,12 +36,18 @@ export async function getQualifyingSpend(
   );
 }
 
-/** The signed parts of `getQualifyingSpend`, oldest first. A date may occur twice. */
-export async function listQualifyingSpend(reader: Reader, filter: QualifyingSpendFilter) {
+/** The running total of `getQualifyingSpend` at the end of each date that has any. */
+export async function listRunningSpend(reader: Reader, filter: QualifyingSpendFilter) {
   const { sql, params } = translateQualifyingFilter(filter);
   const rows = await reader.selectRows<SpendItem & { date: IsoDate }>(
     `SELECT date, kind, sum(amount) AS amount ${sql} GROUP BY date, kind ORDER BY date`,
     params,
   );
-  return rows.map((row) => ({ date: row.date, amount: calculateSpend(row) }));
+  const totalsByDate = new Map<IsoDate, Paise>();
+  let runningTotal = 0;
+  for (const row of rows) {
+    runningTotal += calculateSpend(row);
+    totalsByDate.set(row.date, toPaise(runningTotal));
+  }
+  return [...totalsByDate].map(([date, total]) => ({ date, total }));
 }

@@ -5,7 +5,7 @@ import type { IsoDate } from '../../../model/dates';
 import type { CardDues } from '../rules/dues';
 import type { ResolvedCard } from '../rules/resolveCard';
 import { findPaymentHint, type PaymentHint } from './findPaymentHint';
-import { getCardDues } from './getCardDues';
+import { getCardDues, type DuesOptions } from './getCardDues';
 import { listCards } from './listCards';
 
 export interface CardWithDues extends ResolvedCard {
@@ -17,8 +17,9 @@ export async function attachDues(
   reader: Reader,
   card: ResolvedCard,
   today: IsoDate,
+  options?: DuesOptions,
 ): Promise<CardWithDues> {
-  const dues = await getCardDues(reader, card, today);
+  const dues = await getCardDues(reader, card, today, options);
   return { ...card, dues, paymentHint: await findPaymentHint(reader, dues) };
 }
 

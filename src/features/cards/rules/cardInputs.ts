@@ -11,6 +11,7 @@ import {
   optionalPercentInput,
 } from '../../../model/inputs';
 
+export const UNLISTED_ISSUER = 'unlisted';
 const STATEMENT_DAY_RANGE = { min: 1, max: 31 };
 
 const limitInput = optionalAmountInput.narrow(
@@ -24,7 +25,9 @@ const billingFields = {
 };
 
 export const newCardInput = type({
-  issuerId: createTextInput({ requiredMessage: 'Choose the bank' }),
+  issuerId: createTextInput({ requiredMessage: 'Choose the bank' }).pipe((id) =>
+    id === UNLISTED_ISSUER ? null : id,
+  ),
   digits: createTextInput().narrow(
     (text, context) => /^\d{4}$/.test(text) || context.reject({ message: 'Enter four digits' }),
   ),
@@ -70,4 +73,11 @@ export const chargesInput = type({
   dccMarkupPercent: optionalPercentInput,
   fuelWaiver: fuelWaiverInput,
   grievanceEmail: optionalEmailInput,
+});
+
+/** Unlike a transaction, a bill may be zero. */
+export const statementTotalInput = type({
+  total: optionalAmountInput.narrow(
+    (total, context) => total !== null || context.reject({ message: 'Enter an amount' }),
+  ),
 });

@@ -1,11 +1,12 @@
 import { formatDayAndMonth } from '../../../model/dateFormats';
 import { addDays, type IsoDate } from '../../../model/dates';
-import { formatRupees, formatWholeRupees } from '../../../model/money';
+import { formatRupees } from '../../../model/money';
 import type { Reminder } from '../../../model/reminder';
 import type { CardDues } from './dues';
-import { getCardYear } from './periods';
+import { getRenewalDate } from './periods';
 import type { ResolvedCard } from './resolveCard';
 import { isAmountOwed, type Statement } from './settlement';
+import { formatStatementTotal } from './statementText';
 import { isFreeCard } from './waiver';
 
 const DUE_REMINDER_DAYS = 3;
@@ -16,9 +17,8 @@ const ALREADY_PAID_NOTE = 'Ignore this if you have paid.';
 
 type ReminderContent = Omit<Reminder, 'route'>;
 
-function describeTotal({ total, isEstimate }: Statement): string {
-  if (total === null) return '';
-  return `The bill was ${isEstimate ? `about ${formatWholeRupees(total)}` : formatRupees(total)}. `;
+function describeTotal(statement: Statement): string {
+  return statement.total === null ? '' : `The bill was ${formatStatementTotal(statement)}. `;
 }
 
 function listStatementReminders(
@@ -41,7 +41,7 @@ function listStatementReminders(
 
 function listRenewalReminders(card: ResolvedCard, today: IsoDate): ReminderContent[] {
   if (!card.anniversary || isFreeCard(card)) return [];
-  const renewalDate = addDays(getCardYear(today, card.anniversary).end, 1);
+  const renewalDate = getRenewalDate(today, card.anniversary);
   const feeText = card.annualFee ? ` of ${formatRupees(card.annualFee)} plus GST` : '';
   return [
     {

@@ -1,8 +1,8 @@
 import { addDays, countDaysBetween, type DateRange, type IsoDate } from '../../../model/dates';
-import { toPaise, ZERO_PAISE, type Paise } from '../../../model/money';
+import { toPaise, type Paise } from '../../../model/money';
 import { settleStatements, type Statement } from './settlement';
 import { closeStatements, estimateTotal, type CardHistory } from './statements';
-import { getOpenCycle } from './statementSchedule';
+import { getOpenCycle } from './statementDates';
 
 const DUE_SOON_DAYS = 7;
 
@@ -12,8 +12,8 @@ export interface CardDues {
   status: DueStatus;
   /** The unsettled statement that gives the card its status. Null when the status is `clear`. */
   dueStatement: Statement | null;
-  /** What is left to pay of all closed statements. Null when unknown. */
-  billedAmount: Paise | null;
+  /** The newest unsettled statement. Its total includes the unpaid rest of `dueStatement`. */
+  payableStatement: Statement | null;
   /** The debits less refunds and cashback since the last statement. */
   unbilledAmount: Paise;
   /** Billed and unbilled together, after payments. Null when unknown. */
@@ -40,10 +40,13 @@ function getStatus(
   return { status: dueStatement.dueDate < today ? 'pastDue' : 'due', dueStatement };
 }
 
-/** The newest unsettled statement with a known total already includes the rest of older ones. */
-function getBilledAmount(statements: readonly Statement[], dueStatement: Statement): Paise | null {
-  const payableStatements = statements.slice(0, statements.indexOf(dueStatement) + 1);
-  return payableStatements.find(({ remainingAmount }) => remainingAmount)?.remainingAmount ?? null;
+/** A newer statement of unknown amount must not hide an older one's known amount. */
+function findPayableStatement(
+  statements: readonly Statement[],
+  dueStatement: Statement,
+): Statement {
+  const newerStatements = statements.slice(0, statements.indexOf(dueStatement));
+  return newerStatements.find(({ remainingAmount }) => remainingAmount) ?? dueStatement;
 }
 
 export function calculateDues(history: CardHistory): CardDues {
@@ -59,7 +62,7 @@ export function calculateDues(history: CardHistory): CardDues {
   return {
     status,
     dueStatement,
-    billedAmount: dueStatement ? getBilledAmount(statements, dueStatement) : ZERO_PAISE,
+    payableStatement: dueStatement && findPayableStatement(statements, dueStatement),
     unbilledAmount: toPaise(openSummary.debits - openSummary.credits),
     outstandingAmount: estimateTotal(history, openSummary),
     nextStatement: cycle && { cycle, dueDate: addDays(cycle.end, dueOffsetDays) },

@@ -2,13 +2,10 @@ import {
   addDays,
   countDaysBetween,
   getDayOfMonth,
-  getMonth,
-  getMonthRange,
   toLedgerDate,
   type IsoDate,
 } from '../../../model/dates';
 import type { NoticeOfKind } from '../../../model/records/notice';
-import { MONTH_END_DAY } from './periods';
 
 export type StatementNotice = NoticeOfKind<'statement'>;
 
@@ -55,10 +52,9 @@ export function inferCycle(notices: readonly StatementNotice[]) {
   const notice = selectCycleNotice(notices);
   const statementDate = notice && inferStatementDate(notice, DEFAULT_DUE_OFFSET_DAYS);
   if (!statementDate) return null;
-  const isMonthEnd = statementDate === getMonthRange(getMonth(statementDate)).end;
   const dueOffsetDays = notice.dueDate ? countDaysBetween(statementDate, notice.dueDate) : 0;
   return {
-    statementDay: isMonthEnd ? MONTH_END_DAY : getDayOfMonth(statementDate),
+    statementDay: getDayOfMonth(statementDate),
     dueOffsetDays: dueOffsetDays > 0 ? dueOffsetDays : DEFAULT_DUE_OFFSET_DAYS,
   };
 }

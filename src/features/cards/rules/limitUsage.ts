@@ -8,6 +8,7 @@ export interface LimitUsage {
   limit: Paise | null;
   usedAmount: Paise | null;
   availableAmount: Paise | null;
+  usedRatio: number | null;
 }
 
 /** The other members of `cards` that share the limit of `card`. */
@@ -28,13 +29,14 @@ export function calculateLimitUsage(
   reportedAvailableAmount: Paise | null,
 ): LimitUsage {
   const limit = getGroupLimit(group);
-  if (limit !== null && reportedAvailableAmount !== null) {
-    const usedAmount = toPaise(Math.max(0, limit - reportedAvailableAmount));
-    return { limit, usedAmount, availableAmount: reportedAvailableAmount };
-  }
   const knownAmounts = group.map((member) => member.outstandingAmount).filter(isNotNil);
-  const usedAmount = knownAmounts.length > 0 ? toPaise(Math.max(0, sumPaise(knownAmounts))) : null;
-  const availableAmount =
-    limit === null || usedAmount === null ? reportedAvailableAmount : toPaise(limit - usedAmount);
-  return { limit, usedAmount, availableAmount };
+  const outstandingAmount = knownAmounts.length > 0 ? sumPaise(knownAmounts) : null;
+  const computedAvailableAmount =
+    limit === null || outstandingAmount === null ? null : toPaise(limit - outstandingAmount);
+  const availableAmount = reportedAvailableAmount ?? computedAvailableAmount;
+  if (limit === null || availableAmount === null) {
+    return { limit, availableAmount, usedAmount: null, usedRatio: null };
+  }
+  const usedAmount = toPaise(Math.max(0, limit - availableAmount));
+  return { limit, availableAmount, usedAmount, usedRatio: usedAmount / limit };
 }

@@ -58,5 +58,9 @@ export function isNewCardExempt(
   accessDate: IsoDate,
 ): boolean {
   if (!issueDate || unlock.newCardExemptMonths === 0) return false;
-  return getMonth(accessDate) <= addMonths(getMonth(issueDate), unlock.newCardExemptMonths);
+  const issueMonth = getMonth(issueDate);
+  const accessMonth = getMonth(accessDate);
+  return (
+    accessMonth >= issueMonth && accessMonth <= addMonths(issueMonth, unlock.newCardExemptMonths)
+  );
 }

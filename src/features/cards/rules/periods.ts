@@ -47,6 +47,11 @@ export function getCardYear(date: IsoDate, anniversary: IsoDate): DateRange {
   };
 }
 
+/** The first anniversary after `today`. */
+export function getRenewalDate(today: IsoDate, anniversary: IsoDate): IsoDate {
+  return addDays(getCardYear(today, anniversary).end, 1);
+}
+
 /**
  * The `period` that contains `date`. Without a statement day or an anniversary, a period that
  * depends on it is the calendar period of the same length.

@@ -3,7 +3,7 @@ import { createDefaultCard, type Card } from '../../../model/records/card';
 import { DEFAULT_DUE_OFFSET_DAYS, inferCycle, type StatementNotice } from './inferCycle';
 
 /** RBI lets an issuer levy a late fee or report an account only after three days past due. */
-const DEFAULT_GRACE_DAYS = 3;
+export const DEFAULT_GRACE_DAYS = 3;
 
 /** A card's effective terms: as stored, else as inferred from its statements, else the default. */
 export interface ResolvedCard extends Card {
@@ -28,4 +28,9 @@ export function resolveCard(
     dueOffsetDays: card.dueOffsetDays ?? cycle?.dueOffsetDays ?? DEFAULT_DUE_OFFSET_DAYS,
     graceDays: card.graceDays ?? DEFAULT_GRACE_DAYS,
   };
+}
+
+/** True until the user picks the card's product or types its fee. */
+export function needsProduct(card: Card): boolean {
+  return card.catalogueId === null && card.annualFee === null && !card.isLifetimeFree;
 }

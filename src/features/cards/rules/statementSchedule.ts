@@ -14,9 +14,8 @@ import {
 import { inferStatementDate, type StatementNotice } from './inferCycle';
 import { getStatementCycle } from './periods';
 import type { ResolvedCard } from './resolveCard';
+import { getPreviousStatementDate, isSameStatement, SAME_STATEMENT_DAYS } from './statementDates';
 
-/** Two closing dates this near each other belong to one statement. */
-const SAME_STATEMENT_DAYS = 14;
 /** How far an inferred closing date may be from the card's statement day and still move to it. */
 const MAX_INFERENCE_ERROR_DAYS = 7;
 
@@ -26,27 +25,22 @@ export interface ScheduledStatement {
   notices: StatementNotice[];
 }
 
-export function isSameStatement(date: IsoDate, otherDate: IsoDate): boolean {
-  return Math.abs(countDaysBetween(date, otherDate)) <= SAME_STATEMENT_DAYS;
-}
-
-/** The latest closing date before `date`. */
-export function getPreviousStatementDate(date: IsoDate, statementDay: number): IsoDate {
-  return addDays(getStatementCycle(date, statementDay).start, -1);
-}
-
-/** The cycle that has not closed by `today`. A bank may close a statement a few days early. */
-export function getOpenCycle(
-  statementDay: number,
+/**
+ * A date before which nothing affects today's dues. A total from the bank includes all that
+ * preceded it, so this is just before the latest such statement whose grace has ended.
+ */
+export function findHistoryCutoff(
+  card: ResolvedCard,
+  notices: readonly StatementNotice[],
   today: IsoDate,
-  lastStatementDate: IsoDate | null,
-): DateRange {
-  const cycle = getStatementCycle(addDays(today, 1), statementDay);
-  if (!lastStatementDate) return cycle;
-  const { end } = isSameStatement(cycle.end, lastStatementDate)
-    ? getStatementCycle(addDays(cycle.end, 1), statementDay)
-    : cycle;
-  return { start: addDays(lastStatementDate, 1), end };
+): IsoDate | null {
+  const earliestDueDateInGrace = addDays(today, -card.graceDays);
+  const notice = notices.find(
+    ({ isReminder, totalDue, dueDate }) =>
+      !isReminder && totalDue !== null && dueDate !== null && dueDate < earliestDueDateInGrace,
+  );
+  const statementDate = notice ? getClosingDate(notice, card) : null;
+  return statementDate && addDays(statementDate, -SAME_STATEMENT_DAYS);
 }
 
 function getClosingDate(notice: StatementNotice, card: ResolvedCard): IsoDate | null {

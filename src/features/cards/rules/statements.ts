@@ -1,17 +1,14 @@
 import { takeWhile } from 'es-toolkit';
 
-import { addDays, addMonthsToDate, toLedgerDate, type DateRange } from '../../../model/dates';
+import { addDays, toLedgerDate, type DateRange } from '../../../model/dates';
 import type { Paise } from '../../../model/money';
 import { summarizeCycle, type CycleSummary, type DailyTotal } from './dailyTotals';
 import type { StatementNotice } from './inferCycle';
 import type { ResolvedCard } from './resolveCard';
 import { getCarriedBalance } from './carriedBalance';
 import { isAmountOwed, type ClosedStatement } from './settlement';
-import {
-  isSameStatement,
-  listScheduledStatements,
-  type ScheduledStatement,
-} from './statementSchedule';
+import { getFirstCycleStart, isSameStatement } from './statementDates';
+import { listScheduledStatements, type ScheduledStatement } from './statementSchedule';
 
 /** What the ledger holds for one card in `range`, which ends today. */
 export interface CardHistory {
@@ -49,7 +46,10 @@ function closeStatement(
     notices.find(({ totalDue }) => totalDue !== null) ??
     notices.find(({ origin }) => origin === 'user');
   return {
-    cycle: { start: addDays(previous?.cycle.end ?? addMonthsToDate(date, -1), 1), end: date },
+    cycle: {
+      start: previous ? addDays(previous.cycle.end, 1) : getFirstCycleStart(card, date),
+      end: date,
+    },
     dueDate: notices.find(({ dueDate }) => dueDate)?.dueDate ?? addDays(date, card.dueOffsetDays),
     total: source ? source.totalDue : estimateTotal(history, summary),
     minimumDue: notices.find(({ minimumDue }) => minimumDue)?.minimumDue ?? null,

@@ -1,3 +1,37 @@
+import { useAppNavigation } from '../../../hooks/navigation';
+import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import { useToday } from '../../../hooks/useToday';
+import { formatDayAndMonth, formatRelativeDate } from '../../../model/dateFormats';
+import { Row } from '../../../ui/Row';
+import { listCardsWithDues, type CardWithDues } from '../queries/listCardsWithDues';
+import { isDueSoon } from '../rules/dues';
+import { BilledAmount } from './BilledAmount';
+import { getStatusTone, STATUS_NAMES } from './DueStatusLine';
+
+function CardAttentionRow({ card }: { card: CardWithDues }) {
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const { status, dueStatement } = card.dues;
+  if (!dueStatement || !isDueSoon(dueStatement, today)) return null;
+  const tone = getStatusTone(card.dues, today);
+  const dateText =
+    status === 'due'
+      ? formatRelativeDate(dueStatement.dueDate, today)
+      : `since ${formatDayAndMonth(dueStatement.dueDate)}`;
+  return (
+    <Row
+      icon="credit-card-outline"
+      iconTone={tone}
+      title={card.account.name}
+      subtitle={`${STATUS_NAMES[status]} ${dateText}${card.paymentHint ? ' · Paid?' : ''}`}
+      subtitleTone={tone}
+      trailing={<BilledAmount dues={card.dues} />}
+      onPress={() => navigation.navigate('CardDetail', { cardId: card.id })}
+    />
+  );
+}
+
 export function CardAttentionRows() {
-  return null;
+  const { data: cards = [] } = useDatabaseQuery(listCardsWithDues, useToday());
+  return cards.map((card) => <CardAttentionRow key={card.id} card={card} />);
 }

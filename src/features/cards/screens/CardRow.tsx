@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useAppNavigation } from '../../../hooks/navigation';
+import { Button } from '../../../ui/Button';
+import { Divider } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/tokens';
+import { Touchable } from '../../../ui/Touchable';
+import type { CardSummary } from '../queries/listCardSummaries';
+import { needsProduct } from '../rules/resolveCard';
+import { BilledAmount } from './BilledAmount';
+import { CardMeters } from './CardMeters';
+import { DueStatusLine } from './DueStatusLine';
+
+export function CardRow({ card }: { card: CardSummary }) {
+  const navigation = useAppNavigation();
+  const { name } = card.account;
+  const openDetail = () => navigation.navigate('CardDetail', { cardId: card.id });
+  const openCatalogue = () => navigation.navigate('CardCatalogue', { cardId: card.id });
+  return (
+    <View>
+      <Divider />
+      <Touchable onPress={openDetail} style={styles.body}>
+        <View style={styles.heading}>
+          <Text variant="heading" numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
+          <BilledAmount dues={card.dues} />
+        </View>
+        <DueStatusLine card={card} />
+        <CardMeters card={card} />
+      </Touchable>
+      {needsProduct(card) ? (
+        <View style={styles.setup}>
+          <Button
+            variant="text"
+            icon="credit-card-search-outline"
+            label="Choose which card this is"
+            accessibilityLabel={`Choose which card this is: ${name}`}
+            onPress={openCatalogue}
+          />
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: SPACING.sm, padding: SPACING.lg },
+  heading: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
+  name: { flex: 1 },
+  setup: { alignItems: 'flex-start', marginTop: -SPACING.md, paddingHorizontal: SPACING.xs },
+});
