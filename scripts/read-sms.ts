@@ -17,15 +17,13 @@ const parseLine = type('string.json.parse').to({
   receivedAt: instantSchema.or(type('string.date').pipe((text) => Date.parse(text))),
 });
 
-/** Lifts the account and the money to the top level. A foreign spend shows its own currency. */
+/** Lifts the account and the money to the top level. The money is in rupees where they are stated. */
 function flattenReading(reading: Reading): object {
   if (!('account' in reading)) return reading;
   const { account, ...fields } = reading;
   const { type: accountType, digits: last4, ...accountFields } = account;
-  const money =
-    reading.kind === 'transaction'
-      ? { currency: 'INR', rupeeAmount: reading.amount, ...reading.foreign }
-      : {};
+  const isForeignOnly = reading.kind === 'transaction' && reading.amount === null;
+  const money = isForeignOnly ? reading.foreign : { currency: 'INR' };
   return { ...fields, ...money, ...accountFields, accountType, last4 };
 }
 

@@ -5,7 +5,7 @@ export const CUE_TERMS: readonly Term[] = [
     tag: 'future',
     phrases: [
       "will|would|shall|scheduled|upcoming|you'll|we'll|it'll",
-      'to|can|may|should|must be',
+      'to|can|may|should|must now|also? be',
       'due for debit|presentation|presentment',
       'maintain|ensure|keep sufficient|adequate',
     ],
@@ -14,7 +14,7 @@ export const CUE_TERMS: readonly Term[] = [
     tag: 'failure',
     phrases: [
       'declined|failed|failure|unsuccessful|rejected|denied|bounced|dishonoured|dishonored',
-      'returned|cancelled|canceled|aborted|insufficient|unable|incorrect|invalid|voided',
+      'returned|cancelled|canceled|aborted|insufficient|unable|incorrect|wrong|invalid|voided',
       'timed out',
       "not|didn't|couldn't go through",
     ],
@@ -31,13 +31,19 @@ export const CUE_TERMS: readonly Term[] = [
   },
   {
     tag: 'request',
-    phrases: ['request|requested|requesting|requests|approve|approving|authorize|authorise'],
+    phrases: [
+      'request|requested|requesting|requests|approve|approving|authorize|authorise',
+      'complaint|application',
+      'positive pay',
+      'stop payment',
+    ],
   },
   {
     tag: 'hold',
     phrases: [
       'blocked|unblocked|hold|held|lien|asba|earmarked|released|preauth',
-      'pre auth|authorization|authorisation|authorized|authorised',
+      'pre? authorization|authorisation',
+      'pre auth|authorized|authorised',
     ],
   },
   {
@@ -51,13 +57,19 @@ export const CUE_TERMS: readonly Term[] = [
   { tag: 'conversion', phrases: ['converted|conversion|eligible|qualifies'] },
   {
     tag: 'summary',
-    phrases: ['so far', 'till date|now', 'this|last month|week|quarter|year', 'total spend|spends'],
+    phrases: [
+      'so far',
+      'till date|now',
+      'this|last month|week|quarter|year',
+      'total spend|spends',
+      'last|previous payment|txn|transaction',
+    ],
   },
   {
     tag: 'offer',
     phrases: [
       'get|avail|enjoy|earn|win|won|save|grab|apply|unlock|claim|shop|spend|use|make|convert|split',
-      'offer|offers|discount|off|flat|hurry|upgrade|invest|redeem|refer|chance|preapproved',
+      'unlocked|saved|saying|offer|offers|discount|off|flat|hurry|upgrade|invest|redeem|refer|chance|preapproved',
       'lakh|lakhs|lac|lacs|crore|effective|wef|revised|applicable|attract|attracts',
       'pre approved|qualified',
       'w e f',
@@ -101,29 +113,39 @@ export const CUE_TERMS: readonly Term[] = [
     // Each opens a warning or an instruction, which says nothing about what happened.
     tag: 'advice',
     phrases: [
-      'if|incase|ignore|never|beware|tnc|helpline|tollfree|dispute|fraud|fwd',
-      "not|wasn't you|u|yours",
-      'txn|trxn|transaction? not done|made|initiated|authorised|authorized|performed by',
-      'not your txn|trxn|transaction|spend',
+      'if|incase|ignore|never|beware|helpline|tollfree|fwd',
       'in case',
       'do not share|disclose',
       "don't|dont share|disclose",
-      't c|cs|ca',
-      'sms block|blk|blockupi|blockcard|blockall',
-      'to block|report|dispute|raise|know|view|check|manage|cancel|avoid|stop|deactivate|convert',
-      'for any? dispute|disputes|help|assistance|query|queries|details|more|support',
+      'to raise|know|view|check|manage|cancel|avoid|stop|deactivate|convert',
+      'for any? help|assistance|query|queries|details|more|support',
       'know more',
       'subject to',
       'opted for',
     ],
   },
+  { tag: 'advice', purpose: 'terms', phrases: ['t c|cs|ca', 'tnc|tncs'] },
   {
     tag: 'advice',
+    purpose: 'dispute',
+    phrases: [
+      'to|for? dispute|disputes|fraud',
+      "if? not|wasn't you|u|yours",
+      'if|txn|trxn|transaction? not done|made|initiated|authorised|authorized|performed by',
+      'not your txn|trxn|transaction|spend',
+      'sms block|blk|blockupi|blockcard|blockall',
+      'to block|report',
+    ],
+  },
+  {
+    tag: 'advice',
+    purpose: 'dispute',
     instrument: 'creditCard',
     phrases: ['sms? block cc', 'sms? blkcc|ccblock|blockcc|cblock'],
   },
   {
     tag: 'advice',
+    purpose: 'dispute',
     instrument: 'debitCard',
     phrases: ['sms? block dc', 'sms? blkdc|dcblock|blockdc|dblock'],
   },

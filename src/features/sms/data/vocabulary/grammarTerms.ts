@@ -19,7 +19,7 @@ export const GRAMMAR_TERMS: readonly Term[] = [
   },
   {
     tag: 'filler',
-    phrases: ['the|a|an|be|been|now|just|only|auto|recent|ist|hrs', 'linked to|with?'],
+    phrases: ['the|a|an|be|been|now|just|only|recent|ist|hrs|rs|inr', 'linked to|with?'],
   },
   {
     tag: 'not',
@@ -31,7 +31,7 @@ export const GRAMMAR_TERMS: readonly Term[] = [
     tag: 'prose',
     phrases: [
       'dear|hi|hello|please|pls|plz|kindly|thanks|regards|team|we|it|this|that|which|after|since',
-      'customer|cardholder|cardmember|alert|update|details|reason|status|time|without',
+      'customer|cardholder|cardmember|alert|update|details|reason|status|time|without|earned',
       'thank you',
       'you have|had|are|can',
       'due to',
@@ -40,14 +40,14 @@ export const GRAMMAR_TERMS: readonly Term[] = [
       'registered mobile|email|e|mail|number|address',
       'incl|including|inclusive|excl|excluding|exclusive|plus of? gst|tax|taxes|charges',
       'charges|chrgs|fee|fees|gst|taxes as|if? applicable',
-      'without|no otp|pin otp|pin?',
+      'without|no using|entering? otp|pin otp|pin?',
     ],
   },
 ];
 
 /** A full stop after one of these words ends no sentence. */
 export const ABBREVIATIONS: ReadonlySet<string> = new Set(
-  `a/c ac acc acct amt aval avail avbl avl avlb avlbl bal chq clr cons cr curr dr dt excl incl
+  `a/c ac acc acct amt aval avail avbl avl avlb avlbl bal by chq clr cons cr curr dr dt excl incl
    inr int lmt max min no pl pls pymt ref rs stmt tot trxn txn`.split(/\s+/),
 );
 
@@ -58,7 +58,7 @@ export const NAME_ABBREVIATIONS: ReadonlySet<string> = new Set(
 
 /** Words that banks write with no space before or after a number. */
 export const UNSPACED_WORDS: ReadonlySet<string> = new Set(
-  `a/c ac acc account acct at bal by call card cr credited debited deposited dr ending for from
-   has id imps is no of on otp paid received ref refno rrn sent spent to upi utr via was
+  `a/c ac acc account acct at avl avlbal bal by call card cr credited debited deposited dr ending for from
+   has id if imps is no of on otp paid received ref refno rrn sent spent to upi utr via was
    withdrawn`.split(/\s+/),
 );

@@ -25,9 +25,15 @@ export const LABEL_TERMS: readonly Term[] = [
   {
     tag: 'account',
     instrument: 'debitCard',
-    phrases: ['debit|atm|dr atm|debit? card', 'debitcard|dc'],
+    phrases: ['debit|atm|dr atm|debit? card', 'debitcard|drcard|sbidrcard|dc'],
   },
   { tag: 'account', instrument: 'card', phrases: ['card|crd'] },
+  {
+    tag: 'account',
+    instrument: 'wallet',
+    issuerId: 'amazon-pay',
+    phrases: ['amazon pay balance|wallet|account'],
+  },
   { tag: 'account', instrument: 'wallet', phrases: ['wallet', 'prepaid|forex|meal card'] },
   {
     tag: 'account',
@@ -58,6 +64,7 @@ export const LABEL_TERMS: readonly Term[] = [
       'available|avl|avbl|avlb|avlbl|avlbal|avblbal|availbal',
     ],
   },
+  { tag: 'figureLabel', role: 'limit', phrases: [LIMIT] },
   {
     tag: 'figureLabel',
     role: 'availableLimit',

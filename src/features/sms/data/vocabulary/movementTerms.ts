@@ -8,11 +8,21 @@ export const MOVEMENT_TERMS: readonly Term[] = [
   {
     tag: 'verb',
     direction: 'debit',
-    phrases: ['debited|spent|deducted|charged|levied|recovered|executed|autodebited|debitted'],
+    phrases: [
+      'debited|spent|deducted|charged|levied|recovered|executed|autodebited|debitted',
+      'auto debited',
+      'is|was dr',
+      'has been dr',
+      'has|had a debit',
+    ],
   },
   { tag: 'verb', direction: 'debit', channel: 'atm', phrases: ['withdrawn|withdrew|w/d'] },
   { tag: 'verb', direction: 'debit', channel: 'inPerson', phrases: ['swiped'] },
-  { tag: 'verb', direction: 'credit', phrases: ['credited|deposited|creditted'] },
+  {
+    tag: 'verb',
+    direction: 'credit',
+    phrases: ['credited|deposited|creditted', 'is|was cr', 'has been cr', 'has|had a credit'],
+  },
   {
     tag: 'verb',
     direction: 'credit',
@@ -27,7 +37,12 @@ export const MOVEMENT_TERMS: readonly Term[] = [
   {
     tag: 'generalVerb',
     direction: 'credit',
-    phrases: ['received|recieved|recd|rcvd|added|loaded|reloaded', 'sent|paid you', 'topped up'],
+    phrases: [
+      'received|recieved|recd|rcvd|added|loaded|reloaded|disbursed',
+      'sent|paid you',
+      'topped up',
+      'receipt of',
+    ],
   },
   {
     tag: 'success',
@@ -73,6 +88,7 @@ export const MOVEMENT_TERMS: readonly Term[] = [
     phrases: [
       `forex|fx|fcy? markup ${CHARGE}?`,
       `forex|fx|fcy? mark up ${CHARGE}?`,
+      `currency conversion ${CHARGE}?`,
       `foreign|cross currency transaction|txn|conversion? markup|${CHARGE}`,
     ],
   },

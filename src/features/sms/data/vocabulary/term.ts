@@ -60,6 +60,7 @@ export type FigureRole =
   | 'amount'
   | 'balance'
   | 'availableBalance'
+  | 'limit'
   | 'availableLimit'
   | 'totalDue'
   | 'minimumDue'
@@ -78,6 +79,8 @@ export interface Term {
   instrument?: Instrument;
   role?: FigureRole;
   issuerId?: string;
+  /** Advice on disputes follows a real payment. Terms and conditions usually follow an offer. */
+  purpose?: 'dispute' | 'terms';
   /**
    * In lower case. A space separates words, `|` separates the choices for one word, and a final
    * `?` makes that word optional: "avl|available credit? limit". Hyphens, slashes, colons and

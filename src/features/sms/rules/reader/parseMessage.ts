@@ -1,12 +1,12 @@
 import type { Instant } from '../../../../model/dates';
-import type { Instrument } from '../../data/vocabulary/term';
+
 import type { Source } from './identifySource';
 import { findAccounts, type AccountMention } from './spans/accounts';
 import { findFigures, type Figure } from './spans/figures';
 import { markParties, type Party } from './spans/parties';
 import { findReference } from './spans/references';
 import { removeAdvice } from './tokens/removeAdvice';
-import type { TokenizedText } from './tokens/token';
+import type { Token, TokenizedText } from './tokens/token';
 
 /** The typed spans of a message. Their indexes refer to `tokens`, which hold no advice. */
 export interface ParsedMessage extends TokenizedText {
@@ -16,8 +16,8 @@ export interface ParsedMessage extends TokenizedText {
   accounts: AccountMention[];
   parties: Party[];
   reference: string | null;
-  /** The kind of card that the advice says how to block: "SMS BLOCK CC". */
-  blockableCard: Instrument | null;
+  /** The tokens that opened the removed advice. */
+  advice: Token[];
 }
 
 export function parseMessage(
@@ -26,9 +26,7 @@ export function parseMessage(
   receivedAt: Instant,
 ): ParsedMessage {
   const { text } = tokenized;
-  const blockAdvice = tokenized.tokens.find(
-    ({ tag, term }) => tag === 'advice' && term?.instrument,
-  );
+
   const tokens = removeAdvice(tokenized.tokens);
   const message = { text, tokens };
   const reference = findReference(message);
@@ -40,9 +38,9 @@ export function parseMessage(
     source,
     receivedAt,
     figures: findFigures(message),
-    accounts: findAccounts(tokens),
+    accounts: findAccounts(tokens, source.issuerId),
     parties,
     reference,
-    blockableCard: blockAdvice?.term?.instrument ?? null,
+    advice: tokenized.tokens.filter(({ tag }) => tag === 'advice'),
   };
 }

@@ -29,13 +29,17 @@ export function findOwnAccount(
 
 /** The type of an account that is only called "card", or not named at all. */
 function inferAccountType(
-  { figures, accounts, blockableCard }: ParsedMessage,
+  { tokens, figures, accounts, advice }: ParsedMessage,
   mention?: AccountMention,
 ): AccountHint['type'] {
-  if (blockableCard !== null) return blockableCard === 'creditCard' ? 'card' : 'bank';
+  // "SMS BLOCK CC" names the kind of card.
+  const blockableCard = advice.find(({ term }) => term?.instrument)?.term?.instrument;
+  if (blockableCard !== undefined) return blockableCard === 'creditCard' ? 'card' : 'bank';
   const roles = figures.map(({ role }) => role);
   if (
-    roles.some((role) => ['availableLimit', 'outstanding', 'totalDue', 'minimumDue'].includes(role))
+    roles.some((role) =>
+      ['limit', 'availableLimit', 'outstanding', 'totalDue', 'minimumDue'].includes(role),
+    )
   )
     return 'card';
   if (
@@ -43,7 +47,9 @@ function inferAccountType(
     accounts.some(({ instrument }) => instrument === 'creditCard')
   )
     return 'card';
-  return roles.includes('balance') || roles.includes('availableBalance') ? 'bank' : null;
+  if (roles.includes('balance') || roles.includes('availableBalance')) return 'bank';
+  const isCardless = mention === undefined && tokens.some(({ term }) => term?.channel === 'atm');
+  return isCardless ? 'bank' : null;
 }
 
 function findAccountType(message: ParsedMessage, mention?: AccountMention): AccountHint['type'] {

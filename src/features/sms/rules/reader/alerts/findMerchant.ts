@@ -1,13 +1,14 @@
 import type { Direction } from '../../../../../model/records/transaction';
 import type { ParsedMessage } from '../parseMessage';
+import type { PartyRole } from '../spans/bareNames';
 import { isCapitalized } from '../spans/names';
-import type { Party, PartyRole } from '../spans/parties';
+import type { Party } from '../spans/parties';
 import { getToken, type TokenRange } from '../tokens/token';
 
 /** The roles that can name the other party, the most reliable first. */
 const ROLES_BY_DIRECTION: Record<Direction, readonly PartyRole[]> = {
-  debit: ['at', 'to', 'label', 'narration', 'on', 'for', 'bare', 'by', 'from'],
-  credit: ['from', 'label', 'narration', 'by', 'at', 'for', 'on', 'bare', 'to'],
+  debit: ['at', 'to', 'label', 'narration', 'on', 'for', 'line', 'bare', 'by', 'from'],
+  credit: ['from', 'label', 'by', 'narration', 'at', 'for', 'on', 'line', 'bare'],
 };
 
 /** The other party as written. `range` is the part of the message that states the payment. */
@@ -22,7 +23,7 @@ export function findMerchant(
   // Other sentences hold slogans and offers, so a name there needs a clear introduction.
   const isClearlyIntroduced = ({ role, start, name }: Party) =>
     (offerIndex < 0 || start < offerIndex) &&
-    !['bare', 'for', 'on'].includes(role) &&
+    !['line', 'bare', 'for', 'on'].includes(role) &&
     (role === 'narration' || name.includes('@') || isCapitalized(text, getToken(tokens, start)));
 
   const candidates = parties.filter((party) => isWithinRange(party) || isClearlyIntroduced(party));

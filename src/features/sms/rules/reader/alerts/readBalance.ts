@@ -16,12 +16,16 @@ export function findBalances(
   { figures }: ParsedMessage,
   account: AccountHint,
 ): { balance: Paise | null; availableLimit: Paise | null } {
+  // A plain "limit" is the available one only after a payment.
+  const remainingLimit = figures[0]?.role === 'amount' ? findFigure(figures, 'limit') : undefined;
   const available = findFigure(figures, 'availableBalance');
   // What is "available" on a credit card is its limit.
   return account.type === 'card'
     ? {
         balance: null,
-        availableLimit: toSignedPaise(findFigure(figures, 'availableLimit') ?? available),
+        availableLimit: toSignedPaise(
+          findFigure(figures, 'availableLimit') ?? available ?? remainingLimit,
+        ),
       }
     : { balance: toSignedPaise(available ?? findFigure(figures, 'balance')), availableLimit: null };
 }

@@ -104,16 +104,14 @@ export function readBill(message: ParsedMessage): Alert | null {
 
 /** Reads a biller's receipt. The bank sends its own alert for the same money. */
 export function readReceipt(message: ParsedMessage, movement: Movement): Alert | null {
-  const statement = message.tokens.slice(0, movement.range.end);
-  const isPaid = statement.some(
+  const lead = message.tokens.slice(0, movement.range.end);
+  const isPaid = lead.some(
     ({ tag, text }) => tag === 'success' || ['received', 'paid', 'credited'].includes(text),
   );
-  const isPayment = statement.some(({ text }) =>
+  const isPayment = lead.some(({ text }) =>
     ['payment', 'paid', 'recharge', 'received'].includes(text),
   );
-  const isRefund = statement.some(
-    ({ term }) => term?.kind === 'refund' || term?.kind === 'cashback',
-  );
+  const isRefund = lead.some(({ term }) => term?.kind === 'refund' || term?.kind === 'cashback');
   return isPaid && isPayment && !isRefund && findObjection(message, movement) === null
     ? createBillerAlert(message, 'billPaid', movement.amount)
     : null;

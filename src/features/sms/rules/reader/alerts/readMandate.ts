@@ -12,21 +12,18 @@ const OBJECTIONS = createTagSet('failure', 'request', 'offer', 'hold', 'conversi
 
 /** Reads a bank's notice that it will debit an automatic payment. */
 export function readMandate(message: ParsedMessage, { amount, range }: Movement): Alert | null {
-  const statement = message.tokens.slice(0, range.end);
-  const isUpcoming = hasTag(statement, 'future') || hasTag(statement, 'due');
-  if (!isUpcoming || !isRupees(amount) || statement.some(({ tag }) => OBJECTIONS.has(tag)))
-    return null;
+  const lead = message.tokens.slice(0, range.end);
+  const isUpcoming = hasTag(lead, 'future') || hasTag(lead, 'due');
+  if (!isUpcoming || !isRupees(amount) || lead.some(({ tag }) => OBJECTIONS.has(tag))) return null;
   if (
-    statement.some(
-      ({ tag, term }) => tag === 'noun' && (term?.chargeType ?? term?.kind) !== undefined,
-    )
+    lead.some(({ tag, term }) => tag === 'noun' && (term?.chargeType ?? term?.kind) !== undefined)
   )
     return null;
 
   const dueDate = findDueDate(message);
-  const isDebit = statement.some(({ tag, term }) => tag === 'verb' && term?.direction === 'debit');
+  const isDebit = lead.some(({ tag, term }) => tag === 'verb' && term?.direction === 'debit');
   const isInstalment =
-    dueDate !== null && statement.some(({ text }) => /^(?:emi|sip|debit|install?ment)$/.test(text));
+    dueDate !== null && lead.some(({ text }) => /^(?:emi|sip|debit|install?ment)$/.test(text));
   if (!isDebit && !isInstalment && !hasTag(message.tokens, 'mandate')) return null;
 
   return {

@@ -39,14 +39,14 @@ function findCount(tokens: readonly Token[], pointsIndex: number): number | null
   return count === undefined ? null : Math.floor(Number(count.text.replaceAll(',', '')));
 }
 
-function findEvent(statement: readonly Token[]): 'earned' | 'balance' | 'expiry' | null {
-  if (statement.some(({ text }) => text === 'redeemed' || text === 'debited' || text === 'expired'))
+function findEvent(lead: readonly Token[]): 'earned' | 'balance' | 'expiry' | null {
+  if (lead.some(({ text }) => text === 'redeemed' || text === 'debited' || text === 'expired'))
     return null;
-  if (hasTag(statement, 'expiry')) return 'expiry';
-  if (hasTag(statement, 'offer') || hasTag(statement, 'future')) return null;
-  if (statement.some(({ text, term }) => text === 'earned' || term?.direction === 'credit'))
+  if (hasTag(lead, 'expiry')) return 'expiry';
+  if (hasTag(lead, 'offer') || hasTag(lead, 'future')) return null;
+  if (lead.some(({ text, term }) => text === 'earned' || term?.direction === 'credit'))
     return 'earned';
-  const isBalance = statement.some(
+  const isBalance = lead.some(
     ({ text, term }) =>
       text === 'you' || text === 'has' || (term?.role !== undefined && term.role !== 'other'),
   );

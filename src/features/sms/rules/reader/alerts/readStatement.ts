@@ -34,7 +34,10 @@ function findUnlabelledTotal({ tokens, figures }: ParsedMessage): Figure | undef
     return undefined;
   if (hasTag(sentence, 'statement') || hasTag(sentence, 'bill')) return figure;
   const isAutopay = hasTag(sentence, 'future') && hasTag(sentence, 'name');
-  return hasTag(tokens, 'due') && !isAutopay ? figure : undefined;
+  const hasMinimum = figures.some(
+    ({ role }) => role === 'minimumDue' || (role === 'minimum' && sentence[0]?.text === 'pay'),
+  );
+  return (hasMinimum || hasTag(tokens, 'due')) && !isAutopay ? figure : undefined;
 }
 
 /** Reads a credit card's statement notice or due reminder. */
@@ -48,7 +51,13 @@ export function readStatement(message: ParsedMessage): Alert | null {
   const minimum =
     findFigure(figures, 'minimumDue') ??
     (total !== undefined || hasTag(tokens, 'due') ? findFigure(figures, 'minimum') : undefined);
-  if (total === undefined && minimum === undefined) return null;
+  const dueDate = findDueDate(message);
+  const statesOnlyDueDate =
+    dueDate !== null &&
+    figures.length === 0 &&
+    hasTag(tokens, 'due') &&
+    tokens.some(({ tag, text }) => tag === 'statement' || tag === 'bill' || text === 'payment');
+  if (total === undefined && minimum === undefined && !statesOnlyDueDate) return null;
 
   const numbered = [...cards, ...accounts.filter(({ instrument }) => instrument === null)].find(
     ({ digits }) => digits !== null,
@@ -70,7 +79,7 @@ export function readStatement(message: ParsedMessage): Alert | null {
       isIssued && issueDate !== undefined
         ? parsePastDate(issueDate.text, message.receivedAt)
         : null,
-    dueDate: findDueDate(message),
+    dueDate,
     totalDue: toDue(total),
     minimumDue: toDue(minimum),
   };

@@ -3,10 +3,12 @@ import type { Direction } from '../../../../../model/records/transaction';
 import { findDirection } from '../movement/findDirection';
 import type { Movement } from '../movement/findMovement';
 import { isConfirmation } from '../movement/isConfirmation';
+import { isOnUntrackedAccount } from '../movement/isOnUntrackedAccount';
 import type { ParsedMessage } from '../parseMessage';
 import { ignoreMessage, UNCLEAR, type Reading } from '../reading';
 import type { AccountMention } from '../spans/accounts';
 import { isRupees, type Figure } from '../spans/figures';
+import { getToken } from '../tokens/token';
 import { createAccountHint, findOwnAccount } from './accountHint';
 import { classifyTransaction } from './classifyTransaction';
 import { findMerchant } from './findMerchant';
@@ -52,14 +54,14 @@ export function readTransaction(message: ParsedMessage, movement: Movement): Rea
   const direction = findDirection(message, movement);
   if (direction === null || Number.isNaN(hundredths)) return UNCLEAR;
 
-  const mention = findOwnAccount(message, direction);
-  const isUntracked = message.accounts.some(
-    (account) =>
-      account.instrument === 'external' &&
-      account.index < movement.range.end &&
-      (account.direction ?? direction) === direction,
+  if (isOnUntrackedAccount(message, movement, direction)) return ignoreMessage('untrackedAccount');
+  // "Rs 500 debited from A/c XX1234 has been reversed"
+  const isReversal = movement.verbIndexes.some(
+    (index) => getToken(message.tokens, index).term?.kind === 'refund',
   );
-  if (mention === undefined && isUntracked) return ignoreMessage('untrackedAccount');
+  const mention =
+    findOwnAccount(message, direction) ??
+    (isReversal ? findOwnAccount(message, 'debit') : undefined);
 
   const equivalent = findEquivalent(message, movement.amount);
   const rupees = isRupees(movement.amount) ? movement.amount.money : equivalent?.money;

@@ -2,7 +2,7 @@ import type { Direction } from '../../../../../model/records/transaction';
 import type { Term } from '../../../data/vocabulary/term';
 import type { ParsedMessage } from '../parseMessage';
 import { isCard, isTrackable, type AccountMention } from '../spans/accounts';
-import type { PartyRole } from '../spans/parties';
+import type { PartyRole } from '../spans/bareNames';
 import { getToken, hasTag } from '../tokens/token';
 import type { Movement } from './findMovement';
 

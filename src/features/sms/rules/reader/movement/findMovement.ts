@@ -50,6 +50,7 @@ function isWithin(index: number, { start, end }: TokenRange): boolean {
 
 // An alert states its amount early. The bound keeps the time linear in the number of figures.
 const MAX_CANDIDATE_AMOUNTS = 5;
+const MAX_HEADLINE_TOKENS = 6;
 
 /** Pairs an unlabelled figure with the verbs of its sentence, or else of a sentence beside it. */
 export function findMovement({ tokens, figures }: ParsedMessage): Movement | null {
@@ -77,13 +78,16 @@ export function findMovement({ tokens, figures }: ParsedMessage): Movement | nul
 
   // The verb may be in a headline ("Amount deducted! Rs 500…") or follow ("…It was reversed").
   const { start, end } = getSentence(tokens, firstAmount.index);
-  const headlineStart = start === 0 ? 0 : getSentence(tokens, start - 1).start;
+  const previousStart = start === 0 ? 0 : getSentence(tokens, start - 1).start;
+  const hasHeadline =
+    start - previousStart <= MAX_HEADLINE_TOKENS ||
+    getToken(tokens, firstAmount.index - 1).tag === 'amountLabel';
   const nextSentence = getSentence(tokens, end + 1);
   const isVerbNext = verbs.some(
     (index) => isWithin(index, nextSentence) && getToken(tokens, index).tag === 'verb',
   );
   return createMovement(firstAmount, {
-    start: headlineStart,
+    start: hasHeadline ? previousStart : start,
     end: isVerbNext ? nextSentence.end : end,
   });
 }

@@ -83,12 +83,10 @@ function findVerbObjection(
   const before = tokens.slice(movement.range.start, lastIndex);
   // In "Rs 500 spent at Acme is eligible for EMI", the last predicate of the clause decides.
   const after = tokens.slice(lastIndex, findClauseEnd(tokens, lastIndex));
-  if (
-    (verb.text === 'spent' || verb.text === 'used') &&
-    (hasTag(before, 'summary') || hasTag(after, 'summary'))
-  ) {
-    return 'notice';
-  }
+  const mayBeTotal = isGeneral || verb.text === 'spent';
+  if (mayBeTotal && (hasTag(before, 'summary') || hasTag(after, 'summary'))) return 'notice';
+  // "Biller added for Rs 5,000"
+  if (verb.text === 'added' && movement.amount.index > verbIndex + 2) return 'notice';
   return (
     findCue(before, isGeneral ? CUES_BEFORE_GENERAL_VERB : CUES_BEFORE_VERB) ??
     findCue(after, isGeneral ? CUES_AFTER_GENERAL_VERB : CUES_AFTER_VERB)
@@ -96,10 +94,17 @@ function findVerbObjection(
 }
 
 function findNounObjection({ tokens }: ParsedMessage, { range }: Movement): IgnoredReason | null {
-  const statement = tokens.slice(0, range.end);
-  const reason = findCue(statement, REASONS);
-  if (reason !== null || hasTag(statement, 'success')) return reason;
-  return findCue(tokens.slice(range.end), CUES_IN_LATER_SENTENCES);
+  const lead = tokens.slice(0, range.end);
+  const reason = findCue(lead, REASONS);
+  if (reason !== null) return reason;
+  const rest = tokens.slice(range.end);
+  if (!hasTag(lead, 'success')) return findCue(rest, CUES_IN_LATER_SENTENCES);
+  // "Your refund is processed. It will be credited in 5 days."
+  const isCreditPromised =
+    lead.some(({ term }) => term?.direction === 'credit') &&
+    hasTag(rest, 'future') &&
+    hasTag(rest, 'verb');
+  return isCreditPromised ? 'notYetMoved' : null;
 }
 
 /** Why the movement is not a transaction, or null when nothing in the wording says so. */

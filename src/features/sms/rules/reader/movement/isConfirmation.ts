@@ -24,14 +24,13 @@ export function isConfirmation(message: ParsedMessage, { verbIndexes, range }: M
     return false;
   }
 
-  const statement = tokens.slice(range.start, range.end);
-  if (hasTag(statement, 'beneficiary')) return true;
+  const lead = tokens.slice(range.start, range.end);
+  if (hasTag(lead, 'beneficiary')) return true;
   if (ownAccounts.some(({ direction }) => direction === 'debit')) return false;
   // "Your NEFT of Rs 500 has been credited to A/c XX1234"
-  const isOwnTransfer = statement.some(
+  const isOwnTransfer = lead.some(
     ({ tag }, index) =>
-      tag === 'your' &&
-      /^(?:neft|rtgs|imps|funds?|transfer)$/.test(getToken(statement, index + 1).text),
+      tag === 'your' && /^(?:neft|rtgs|imps|funds?|transfer)$/.test(getToken(lead, index + 1).text),
   );
   const namesPayee =
     parties.some(({ role, start }) => role === 'to' && start < range.end) ||

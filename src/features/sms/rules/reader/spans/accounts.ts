@@ -60,7 +60,7 @@ function findDirection(
   if (tag === 'to' || tag === 'in') {
     // "debited to your card"
     const verb = getToken(tokens, skipBackward(tokens, introducerIndex, AMOUNT_FILLERS));
-    return getDirection(verb) ?? 'credit';
+    return getDirection(verb) ?? (tag === 'to' ? 'credit' : null);
   }
   if (isPreposition(tag)) return null;
   return getDirection(getToken(tokens, skipForward(tokens, lastIndex, VERB_FILLERS)));
@@ -74,7 +74,9 @@ function findOwner(
   if (determiner.tag === 'your') return 'holder';
   const namesOwner =
     getToken(tokens, lastIndex + 1).tag === 'of' && getToken(tokens, lastIndex + 2).tag === 'name';
-  return namesOwner || OTHER_PARTY_LABELS.has(determiner.tag) ? 'otherParty' : null;
+  return namesOwner || determiner.text.endsWith("'s") || OTHER_PARTY_LABELS.has(determiner.tag)
+    ? 'otherParty'
+    : null;
 }
 
 /** The index of the token that holds the number of the account word at `index`, else `index`. */
@@ -86,7 +88,7 @@ function findNumberIndex(tokens: readonly Token[], index: number): number {
 }
 
 /** Finds each mention of an account or a card, the holder's or another party's. */
-export function findAccounts(tokens: readonly Token[]): AccountMention[] {
+export function findAccounts(tokens: readonly Token[], issuerId: string): AccountMention[] {
   const mentions: AccountMention[] = [];
   let lastIndex = -1;
   tokens.forEach(({ tag, term }, index) => {
@@ -98,9 +100,10 @@ export function findAccounts(tokens: readonly Token[]): AccountMention[] {
     lastIndex = tag === 'mask' ? index : findNumberIndex(tokens, index);
     const hasDeterminer = determiner.tag === 'your' || OTHER_PARTY_LABELS.has(determiner.tag);
     const introducerIndex = hasDeterminer ? determinerIndex - 1 : determinerIndex;
+    const isOtherWallet = term?.instrument === 'wallet' && (term.issuerId ?? issuerId) !== issuerId;
     mentions.push({
       index,
-      instrument: term?.instrument ?? null,
+      instrument: isOtherWallet ? 'external' : (term?.instrument ?? null),
       digits: readDigits(getToken(tokens, lastIndex)),
       owner: findOwner(tokens, determiner, lastIndex),
       introducer: getToken(tokens, introducerIndex).tag,

@@ -20,7 +20,8 @@ const MAX_BARE_NUMBER_DIGITS = 8;
 
 /** A label applies to the next figure unless one of these comes first. */
 const LABEL_TERMINATORS = createTagSet('stop', 'verb', 'generalVerb', 'name', 'statement');
-const LABEL_FILLERS = createTagSet('auxiliary', 'of', 'filler');
+const LABEL_FILLERS = createTagSet('auxiliary', 'of', 'filler', 'your');
+const RATE_WORDS = new Set(['per', 'each', 'month', 'onwards']);
 const AMOUNT_FILLERS = createTagSet('auxiliary', 'of', 'by', 'via', 'for');
 const AMOUNT_INTRODUCERS = createTagSet('verb', 'generalVerb', 'amountLabel');
 const BRAND_WORDS = createTagSet('word', 'issuer');
@@ -51,6 +52,7 @@ function isBareMoney({ text, tokens }: TokenizedText, index: number): boolean {
 
 /** The role from a label that follows the figure: "Rs 500 is due", "Rs 500 Acme voucher". */
 function findTrailingRole(tokens: readonly Token[], index: number): FigureRole {
+  if (RATE_WORDS.has(getToken(tokens, index + 1).text)) return 'other';
   const gift = getToken(tokens, skipForward(tokens, index, BRAND_WORDS));
   if (gift.tag === 'figureLabel' && /^(?:e?voucher|coupon|gift)/.test(gift.text)) return 'other';
 
@@ -84,6 +86,8 @@ export function findFigures(message: TokenizedText): Figure[] {
       labelRole = undefined;
     } else if (tag === 'figureLabel') {
       labelRole = term?.role;
+    } else if (tag === 'due' && introducesAmount(tokens, index)) {
+      labelRole ??= 'totalDue';
     } else if (tag === 'points') {
       labelRole = 'other';
     } else if (LABEL_TERMINATORS.has(tag) || (tag === 'noun' && introducesAmount(tokens, index))) {

@@ -1,3 +1,4 @@
+import { CURRENCIES } from '../../../data/vocabulary/currencies';
 import { NAME_ABBREVIATIONS } from '../../../data/vocabulary/grammarTerms';
 import {
   createTagSet,
@@ -51,9 +52,9 @@ function isNameToken(message: TokenizedText, index: number): boolean {
   if (token.tag === 'word' || token.tag === 'identifier' || token.tag === 'issuer') return true;
   if (TERMINATORS.has(token.tag)) return false;
   if (token.tag === 'stop') return isStopWithinName(message, index);
-  if (token.tag === 'number') return token.text.length < 6;
 
   const next = getToken(tokens, index + 1);
+  if (token.tag === 'number') return /^\d{1,5}$/.test(token.text) && !CURRENCIES.has(next.text);
   const precedesName = next.tag === 'word' || next.text === 'the';
   if (CONNECTORS.has(token.tag)) return precedesName && isCapitalized(text, next);
   if (isPreposition(token.tag))
@@ -71,7 +72,8 @@ function isNameToken(message: TokenizedText, index: number): boolean {
 /** The index after the last token of the name at `start`. It equals `start` when there is none. */
 export function findNameEnd(message: TokenizedText, start: number, fieldSeparator: RegExp): number {
   const { tokens } = message;
-  if (getToken(tokens, start).tag === 'handle') return start + 1;
+  const { tag, text } = getToken(tokens, start);
+  if (tag === 'handle' || (tag === 'link' && !text.startsWith('http'))) return start + 1;
   let end = start;
   while (isNameToken(message, end)) {
     if (++end - start > MAX_NAME_TOKENS) return start;

@@ -1,19 +1,14 @@
 import {
-  BREAKS,
-  createTagSet,
   getGapBefore,
   getToken,
-  skipForward,
   type Tag,
   type Token,
   type TokenizedText,
   type TokenRange,
 } from '../tokens/token';
+import { BARE_NAME_PRECEDERS, findBareNameRole, type PartyRole } from './bareNames';
 import { findNameEnd, isCapitalized } from './names';
 import { isNarrationStart, skipNarrationCodes } from './narrations';
-
-/** How the message introduces a name. A `bare` name has no introduction. */
-export type PartyRole = 'at' | 'to' | 'from' | 'by' | 'for' | 'on' | 'label' | 'narration' | 'bare';
 
 export interface Party extends TokenRange {
   role: PartyRole;
@@ -28,7 +23,7 @@ const NARRATION_SEPARATOR = /[/*:-]/;
 const ROLES_BY_INTRODUCER = new Map<Tag, PartyRole>([
   ['at', 'at'],
   ['to', 'to'],
-  ['beneficiary', 'to'],
+  ['beneficiary', 'label'],
   ['from', 'from'],
   ['remitter', 'from'],
   ['by', 'by'],
@@ -37,94 +32,69 @@ const ROLES_BY_INTRODUCER = new Map<Tag, PartyRole>([
   ['on', 'on'],
   ['partyLabel', 'label'],
   ['narrationLabel', 'narration'],
-  ...(
-    ['stop', 'lineBreak', 'comma', 'and', 'your', 'of', 'money', 'date', 'time', 'mask'] as const
-  ).map((tag) => [tag, 'bare'] as const),
 ]);
-const AUXILIARIES = createTagSet('auxiliary');
-const BARE_NAME_FOLLOWERS = createTagSet(
-  'stop',
-  'lineBreak',
-  'comma',
-  'figureLabel',
-  'referenceLabel',
-);
 
-/** A name with no introduction takes its role from what follows it: "ACME credited". */
-function findBareRole({ tokens }: TokenizedText, { start, end }: TokenRange): PartyRole | null {
-  const previous = getToken(tokens, start - 1);
-  const next = getToken(tokens, skipForward(tokens, end - 1, AUXILIARIES));
-  if (next.tag === 'bill') return 'for';
-  if (previous.tag === 'of') return getToken(tokens, start - 2).tag === 'mask' ? 'label' : null;
-  if (previous.tag === 'your') return null;
-  const isSubject = previous.tag !== 'money' && getToken(tokens, end - 1).term === null;
-  if (isSubject && next.tag === 'generalVerb') return next.text.startsWith('rec') ? 'to' : 'from';
-  if (next.text === 'credited' && previous.tag !== 'stop' && previous.tag !== 'money') {
-    return tokens.slice(Math.max(0, start - 12), start).some(({ tag }) => tag === 'verb')
-      ? 'to'
-      : null;
+function findIntroducedRole(message: TokenizedText, index: number): PartyRole | null {
+  const previous = getToken(message.tokens, index - 1);
+  const role = ROLES_BY_INTRODUCER.get(previous.tag);
+  if (role === undefined) {
+    if (isNarrationStart(message, index)) return 'narration';
+    if (previous.tag === 'filler' && getToken(message.tokens, index).tag === 'handle') return 'for';
+    return BARE_NAME_PRECEDERS.has(previous.tag) ? 'bare' : null;
   }
-  return previous.tag !== 'stop' && BARE_NAME_FOLLOWERS.has(getToken(tokens, end).tag)
-    ? 'bare'
-    : null;
+  // A sentence that begins with "To" or "For" states a purpose.
+  const isPurpose =
+    (previous.tag === 'to' || previous.tag === 'for') &&
+    getToken(message.tokens, index - 2).text === '.' &&
+    !getGapBefore(message, index).includes(':');
+  const isOwnHandle =
+    previous.tag === 'partyLabel' && getToken(message.tokens, index - 2).tag === 'your';
+  return isPurpose || isOwnHandle ? null : role;
 }
 
 /** Keywords alone, as in "for NEFT transaction", are not a name. */
-function isDistinctive({ tag, text }: Token, role: PartyRole): boolean {
+function isDistinctive({ tag, text, term }: Token, role: PartyRole): boolean {
   if (tag === 'word') return text.length > 1 || role === 'at' || role === 'to';
   if (tag === 'identifier') return /[a-z]{5}|^\D*\d{1,3}\D*$/.test(text);
-  if (tag === 'issuer') return text !== 'bank' && role !== 'bare' && role !== 'by';
+  if (term?.issuerId !== undefined) return role !== 'bare' && role !== 'by';
+  if (tag === 'link') return role === 'at' || role === 'on';
   return tag === 'handle' || (role === 'at' && tag !== 'channel' && tag !== 'number');
+}
+
+/** "on Acme Bank Card 1234" names an account, not a party. */
+function describesAccount(tokens: readonly Token[], { start, end }: TokenRange): boolean {
+  const words = tokens.slice(start, end + 1);
+  const account = words.find(({ tag }) => tag === 'account' || tag === 'mask');
+  if (account === undefined || account.term?.instrument === 'external') return false;
+  const isCardOrWallet = account.tag === 'account' && account.term?.instrument !== 'account';
+  const isOwnerNamedNext = getToken(tokens, end + 2).tag === 'of';
+  if (account === tokens[end] && (isCardOrWallet || isOwnerNamedNext)) return true;
+  return words.some(({ tag }) => tag === 'issuer');
 }
 
 function readParty(message: TokenizedText, index: number, introducedRole: PartyRole): Party | null {
   const { text, tokens } = message;
   const start = skipNarrationCodes(message, index);
   const first = getToken(tokens, start);
-  if (BREAKS.has(first.tag) || ROLES_BY_INTRODUCER.has(first.tag)) return null;
+  if (ROLES_BY_INTRODUCER.has(first.tag) || BARE_NAME_PRECEDERS.has(first.tag)) return null;
 
-  const isPacked = start > index;
-  const mayBeProse = !isPacked && first.tag === 'word' && !isCapitalized(text, first);
-  if (mayBeProse && ['for', 'by', 'bare'].includes(introducedRole)) return null;
+  const isNarration = start > index;
+  const mayBeProse = !isNarration && first.tag === 'word' && !isCapitalized(text, first);
+  if (mayBeProse && (introducedRole === 'for' || introducedRole === 'by')) return null;
 
-  const end = findNameEnd(message, start, isPacked ? NARRATION_SEPARATOR : SLASH);
+  const end = findNameEnd(message, start, isNarration ? NARRATION_SEPARATOR : SLASH);
   if (end === start) return null;
-  const role = introducedRole === 'bare' ? findBareRole(message, { start, end }) : introducedRole;
-  if (role === null || !tokens.slice(start, end).some((token) => isDistinctive(token, role)))
-    return null;
-  if (role !== 'at' && describesAccount(tokens, { start, end })) return null;
+  let role: PartyRole | null =
+    isNarration && introducedRole !== 'at' ? 'narration' : introducedRole;
+  if (role === 'bare') role = findBareNameRole(message, { start, end });
+  if (role === null) return null;
 
-  const name = text.slice(first.start, getToken(tokens, end - 1).end);
-  return name.length > MAX_NAME_LENGTH
-    ? null
-    : { role: isPacked && role !== 'at' ? 'narration' : role, name, start, end };
-}
-
-/** "on Acme Bank Card 1234" names the holder's account, not a party. */
-function describesAccount(tokens: readonly Token[], { start, end }: TokenRange): boolean {
-  const words = tokens.slice(start, end + 1);
-  const account = words.find(({ tag }) => tag === 'account' || tag === 'mask');
-  if (account === undefined || account.term?.instrument === 'external') return false;
-  const isCard = account.tag === 'account' && account.term?.instrument !== 'account';
-  const isOwnerNamedNext = getToken(tokens, end + 2).tag === 'of';
-  return (
-    ((isCard || isOwnerNamedNext) && account === tokens[end]) ||
-    words.some(({ tag }) => tag === 'issuer')
-  );
-}
-
-function findIntroducedRole(message: TokenizedText, index: number): PartyRole | undefined {
-  const previous = getToken(message.tokens, index - 1);
-  const role = ROLES_BY_INTRODUCER.get(previous.tag);
-  if (previous.tag === 'filler' && getToken(message.tokens, index).tag === 'handle') return 'for';
-  if ((role === undefined || role === 'bare') && isNarrationStart(message, index))
-    return 'narration';
-  // A sentence that begins with "To" or "For" states a purpose.
-  const isPurpose =
-    (previous.tag === 'to' || previous.tag === 'for') &&
-    getToken(message.tokens, index - 2).text === '.' &&
-    !getGapBefore(message, index).includes(':');
-  return isPurpose ? undefined : role;
+  const party = { role, name: text.slice(first.start, getToken(tokens, end - 1).end), start, end };
+  const isName =
+    party.name.length <= MAX_NAME_LENGTH &&
+    tokens.slice(start, end).some((token) => isDistinctive(token, party.role)) &&
+    (role === 'at' || !describesAccount(tokens, party));
+  return isName ? party : null;
 }
 
 /**
@@ -135,11 +105,11 @@ export function markParties(message: TokenizedText): Party[] {
   const parties: Party[] = [];
   for (let index = 0; index < message.tokens.length; index++) {
     const role = findIntroducedRole(message, index);
-    const party = role === undefined ? null : readParty(message, index, role);
+    const party = role === null ? null : readParty(message, index, role);
     if (party === null) continue;
     parties.push(party);
-    // A bare name is only a guess, so its keywords keep their meaning.
-    if (party.role === 'bare') continue;
+    // These two roles are only a guess, so their keywords keep their meaning.
+    if (party.role === 'bare' || party.role === 'line') continue;
     for (const token of message.tokens.slice(party.start, party.end)) token.tag = 'name';
     index = party.end - 1;
   }

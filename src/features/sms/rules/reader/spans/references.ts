@@ -6,7 +6,7 @@ import {
   type TokenizedText,
 } from '../tokens/token';
 
-const REFERENCE_SHAPE = /^(?=(?:[a-z]*\d){4})[a-z\d]{6,35}$/;
+const REFERENCE_SHAPE = /^[a-z\d]{6,35}$/;
 const IFSC_SHAPE = /^[a-z]{4}0[a-z\d]{6}$/;
 /** The 12 digits of UPI and IMPS, or the UTR of NEFT and RTGS. */
 const NETWORK_REFERENCE_SHAPE = /^(?:\d{11,12}|[a-z]{1,6}\d{3}[a-z\d]{7,15})$/;
@@ -33,7 +33,8 @@ export function findReference(message: TokenizedText): string | null {
   let followsChannel = false;
   for (let index = 0; index < tokens.length; index++) {
     const token = getToken(tokens, index);
-    if (token.tag === 'channel' || token.tag === 'stop') followsChannel = token.tag === 'channel';
+    if (token.tag === 'channel' || token.tag === 'narrationCode') followsChannel = true;
+    if (token.tag === 'stop') followsChannel = false;
     if (token.tag !== 'number' && token.tag !== 'identifier') continue;
     if (!REFERENCE_SHAPE.test(token.text) || IFSC_SHAPE.test(token.text) || /^0+$/.test(token.text))
       continue;
@@ -44,8 +45,10 @@ export function findReference(message: TokenizedText): string | null {
     const isField =
       previousTag === 'channel' ||
       (!previousTag.endsWith('Label') && NARRATION_SEPARATOR.test(getGapBefore(message, index)));
-    if (followsChannel && isField && NETWORK_REFERENCE_SHAPE.test(token.text))
-      unlabelled ??= reference;
+    const precedesChannel =
+      text[token.end] === '/' && getToken(tokens, index + 1).tag === 'channel';
+    const isInNarration = precedesChannel || (followsChannel && isField);
+    if (isInNarration && NETWORK_REFERENCE_SHAPE.test(token.text)) unlabelled ??= reference;
   }
   return unlabelled;
 }

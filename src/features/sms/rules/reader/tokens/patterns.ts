@@ -25,9 +25,9 @@ export const LINK =
 
 export const NUMBER = /(?:\d{1,4}(?:,\d{2,3}){0,4},\d{3}(?!\d)|\d+)(?:\.\d{1,3}(?!\d))?/y;
 
-/** What follows a currency: ".500", ":893", " INR 4,000", " Cr. 779.00", ".-,884.10", " .50". */
+/** What follows a currency: ".500", ":893", " 4,000", " Cr. 779.00", ".-,884.10", " .50". */
 export const AMOUNT_AFTER_CURRENCY = createPattern(
-  /[\s.:=)]{0,4}(?:(?:rs|inr|₹|\$|dr|cr)[ .:]{0,4})?(?:- ?)?,?/.source + NUMBER.source,
+  /[\s.:=)]{0,4}(?:(?:\$|dr|cr)[ .:]{0,4})?(?:- ?)?,?/.source + NUMBER.source,
 );
 
 /** "xx1234", "4093xxxx2601", "** 31303", "xxxx-xxxx-1234", "...6827", "xxxxx35xx". */

@@ -1,4 +1,4 @@
-import { ABBREVIATIONS } from '../../../data/vocabulary/grammarTerms';
+import { ABBREVIATIONS, UNSPACED_WORDS } from '../../../data/vocabulary/grammarTerms';
 import { MASK, matchAt } from './patterns';
 import { scanNumber } from './scanNumber';
 import { scanWord } from './scanWord';
@@ -21,12 +21,21 @@ const PUNCTUATION_TAGS = new Map<string, Tag>([
   ['@', 'at'],
 ]);
 
+/** In "acme*1234" the star is a separator. In "card*1234" it begins a mask. */
+function continuesName(start: number, previous: Token): boolean {
+  const isName =
+    previous.tag === 'identifier' ||
+    (previous.tag === 'word' && !UNSPACED_WORDS.has(previous.text));
+  return isName && previous.end === start;
+}
+
 function scanToken(text: string, start: number, previous: Token): Token | null {
   const character = text.charAt(start);
   if (character >= 'a' && character <= 'z') return scanWord(text, start);
   if (character >= '0' && character <= '9') return scanNumber(text, start, previous);
 
-  const maskEnd = character === '*' || character === '.' ? matchAt(MASK, text, start) : 0;
+  const mayBeginMask = (character === '*' || character === '.') && !continuesName(start, previous);
+  const maskEnd = mayBeginMask ? matchAt(MASK, text, start) : 0;
   if (maskEnd > 0) return createToken('mask', text, start, maskEnd);
 
   const tag = PUNCTUATION_TAGS.get(character);

@@ -16,6 +16,7 @@ const MONTH_NAMES = new Set(
   `jan january feb february mar march apr april may jun june jul july aug august sep sept september
    oct october nov november dec december`.split(/\s+/),
 );
+const PREFIXED_MASK = /^[a-z]{1,4}\d{0,6}x{2,}\d+$/;
 const DIGIT = /\d/y;
 const IDENTIFIER_TAIL = /[a-z]{1,3}\d/y;
 
@@ -53,7 +54,8 @@ function extendWord(text: string, word: Token): Token {
 
   // "cardxx1234" is a word and a mask.
   const [stem = ''] = word.text.split('x', 1);
-  return UNSPACED_WORDS.has(stem)
-    ? createToken('word', text, start, start + stem.length)
-    : createToken('identifier', text, start, matchAt(ALPHANUMERIC, text, end));
+  if (UNSPACED_WORDS.has(stem)) return createToken('word', text, start, start + stem.length);
+  const token = createToken('identifier', text, start, matchAt(ALPHANUMERIC, text, end));
+  if (PREFIXED_MASK.test(token.text)) token.tag = 'mask';
+  return token;
 }

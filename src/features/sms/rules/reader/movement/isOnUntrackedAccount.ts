@@ -1,0 +1,22 @@
+import type { Direction } from '../../../../../model/records/transaction';
+import type { ParsedMessage } from '../parseMessage';
+import { isTrackable } from '../spans/accounts';
+import type { Movement } from './findMovement';
+
+/** Whether the money moved only on a loan, a deposit, a toll tag or another company's wallet. */
+export function isOnUntrackedAccount(
+  { accounts }: ParsedMessage,
+  { range }: Movement,
+  direction: Direction,
+): boolean {
+  const untracked = accounts.filter(
+    ({ instrument, index }) => instrument === 'external' && index < range.end,
+  );
+  if (untracked.length === 0) return false;
+  const tracked = accounts.filter(isTrackable);
+  if (tracked.some((account) => account.direction === direction)) return false;
+  return untracked.some(
+    (account) =>
+      account.direction === direction || (account.direction === null && tracked.length === 0),
+  );
+}
