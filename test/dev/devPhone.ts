@@ -3,19 +3,20 @@ import { createFakePhone } from '../fakes/fakePhone';
 import { createStateStore } from '../fakes/stateStore';
 import { createAppProcess } from './appProcess';
 import { createBrowserSqlite } from './browserSqlite';
-import { browserStorage } from './browserStorage';
+import { createBrowserStorage } from './browserStorage';
 import { createDataControls } from './dataControls';
 import { createSystemDialogs } from './systemDialogs';
 
 /** The fake phone in a browser, with the app installed on it. */
 export function createDevPhone(getBaseTime: () => Instant) {
-  const store = createStateStore(browserStorage);
+  const { storage, eraseStorage } = createBrowserStorage();
+  const store = createStateStore(storage);
   const { sqlite, listDatabaseFiles } = createBrowserSqlite(store);
   const dialogs = createSystemDialogs(store);
   const phone = createFakePhone({
     sqlite,
     getBaseTime,
-    storage: browserStorage,
+    storage,
     systemUi: dialogs.systemUi,
   });
   const appProcess = createAppProcess(phone);
@@ -33,11 +34,11 @@ export function createDevPhone(getBaseTime: () => Instant) {
     closeApp,
     getUiSession: appProcess.getUiSession,
     listDatabaseFiles,
-    async resetPhone() {
+    /** The phone is unusable afterwards. */
+    async erasePhone() {
       await closeApp();
       for (const fileName of listDatabaseFiles()) await sqlite.deleteFile(fileName);
-      localStorage.clear();
-      window.location.reload();
+      eraseStorage();
     },
     subscribeToChanges(listener: () => void) {
       const unsubscribers = [phone, dialogs, appProcess].map((source) =>
@@ -53,7 +54,9 @@ export type DevPhone = ReturnType<typeof createDevPhone>;
 declare global {
   interface Window {
     /** Set by a browser test before the page loads. */
-    testConfig?: { startTime: Instant };
+    isBrowserTest?: boolean;
     devPhone?: DevPhone;
+    /** Erases `devPhone` and replaces it with a new one. */
+    replaceDevPhone?: () => Promise<void>;
   }
 }

@@ -3,7 +3,7 @@ const MIN_FRAME_VIEWPORT_WIDTH = 800;
 export const isInsideFrame = window.frameElement?.id === 'phone-frame';
 
 export function shouldRenderFrame(): boolean {
-  return !isInsideFrame && window.innerWidth >= MIN_FRAME_VIEWPORT_WIDTH;
+  return !window.isBrowserTest && !isInsideFrame && window.innerWidth >= MIN_FRAME_VIEWPORT_WIDTH;
 }
 
 /** Loads this page again in an iframe, which gives the app and its modals a phone-sized window. */

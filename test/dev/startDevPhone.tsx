@@ -1,6 +1,6 @@
 import { createRoot } from 'react-dom/client';
 
-import { browserStorage } from './browserStorage';
+import { DEFAULT_START_TIME } from '../fakes/fakeClock';
 import { createDevPhone, type DevPhone } from './devPhone';
 import { createPanelContainer, isInsideFrame } from './frame';
 import { Panel } from './panel/Panel';
@@ -8,18 +8,6 @@ import { PanelDrawer } from './panel/PanelDrawer';
 import { PhoneScreen } from './screen/PhoneScreen';
 
 const ALARM_INTERVAL_MS = 10_000;
-
-/** A test arranges the phone itself, so this runs for a person only. */
-function setUpInteractivePhone(phone: DevPhone): void {
-  if (!browserStorage.loadValue('installed')) {
-    phone.setSystemDialogsEnabled(true);
-    phone.setPermission('sms', 'denied');
-    phone.setPermission('notifications', 'denied');
-    browserStorage.saveValue('installed', true);
-  }
-  setInterval(phone.postDueNotifications, ALARM_INTERVAL_MS);
-  phone.openApp();
-}
 
 function renderPanel(phone: DevPhone): void {
   if (isInsideFrame) {
@@ -30,13 +18,34 @@ function renderPanel(phone: DevPhone): void {
   }
 }
 
-export function startDevPhone(rootElement: HTMLElement): void {
-  const { testConfig } = window;
-  const phone = createDevPhone(() => testConfig?.startTime ?? Date.now());
-  if (!testConfig) {
-    setUpInteractivePhone(phone);
-    renderPanel(phone);
+function startInteractivePhone(rootElement: HTMLElement): void {
+  const phone = createDevPhone(Date.now);
+  const isFirstLaunch = phone.getInboxCount() === 0 && phone.listDatabaseFiles().length === 0;
+  if (isFirstLaunch) {
+    phone.setPermission('sms', 'denied');
+    phone.setPermission('notifications', 'denied');
   }
+  phone.setSystemDialogsEnabled(true);
+  phone.openApp();
+  setInterval(phone.postDueNotifications, ALARM_INTERVAL_MS);
   createRoot(rootElement).render(<PhoneScreen phone={phone} hasSystemBars={isInsideFrame} />);
+  renderPanel(phone);
+}
+
+/** The clock is stopped, there is no panel, and the test arranges the phone itself. */
+function startTestPhone(rootElement: HTMLElement): void {
+  const phone = createDevPhone(() => DEFAULT_START_TIME);
+  const root = createRoot(rootElement);
+  root.render(<PhoneScreen phone={phone} hasSystemBars={false} />);
   window.devPhone = phone;
+  window.replaceDevPhone = async () => {
+    root.unmount();
+    await phone.erasePhone();
+    startTestPhone(rootElement);
+  };
+}
+
+export function startDevPhone(rootElement: HTMLElement): void {
+  if (window.isBrowserTest) startTestPhone(rootElement);
+  else startInteractivePhone(rootElement);
 }

@@ -13,3 +13,7 @@ test('stored data survives closing the app', async ({ page, phone }) => {
   await page.getByRole('button', { name: 'Open the app' }).click();
   expect(await phone.runQuery(getSettings, 'sms')).toMatchObject({ addedHeaders: ['MYBANK'] });
 });
+
+test('a test starts without the data of earlier tests', async ({ phone }) => {
+  expect(await phone.runQuery(getSettings, 'sms')).toMatchObject({ addedHeaders: [] });
+});

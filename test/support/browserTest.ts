@@ -1,4 +1,4 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { updateSettings } from '../../src/db/settings';
 import type { PermissionResult } from '../../src/device/permissions';
@@ -7,6 +7,7 @@ import type { Instant } from '../../src/model/dates';
 import { DEFAULT_SMS_SETTINGS } from '../../src/model/settings/smsSettings';
 import { DEFAULT_START_TIME } from '../fakes/fakeClock';
 import { createRemotePhone, type RemotePhone } from './remotePhone';
+import { testWithSharedPage } from './sharedPage';
 
 interface PhoneOptions {
   /** The clock stays at this instant until the test moves it. */
@@ -24,7 +25,7 @@ interface PhoneFixtures {
   pageErrors: string[];
 }
 
-export const test = baseTest.extend<PhoneOptions & PhoneFixtures>({
+export const test = testWithSharedPage.extend<PhoneOptions & PhoneFixtures>({
   startTime: [DEFAULT_START_TIME, { option: true }],
   initialPermission: ['granted', { option: true }],
   isOnboarded: [true, { option: true }],
@@ -32,13 +33,13 @@ export const test = baseTest.extend<PhoneOptions & PhoneFixtures>({
   isAppOpen: [true, { option: true }],
 
   pageErrors: [
-    async ({ context }, provide) => {
+    async ({ page }, provide) => {
       const errors: string[] = [];
-      context.on('weberror', (webError) => errors.push(`page error: ${webError.error().stack}`));
-      context.on('console', (message) => {
+      page.on('pageerror', (error) => errors.push(`page error: ${error.stack}`));
+      page.on('console', (message) => {
         if (message.type() === 'error') errors.push(`console error: ${message.text()}`);
       });
-      context.on('request', (request) => {
+      page.on('request', (request) => {
         const { hostname } = new URL(request.url());
         // The hostname of a blob: or data: URL is empty.
         if (!['localhost', ''].includes(hostname))
@@ -52,9 +53,9 @@ export const test = baseTest.extend<PhoneOptions & PhoneFixtures>({
 
   phone: [
     async ({ page, startTime, initialPermission, isOnboarded, isPro, isAppOpen }, provide) => {
-      await page.addInitScript((config) => (window.testConfig = config), { startTime });
-      await page.goto('/');
+      if (page.url() === 'about:blank') await page.goto('/');
       const phone = createRemotePhone(page);
+      await phone.setTime(startTime);
       await phone.setPermission('sms', initialPermission);
       await phone.setPermission('notifications', initialPermission);
       if (isOnboarded) {

@@ -33,12 +33,14 @@ interface DataControls {
 
 export type RemotePhone = AsyncMethods<Omit<DevPhone, keyof DataControls>> & DataControls;
 
+export async function waitForDevPhone(page: Page): Promise<void> {
+  await page.waitForFunction(() => Boolean(window.devPhone), null, { timeout: STARTUP_TIMEOUT_MS });
+}
+
 /** Forwards each method call to the dev phone in `page`. */
 export function createRemotePhone(page: Page): RemotePhone {
   async function callMethod(methodName: string, params: unknown[]) {
-    await page.waitForFunction(() => Boolean(window.devPhone), null, {
-      timeout: STARTUP_TIMEOUT_MS,
-    });
+    await waitForDevPhone(page);
     return page.evaluate((call) => Reflect.get(window.devPhone!, call.methodName)(...call.params), {
       methodName,
       params: params.map((param) => (typeof param === 'function' ? param.name : param)),

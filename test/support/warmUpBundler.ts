@@ -1,5 +1,7 @@
 import { chromium, type FullConfig } from '@playwright/test';
 
+import { waitForDevPhone } from './remotePhone';
+
 const COLD_BUILD_TIMEOUT_MS = 15 * 60_000;
 
 /** Has Metro build the app and the SQLite worker, so that no test's timeout includes a build. */
@@ -15,11 +17,9 @@ export default async function warmUpBundler({ projects }: FullConfig) {
       });
     });
     const loadApp = async () => {
-      await page.addInitScript(() => (window.testConfig = { startTime: 0 }));
+      await page.addInitScript(() => (window.isBrowserTest = true));
       await page.goto('/', { timeout: COLD_BUILD_TIMEOUT_MS });
-      await page.waitForFunction(() => Boolean(window.devPhone), null, {
-        timeout: COLD_BUILD_TIMEOUT_MS,
-      });
+      await waitForDevPhone(page);
       await page.evaluate(() => window.devPhone!.listRecords('settings'));
     };
     await Promise.race([loadApp(), failure]);

@@ -13,7 +13,9 @@ export function AppSection({ phone }: { phone: DevPhone }) {
   const appState = usePhoneState(phone, phone.getAppState);
 
   async function confirmReset() {
-    if (window.confirm('Erase this phone and install the app again?')) await phone.resetPhone();
+    if (!window.confirm('Erase this phone and install the app again?')) return;
+    await phone.erasePhone();
+    window.location.reload();
   }
 
   return (
