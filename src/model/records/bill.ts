@@ -41,6 +41,8 @@ export const billSchema = type({
   expectedAmount: paiseSchema,
   /** When the user last changed `expectedAmount`. Calibration starts again from this date. */
   amountEditedOn: isoDateSchema.or('null'),
+  /** The figures that edits replaced. They keep earlier payments matched. */
+  earlierAmounts: paiseSchema.array(),
   tolerancePct: '0 <= number <= 100',
   /** The account that usually pays. */
   accountId: 'string | null',

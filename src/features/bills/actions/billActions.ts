@@ -13,6 +13,7 @@ export function addBill(context: AppContext, draft: BillDraft): Promise<BillsSna
     id: createId(),
     active: true,
     amountEditedOn: null,
+    earlierAmounts: [],
     rejectedPaymentIds: [],
   };
   return changeBills(context, (writer) => writer.insertRecords('bills', [bill]));

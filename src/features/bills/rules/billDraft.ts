@@ -31,7 +31,10 @@ const TYPE_PATTERNS: readonly (readonly [BillType, RegExp])[] = [
 ];
 
 /** The fields of a bill that the user enters. */
-export type BillDraft = Omit<Bill, 'id' | 'active' | 'amountEditedOn' | 'rejectedPaymentIds'>;
+export type BillDraft = Omit<
+  Bill,
+  'id' | 'active' | 'amountEditedOn' | 'earlierAmounts' | 'rejectedPaymentIds'
+>;
 
 export interface SamplePayment extends DatedAmount {
   merchant: string;

@@ -12,7 +12,7 @@ import { getPlanEnd } from './timeline';
 export function toEditableDraft({ bill, periods, expectedAmount }: ResolvedBill): BillDraft {
   const firstDueDate = periods.find(isUnpaid)?.scheduledDate ?? bill.schedule.firstDueDate;
   return {
-    ...omit(bill, ['id', 'active', 'amountEditedOn', 'rejectedPaymentIds']),
+    ...omit(bill, ['id', 'active', 'amountEditedOn', 'earlierAmounts', 'rejectedPaymentIds']),
     schedule: { ...bill.schedule, firstDueDate },
     expectedAmount,
   };
@@ -33,14 +33,12 @@ function mergeSchedule(stored: Schedule, shown: Schedule, edited: Schedule): Sch
 export function applyEdit(resolvedBill: ResolvedBill, draft: BillDraft, today: IsoDate): Bill {
   const { bill } = resolvedBill;
   const shown = toEditableDraft(resolvedBill);
-  const isAmountEdited = draft.expectedAmount !== shown.expectedAmount;
-  return {
-    ...bill,
-    ...draft,
-    schedule: mergeSchedule(bill.schedule, shown.schedule, draft.schedule),
-    expectedAmount: isAmountEdited ? draft.expectedAmount : bill.expectedAmount,
-    amountEditedOn: isAmountEdited ? today : bill.amountEditedOn,
-  };
+  const schedule = mergeSchedule(bill.schedule, shown.schedule, draft.schedule);
+  const amountFields =
+    draft.expectedAmount === shown.expectedAmount
+      ? { expectedAmount: bill.expectedAmount }
+      : { amountEditedOn: today, earlierAmounts: [...bill.earlierAmounts, bill.expectedAmount] };
+  return { ...bill, ...draft, schedule, ...amountFields };
 }
 
 function findResumeDate({ bill: { schedule }, periods }: ResolvedBill, today: IsoDate): IsoDate {

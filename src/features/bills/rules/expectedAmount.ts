@@ -15,13 +15,26 @@ export function isWithinTolerance(bill: Bill, amount: Paise, reference: Paise): 
   return Math.abs(amount - reference) <= calculatePercent(reference, bill.tolerancePct);
 }
 
-export function isPlausibleAmount({ type, expectedAmount }: Bill, amount: Paise): boolean {
-  const maxRatio = MAX_AMOUNT_RATIOS[BILL_TYPES[type].pricing];
-  return Math.max(amount, expectedAmount) <= maxRatio * Math.min(amount, expectedAmount);
+export function listEnteredAmounts(bill: Bill): Paise[] {
+  return [bill.expectedAmount, ...bill.earlierAmounts];
 }
 
-/** The mean of the last paid `periods`, or the last price of a fixed-price bill. */
-export function calibrateAmount(bill: Bill, periods: readonly Period[], date: IsoDate): Paise {
+export function isPlausibleAmount(bill: Bill, amount: Paise): boolean {
+  const maxRatio = MAX_AMOUNT_RATIOS[BILL_TYPES[bill.type].pricing];
+  return listEnteredAmounts(bill).some(
+    (entered) => Math.max(amount, entered) <= maxRatio * Math.min(amount, entered),
+  );
+}
+
+/**
+ * The mean of the last paid `periods`, or the last price of a fixed-price bill. Null when none was
+ * paid since the user's last edit before `date`.
+ */
+export function calibrateAmount(
+  bill: Bill,
+  periods: readonly Period[],
+  date: IsoDate,
+): Paise | null {
   const { amountEditedOn } = bill;
   const restartDate = amountEditedOn !== null && amountEditedOn <= date ? amountEditedOn : '';
   const periodCount = BILL_TYPES[bill.type].pricing === 'fixed' ? 1 : CALIBRATION_PERIOD_COUNT;
@@ -29,7 +42,7 @@ export function calibrateAmount(bill: Bill, periods: readonly Period[], date: Is
     .filter((period) => isSettled(period) && (getPaidDate(period) ?? '') > restartDate)
     .flatMap((period) => getKnownAmount(period) ?? [])
     .slice(-periodCount);
-  return amounts.length > 0 ? toPaise(mean(amounts)) : bill.expectedAmount;
+  return amounts.length > 0 ? toPaise(mean(amounts)) : null;
 }
 
 /** Null for a fixed-price bill too, where last year's amount is only an old price. */

@@ -1,15 +1,10 @@
-import type { Paise } from '../../../model/money';
 import type { Payment } from './billFacts';
-import {
-  calibrateAmount,
-  findLastYearAmount,
-  isPlausibleAmount,
-  isWithinTolerance,
-} from './expectedAmount';
+import { isPlausibleAmount, isWithinTolerance } from './expectedAmount';
 import { findCurrentPeriod } from './findCurrentPeriod';
 import { isSameConsumerNo } from './payee';
 import type { Period } from './period';
 import { isBillerHidden } from './receipts';
+import { listReferenceAmounts, listTrendAmounts } from './referenceAmounts';
 import { countDaysApart } from './schedule';
 import type { Timeline } from './timeline';
 
@@ -40,24 +35,6 @@ function findEvidence(
   return wasLinkedBefore && payment.merchantKey !== '' ? 'linkedMerchant' : null;
 }
 
-function listReferenceAmounts(
-  { bill, periods }: Timeline,
-  period: Period,
-  payment: Payment,
-): Paise[] {
-  const { scheduledDate, isTracked, notice } = period;
-  // The entered amount describes the first period. History is not calibrated, since it could
-  // drift to the amounts of a second meter that has no bill yet.
-  const isEnteredAmountValid = !isTracked || scheduledDate === bill.schedule.firstDueDate;
-  const earlierPeriods = periods.slice(0, periods.indexOf(period));
-  return [
-    notice?.amount ?? null,
-    isEnteredAmountValid ? bill.expectedAmount : null,
-    isTracked ? calibrateAmount(bill, earlierPeriods, payment.date) : null,
-    isTracked ? findLastYearAmount(bill, earlierPeriods, scheduledDate) : null,
-  ].filter((amount) => amount !== null);
-}
-
 /** Null when `payment` cannot be for the bill of `timeline`. */
 export function proposeMatch(payment: Payment, timeline: Timeline): Match | null {
   const { bill } = timeline;
@@ -81,12 +58,15 @@ export function proposeMatch(payment: Payment, timeline: Timeline): Match | null
     evidence === 'hiddenBiller' || !(isExpectedAmount || isAcknowledged || isAdopted);
   if (needsConfirmation && !period.isTracked) return null;
 
+  const comparedAmounts = isExpectedAmount
+    ? references
+    : [...references, ...listTrendAmounts(timeline, period)];
   const rank = [
     Number(evidence !== 'consumerNo'),
     Number(!bill.active),
     Number(needsConfirmation),
     EVIDENCE_ORDER.indexOf(evidence),
-    Math.min(...references.map((reference) => Math.abs(amount - reference))),
+    Math.min(...comparedAmounts.map((other) => Math.abs(amount - other))),
     countDaysApart(payment.date, period.dueDate),
     Number(payment.accountId !== bill.accountId),
   ];

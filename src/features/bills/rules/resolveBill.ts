@@ -48,7 +48,7 @@ export function resolveBill(timeline: Timeline, today: IsoDate): ResolvedBill {
       last.scheduledDate >= bill.schedule.firstDueDate &&
       !isSettled(last),
   );
-  const expectedAmount = calibrateAmount(bill, periods, today);
+  const expectedAmount = calibrateAmount(bill, periods, today) ?? bill.expectedAmount;
 
   function resolvePeriod(period: Period): ResolvedPeriod {
     const status = getStatus(period, today);

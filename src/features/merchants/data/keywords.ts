@@ -87,7 +87,8 @@ export const KEYWORD_GROUPS: readonly KeywordGroup[] = [
   { category: 'cash', keywords: 'atm, atw, cash wdl, cash withdrawal, nwd' },
   {
     role: 'investment',
-    keywords: `asset management, broking, clearing corp, clearing corporation, fixed deposit, mf,
+    keywords: `asset management, broking, clearing corp, clearing corporation, digital gold,
+      fixed deposit, mf,
       mutual f, mutual fu, mutual fun, mutual fund, mutual funds, ppf, rd installment,
       recurring deposit, securities, stock brokers, sukanya samriddhi`,
   },

@@ -62,6 +62,6 @@ export const AMBIGUOUS_NAMES = toWordSet(`
 
 /** What follows a brand in a handle or descriptor that has no spaces, as in SWIGGYUPI. */
 export const JOINED_SUFFIXES = toWordSet(`
-  app bill billpay com food in ind india limited ltd online onlineorder order orders pay payment
-  payments postpaid pred predirect prepaid recharge retail rzp store stores upi
+  app bill billpay com food in ind india indiapvtltd limited ltd online onlineorder order orders pay
+  payment payments postpaid pred predirect prepaid pvtltd recharge retail rzp store stores upi
 `);

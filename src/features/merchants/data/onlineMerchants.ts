@@ -262,7 +262,11 @@ export const ONLINE_MERCHANTS: readonly MerchantGroup[] = [
   {
     category: 'wallet',
     merchants: {
-      'Amazon Pay Balance': ['amazon pay wallet', 'amazon pay gift card'],
+      'Amazon Pay Balance': [
+        'amazon pay wallet',
+        'amazon pay gift card',
+        'amazon pay in gift card',
+      ],
       FamApp: ['fampay'],
       GyFTR: ['vouchagram'],
       'Ola Money': ['ola financial'],

@@ -58,7 +58,8 @@ function identifyPayee(narration: Narration): Merchant {
   if (handleOwner && handleOwner.role !== 'billPaymentApp') return handleOwner;
 
   const keywordGroup = findKeywordGroup(name);
-  const displayName = name === '' ? (handle ?? '') : toTitleCase(name);
+  // A payee known only by a handle or a phone number is still one party, and not unnamed.
+  const displayName = name === '' ? (handle ?? payee) : toTitleCase(name);
   return {
     name: displayName,
     key: toMerchantKey(displayName),
