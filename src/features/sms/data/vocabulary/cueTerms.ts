@@ -51,7 +51,7 @@ export const CUE_TERMS: readonly Term[] = [
     phrases: [
       'created|registered|registration|activated|active|enabled|disabled|modified|changed|set|setup',
       'revoked|paused|resumed|deactivated|deleted|stopped|updated|creation|accepted',
-      'increased|enhanced|reduced|decreased|opened|booked|renewed|sanctioned|dispatched|issued',
+      'increased|enhanced|reduced|decreased|opened|renewed|sanctioned|dispatched|issued',
     ],
   },
   { tag: 'conversion', phrases: ['converted|conversion|eligible|qualifies'] },
@@ -72,14 +72,18 @@ export const CUE_TERMS: readonly Term[] = [
       'unlocked|saved|saying|offer|offers|discount|off|flat|hurry|upgrade|invest|redeem|refer|chance|preapproved',
       'lakh|lakhs|lac|lacs|crore|effective|wef|revised|applicable|attract|attracts',
       'pre approved|qualified',
+      'valid till|until|upto',
+      'is? charged per',
+      'are charged',
       'w e f',
     ],
   },
   {
     tag: 'code',
     phrases: [
-      'otp|pin|mpin|tpin|ipin|code|password|passcode|otac|ओटीपी',
+      'otp|pin|mpin|tpin|ipin|code|password|passcode|otac',
       'one time password|passcode|pin|code',
+      'verification|security|secure|secret|authentication|activation|login|access code',
     ],
   },
   {

@@ -25,19 +25,19 @@ export const GRAMMAR_TERMS: readonly Term[] = [
     tag: 'not',
     phrases: ["not|cannot|can't|couldn't|didn't|wasn't|isn't|hasn't|haven't|won't", 'not yet'],
   },
-  { tag: 'date', phrases: ['today|tomorrow|yesterday'] },
+  { tag: 'date', phrases: ["today|tomorrow|yesterday|yesterday's"] },
   {
     // Common words that are never part of a payee's name.
     tag: 'prose',
     phrases: [
       'dear|hi|hello|please|pls|plz|kindly|thanks|regards|team|we|it|this|that|which|after|since',
-      'customer|cardholder|cardmember|alert|update|details|reason|status|time|without|earned',
+      'customer|cardholder|cardmember|alert|update|details|reason|status|time|without',
       'thank you',
       'you have|had|are|can',
       'due to',
       'as per your? request',
       'as requested',
-      'registered mobile|email|e|mail|number|address',
+      'registered email|e|mail|address|bank',
       'incl|including|inclusive|excl|excluding|exclusive|plus of? gst|tax|taxes|charges',
       'charges|chrgs|fee|fees|gst|taxes as|if? applicable',
       'without|no using|entering? otp|pin otp|pin?',
@@ -61,4 +61,9 @@ export const UNSPACED_WORDS: ReadonlySet<string> = new Set(
   `a/c ac acc account acct at avl avlbal bal by call card cr credited debited deposited dr ending for from
    has id if imps is no of on otp paid received ref refno rrn sent spent to upi utr via was
    withdrawn`.split(/\s+/),
+);
+
+export const MONTH_NAMES: ReadonlySet<string> = new Set(
+  `jan january feb february mar march apr april may jun june jul july aug august sep sept september
+   oct october nov november dec december`.split(/\s+/),
 );

@@ -61,7 +61,7 @@ export const LABEL_TERMS: readonly Term[] = [
     phrases: [
       `total|tot? ${AVAILABLE} ${BALANCE}|${AMOUNT}`,
       `new|updated|current|curr|final|clear|clr|remaining|net|effective|a/c|ac ${BALANCE}`,
-      'available|avl|avbl|avlb|avlbl|avlbal|avblbal|availbal',
+      'available|avl|avbl|avlb|avlbl|avlbal|avblbal|availbal|acbal|clrbal',
     ],
   },
   { tag: 'figureLabel', role: 'limit', phrases: [LIMIT] },
@@ -107,6 +107,8 @@ export const LABEL_TERMS: readonly Term[] = [
       `${AVAILABLE} cash ${LIMIT}`,
       `minimum|min|average|avg|unclear|uncleared ${BALANCE}|spend|purchase|order|${TRANSACTION}`,
       'upto|above|below|over|exceeding|max|maximum|every|unbilled|voucher|vouchers|coupon|evoucher',
+      `keep|maintain|ensure|required|monthly|quarterly a|the? ${BALANCE}`,
+      `${BALANCE} transfer|requirement`,
       'up to',
       'more|less than',
       'starting at|from?',
@@ -137,6 +139,7 @@ export const LABEL_TERMS: readonly Term[] = [
     phrases: [
       `consumer|cons|mobile|mob|phone ${NUMBER}?`,
       `customer|cust|ca|bp|k|rr|sc|service|connection|subscriber|relationship|meter ${NUMBER}`,
+      'registered mobile|number',
       'crn',
     ],
   },
@@ -153,7 +156,7 @@ export const LABEL_TERMS: readonly Term[] = [
   {
     tag: 'narrationCode',
     phrases: [
-      'p2m|p2a|p2p|p2v|pur|trf|tfr|inw|inward|outward|mmt|bil|onl|vin|vps|ips|cms|mb|ib|ft|clg|inf',
+      'pur|trf|tfr|inw|inward|outward|mmt|bil|onl|vin|vps|ips|cms|mb|ib|ft|clg|inf|cam|ccw|tp|bd',
     ],
   },
 ];

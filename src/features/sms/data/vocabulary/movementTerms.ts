@@ -32,13 +32,16 @@ export const MOVEMENT_TERMS: readonly Term[] = [
   {
     tag: 'generalVerb',
     direction: 'debit',
-    phrases: ['sent|paid|transferred|transfered|remitted|used|billed', 'for paying|using|spending'],
+    phrases: [
+      'sent|paid|transferred|transfered|remitted|moved|used|billed',
+      'for paying|using|spending',
+    ],
   },
   {
     tag: 'generalVerb',
     direction: 'credit',
     phrases: [
-      'received|recieved|recd|rcvd|added|loaded|reloaded|disbursed',
+      'received|recieved|recd|rcvd|added|loaded|reloaded|disbursed|delivered',
       'sent|paid you',
       'topped up',
       'receipt of',
@@ -119,7 +122,7 @@ export const MOVEMENT_TERMS: readonly Term[] = [
   },
 
   { tag: 'channel', channel: 'upi', phrases: ['bhim? upi lite?'] },
-  { tag: 'channel', channel: 'atm', phrases: ['atm|nfs|atw|nwd'] },
+  { tag: 'channel', channel: 'atm', phrases: ['atm|nfs|nfscash|atw|nwd'] },
   { tag: 'channel', channel: 'inPerson', phrases: ['pos|contactless'] },
   { tag: 'channel', channel: 'online', phrases: ['ecom|ecommerce', 'e commerce'] },
   {
@@ -137,6 +140,10 @@ export const MOVEMENT_TERMS: readonly Term[] = [
   },
   {
     tag: 'topic',
-    phrases: ['cash|money|funds|emi|installment|instalment|online|self|pay|new|you'],
+    phrases: [
+      'cash|money|funds|emi|installment|instalment|online|self|pay|new|you',
+      'recharge|generated|ready|reminder|earned|redeemed',
+      'click|tap to pay',
+    ],
   },
 ];

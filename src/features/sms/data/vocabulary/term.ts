@@ -5,7 +5,7 @@ import type {
   TransactionKind,
 } from '../../../../model/records/transaction';
 
-export type Preposition = 'at' | 'to' | 'from' | 'by' | 'for' | 'towards' | 'on' | 'in' | 'via';
+type Preposition = 'at' | 'to' | 'from' | 'by' | 'for' | 'towards' | 'on' | 'in' | 'via';
 
 type GrammarTag = Preposition | 'of' | 'and' | 'your' | 'auxiliary' | 'filler' | 'not' | 'prose';
 
@@ -70,8 +70,7 @@ export type FigureRole =
   | 'other';
 
 /** What a word or phrase means. */
-export interface Term {
-  tag: TermTag;
+export interface Meaning {
   direction?: Direction;
   kind?: TransactionKind;
   chargeType?: ChargeType;
@@ -81,6 +80,10 @@ export interface Term {
   issuerId?: string;
   /** Advice on disputes follows a real payment. Terms and conditions usually follow an offer. */
   purpose?: 'dispute' | 'terms';
+}
+
+export interface Term extends Meaning {
+  tag: TermTag;
   /**
    * In lower case. A space separates words, `|` separates the choices for one word, and a final
    * `?` makes that word optional: "avl|available credit? limit". Hyphens, slashes, colons and

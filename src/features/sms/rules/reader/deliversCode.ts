@@ -1,10 +1,9 @@
-import { createTagSet, getToken, skipBackward, type Token } from './tokens/token';
+import { TagSet, type Token } from './tokens/token';
 
-const CODE_SHAPE = /^[a-z\d]{4,8}$/;
-const CODE_FILLERS = createTagSet('comma', 'lineBreak', 'filler', 'numberLabel');
-const LABEL_FILLERS = createTagSet('auxiliary', 'numberLabel');
+const CODE_FILLERS = new TagSet('comma', 'lineBreak', 'filler', 'numberLabel');
+const LABEL_FILLERS = new TagSet('auxiliary', 'numberLabel');
 /** A number after one of these is an account, a figure, a reference or a phone number. */
-const NUMBER_LABELS = createTagSet(
+const NUMBER_LABELS = new TagSet(
   'account',
   'figureLabel',
   'amountLabel',
@@ -13,64 +12,66 @@ const NUMBER_LABELS = createTagSet(
   'contact',
   'advice',
 );
-/** The first of these tells a message about a code from an alert that warns about codes. */
-const TOPIC_MARKERS = createTagSet('code', 'advice', 'verb', 'success');
+const MIN_CODE_LENGTH = 4;
+const MAX_CODE_LENGTH = 8;
 const MAX_CODE_NAME_TOKENS = 8;
 
-function hasCodeShape(tokens: readonly Token[], index: number): boolean {
-  const { text } = getToken(tokens, index);
+function hasCodeShape({ tag, text, next }: Token): boolean {
+  if (tag !== 'number' && tag !== 'identifier') return false;
   // "123 456" is one code.
-  return (
-    CODE_SHAPE.test(text) || (text.length === 3 && getToken(tokens, index + 1).tag === 'number')
-  );
+  if (text.length < MIN_CODE_LENGTH) return text.length === 3 && next.tag === 'number';
+  return text.length <= MAX_CODE_LENGTH && !/[.,]/.test(text);
+}
+
+/** The first code word, warning or completed verb. It shows what the text is about. */
+function findTopic(start: Token, maxTokenCount: number): Token {
+  let token = start;
+  for (let count = 0; count < maxTokenCount && !token.isBoundary; count++) {
+    const { tag } = token;
+    if (tag === 'code' || tag === 'advice' || tag === 'verb' || tag === 'success') break;
+    token = token.next;
+  }
+  return token;
 }
 
 /** "123456 is your Acme Bank OTP" */
-function precedesCodeName(tokens: readonly Token[], index: number): boolean {
-  const next = getToken(tokens, index + 1);
-  if (next.text !== 'is' && next.text !== 'as') return next.tag === 'code';
-  const marker = tokens
-    .slice(index + 2, index + 2 + MAX_CODE_NAME_TOKENS)
-    .find(({ tag }) => tag === 'stop' || TOPIC_MARKERS.has(tag));
-  return marker?.tag === 'code';
-}
-
-function isAboutCode(tokens: readonly Token[]): boolean {
-  const marker = tokens.find(({ tag }) => TOPIC_MARKERS.has(tag));
-  return marker?.tag === 'code' && marker.text !== 'code' && marker.text !== 'pin';
+function precedesCodeName({ next, sentence }: Token): boolean {
+  const name =
+    next.text === 'is' || next.text === 'as' ? findTopic(next, MAX_CODE_NAME_TOKENS) : next;
+  return name.tag === 'code' && name.sentence === sentence;
 }
 
 interface CodeContext {
   isMessageAboutCode: boolean;
-  isCodeNamedInSentence: boolean;
+  /** The number of the last sentence so far that names a code. */
+  codeSentence: number;
 }
 
-function isCode(tokens: readonly Token[], index: number, context: CodeContext): boolean {
-  const isNumeric = getToken(tokens, index).tag === 'number';
-  const previous = getToken(tokens, skipBackward(tokens, index, CODE_FILLERS));
-  const isLabelled = NUMBER_LABELS.has(
-    getToken(tokens, skipBackward(tokens, index, LABEL_FILLERS)).tag,
-  );
+function isCode(token: Token, { isMessageAboutCode, codeSentence }: CodeContext): boolean {
+  const previous = CODE_FILLERS.skipBefore(token);
+  const isLabelled = NUMBER_LABELS.has(LABEL_FILLERS.skipBefore(token));
   // In "OTP for your card is 123456", the number is not the card's.
-  if (previous.text === 'is' && context.isCodeNamedInSentence)
-    return context.isMessageAboutCode || !isLabelled;
+  if (previous.text === 'is' && token.sentence === codeSentence)
+    return isMessageAboutCode || !isLabelled;
   if (isLabelled) return false;
   // "CODE:AB1234" is the approval code of a real payment.
-  if (previous.tag === 'code') return isNumeric || previous.text !== 'code';
-  if (precedesCodeName(tokens, index)) return true;
+  if (previous.tag === 'code') return token.tag === 'number' || previous.text !== 'code';
+  if (precedesCodeName(token)) return true;
 
   // A code need not be called one: "Enter 123456 to pay", "123456 is for your payment".
   const isInstruction = previous.text === 'use' || previous.text === 'enter';
-  const opensMessage = index === 0 && ['is', 'use', 'enter'].includes(getToken(tokens, 1).text);
-  return isNumeric && (isInstruction || opensMessage || context.isMessageAboutCode);
+  const opensMessage = previous.isBoundary && ['is', 'use', 'enter'].includes(token.next.text);
+  return token.tag === 'number' && (isInstruction || opensMessage || isMessageAboutCode);
 }
 
 /** Whether the message carries a one-time code. One that only mentions codes does not. */
-export function deliversCode(tokens: readonly Token[]): boolean {
-  const context = { isMessageAboutCode: isAboutCode(tokens), isCodeNamedInSentence: false };
-  return tokens.some(({ tag }, index) => {
-    if (tag === 'code' || tag === 'stop') context.isCodeNamedInSentence = tag === 'code';
-    const isCandidate = (tag === 'number' || tag === 'identifier') && hasCodeShape(tokens, index);
-    return isCandidate && isCode(tokens, index, context);
-  });
+export function deliversCode(first: Token): boolean {
+  const topic = findTopic(first, Infinity);
+  const isMessageAboutCode = topic.tag === 'code' && topic.text !== 'code' && topic.text !== 'pin';
+  const context = { isMessageAboutCode, codeSentence: -1 };
+  for (let token = first; !token.isBoundary; token = token.next) {
+    if (token.tag === 'code') context.codeSentence = token.sentence;
+    else if (hasCodeShape(token) && isCode(token, context)) return true;
+  }
+  return false;
 }

@@ -1,14 +1,16 @@
 import type { Instant } from '../../../../model/dates';
-
+import { CUE_TERMS } from '../../data/vocabulary/cueTerms';
+import { MOVEMENT_TERMS } from '../../data/vocabulary/movementTerms';
 import type { Source } from './identifySource';
 import { findAccounts, type AccountMention } from './spans/accounts';
 import { findFigures, type Figure } from './spans/figures';
-import { markParties, type Party } from './spans/parties';
+import { markParties } from './spans/parties';
+import type { Party } from './spans/party';
 import { findReference } from './spans/references';
 import { removeAdvice } from './tokens/removeAdvice';
-import type { Token, TokenizedText } from './tokens/token';
+import { TagSet, type Token, type TokenizedText } from './tokens/token';
 
-/** The typed spans of a message. Their indexes refer to `tokens`, which hold no advice. */
+/** The typed spans of a message, each list in reading order. Its tokens hold no advice. */
 export interface ParsedMessage extends TokenizedText {
   source: Source;
   receivedAt: Instant;
@@ -16,31 +18,57 @@ export interface ParsedMessage extends TokenizedText {
   accounts: AccountMention[];
   parties: Party[];
   reference: string | null;
-  /** The tokens that opened the removed advice. */
+  dates: Token[];
+  times: Token[];
+  /** The verbs, nouns and cues that say what happened. */
+  keywords: Token[];
+  /** The tokens that marked the removed advice. */
   advice: Token[];
 }
+
+const KEYWORDS = new TagSet(
+  ...[...MOVEMENT_TERMS, ...CUE_TERMS].map(({ tag }) => tag),
+  'beneficiary',
+  'not',
+);
 
 export function parseMessage(
   tokenized: TokenizedText,
   source: Source,
   receivedAt: Instant,
 ): ParsedMessage {
-  const { text } = tokenized;
-
-  const tokens = removeAdvice(tokenized.tokens);
-  const message = { text, tokens };
-  const reference = findReference(message);
+  const advice = removeAdvice(tokenized);
+  const reference = findReference(tokenized);
   // Names are marked before figures and accounts, so that their words label nothing.
-  const parties = markParties(message);
+  const parties = markParties(tokenized);
+  const figures = findFigures(tokenized);
+  const { text, first } = tokenized;
+  const accounts = findAccounts(first, source.issuerId);
+
+  const dates: Token[] = [];
+  const times: Token[] = [];
+  const keywords: Token[] = [];
+  let sentence = 0;
+  for (let token = first; !token.isBoundary; token = token.next) {
+    // Numbered again, because a full stop within a name no longer ends a sentence.
+    token.sentence = sentence;
+    if (token.tag === 'stop' && token.previous.tag !== 'at') sentence++;
+    else if (token.tag === 'date') dates.push(token);
+    else if (token.tag === 'time') times.push(token);
+    else if (KEYWORDS.has(token)) keywords.push(token);
+  }
   return {
     text,
-    tokens,
+    first,
     source,
     receivedAt,
-    figures: findFigures(message),
-    accounts: findAccounts(tokens, source.issuerId),
+    figures,
+    accounts,
     parties,
     reference,
-    advice: tokenized.tokens.filter(({ tag }) => tag === 'advice'),
+    dates,
+    times,
+    keywords,
+    advice,
   };
 }

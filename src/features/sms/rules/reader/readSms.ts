@@ -7,31 +7,40 @@ import { readStatement } from './alerts/readStatement';
 import { readTransaction } from './alerts/readTransaction';
 import { deliversCode } from './deliversCode';
 import { identifySource } from './identifySource';
-import { findMovement } from './movement/findMovement';
+import { findMovement, listCompletedVerbs, type Movement } from './movement/findMovement';
 import { findObjection } from './movement/findObjection';
-import { hasEvidence } from './movement/hasEvidence';
+import { hasEvidence, mayBeTransaction } from './movement/hasEvidence';
 import { parseMessage, type ParsedMessage } from './parseMessage';
 import { ignoreMessage, UNCLEAR, type Reading } from './reading';
-import { isTrackable } from './spans/accounts';
+import { hasTag } from './tokens/token';
 import { tokenize } from './tokens/tokenize';
 
-function readBillerMessage(message: ParsedMessage): Reading {
-  const movement = findMovement(message);
+function readBillerMessage(message: ParsedMessage, movement: Movement | null): Reading {
   const receipt = movement === null ? null : readReceipt(message, movement);
   return receipt ?? readBill(message) ?? ignoreMessage('notice');
 }
 
-function readBankMessage(message: ParsedMessage): Reading {
-  const movement = findMovement(message);
-  if (movement === null) {
-    const notice =
-      readStatement(message) ?? readBill(message) ?? readPoints(message) ?? readBalance(message);
-    return notice ?? ignoreMessage('noMoney');
-  }
+/** Reads a message in which every figure is labelled as a due, a balance or a limit. */
+function readNotice(message: ParsedMessage): Reading {
+  const { figures, keywords } = message;
+  // A verb such as "debited" says that money moved, though no figure could be its amount.
+  const isAmountMissing =
+    figures.some(({ role }) => role !== 'other') &&
+    !hasTag(keywords, 'points') &&
+    listCompletedVerbs(message.first).some(
+      ({ tag, sentence }) => tag === 'verb' && sentence <= (figures[0]?.token.sentence ?? 0),
+    );
+  if (isAmountMissing) return UNCLEAR;
+  const notice =
+    readStatement(message) ?? readBill(message) ?? readPoints(message) ?? readBalance(message);
+  return notice ?? ignoreMessage(figures.length === 0 ? 'noMoney' : 'notice');
+}
 
+function readMovement(message: ParsedMessage, movement: Movement): Reading {
   const objection = findObjection(message, movement);
   if (objection === null && hasEvidence(message, movement))
     return readTransaction(message, movement);
+  if (objection === 'oneTimeCode') return ignoreMessage(objection);
 
   const notice =
     readStatement(message) ??
@@ -40,8 +49,7 @@ function readBankMessage(message: ParsedMessage): Reading {
     readPoints(message);
   if (notice !== null) return notice;
   if (objection !== null) return ignoreMessage(objection);
-  const mayBeTransaction = movement.verbIndexes.length > 0 || message.accounts.some(isTrackable);
-  return mayBeTransaction ? UNCLEAR : ignoreMessage('notice');
+  return mayBeTransaction(message, movement) ? UNCLEAR : ignoreMessage('notice');
 }
 
 /**
@@ -51,9 +59,11 @@ function readBankMessage(message: ParsedMessage): Reading {
  */
 export function readSms({ sender, body, receivedAt }: SmsMessage): Reading {
   const tokenized = tokenize(body);
-  if (deliversCode(tokenized.tokens)) return ignoreMessage('oneTimeCode');
+  if (deliversCode(tokenized.first)) return ignoreMessage('oneTimeCode');
 
-  const source = identifySource(sender, tokenized.tokens);
+  const source = identifySource(sender, tokenized.first);
   const message = parseMessage(tokenized, source, receivedAt);
-  return source.billerName === null ? readBankMessage(message) : readBillerMessage(message);
+  const movement = findMovement(message);
+  if (source.billerName !== null) return readBillerMessage(message, movement);
+  return movement === null ? readNotice(message) : readMovement(message, movement);
 }

@@ -5,9 +5,9 @@ import type {
   Direction,
   TransactionKind,
 } from '../../../../../model/records/transaction';
-import type { Movement } from '../movement/findMovement';
+import { hasParty, type Movement } from '../movement/findMovement';
 import type { ParsedMessage } from '../parseMessage';
-import { getToken, type Token } from '../tokens/token';
+import { hasTag, type Token } from '../tokens/token';
 
 interface Payment {
   direction: Direction;
@@ -15,82 +15,109 @@ interface Payment {
   merchant: string | null;
 }
 
-/** The keywords that describe the payment: those of its sentence and of the bank's narration. */
-function listKeywords({ tokens, parties }: ParsedMessage, { range }: Movement): Token[] {
+/**
+ * The words that may classify the payment: those of its sentences and of the bank's narration, but
+ * not those of the payee's name.
+ */
+function listDescriptors({ first, parties }: ParsedMessage, { lastSentence }: Movement): Token[] {
   const payee = parties.find(
     ({ role }) => role === 'at' || role === 'to' || role === 'from' || role === 'on',
   );
-  let isNarration = false;
-  return tokens.filter(({ tag, term }, index) => {
-    if (tag === 'narrationLabel' || tag === 'stop') isNarration = tag === 'narrationLabel';
-    if (term === null || (index >= range.end && !isNarration)) return false;
-    return payee === undefined || index < payee.start || index >= payee.end;
-  });
+  const descriptors: Token[] = [];
+  let narrationSentence = -1;
+  for (let token = first; !token.isBoundary; token = token.next) {
+    const { kind, chargeType, channel, instrument } = token.meaning;
+    if (token === payee?.first) token = payee.last;
+    else if (token.tag === 'narrationLabel') narrationSentence = token.sentence;
+    else if (token.sentence > lastSentence && token.sentence !== narrationSentence) continue;
+    else if (kind ?? chargeType ?? channel ?? instrument) descriptors.push(token);
+  }
+  return descriptors;
+}
+
+function hasKind(descriptors: readonly Token[], kind: TransactionKind): boolean {
+  return descriptors.some(({ meaning }) => meaning.kind === kind);
 }
 
 function findChargeType(
-  message: ParsedMessage,
+  { figures }: ParsedMessage,
   movement: Movement,
-  keywords: readonly Token[],
+  descriptors: readonly Token[],
 ): ChargeType | null {
-  const charge = keywords.find(({ term }) => term?.chargeType);
-  const chargeType = charge?.term?.chargeType;
+  const charge = descriptors.find(({ meaning }) => meaning.chargeType);
+  const chargeType = charge?.meaning.chargeType;
   if (charge === undefined || chargeType === undefined) return null;
   // "School Fee" and "GST Challan" are payees.
-  if (charge.tag === 'name' && /^(?:fees?|gst|int)$/.test(charge.text)) return null;
-  if (charge.start < getToken(message.tokens, movement.amount.index).start) return chargeType;
+  if (charge.tag === 'name' && ['fee', 'fees', 'gst', 'int'].includes(charge.text)) return null;
 
+  const amountStart = movement.amount.token.start;
+  const hasPayee = hasParty(movement, 'at', 'to');
+  if (charge.start < amountStart) return hasPayee && chargeType === 'other' ? null : chargeType;
   // After the amount, a charge may be an aside: "sent to Asha, charges Rs 5".
   const isAside =
-    message.parties.some(({ role }) => role === 'at' || role === 'to') ||
-    message.figures.some(({ role, index }) => role === 'amount' && index > movement.amount.index);
-  return isAside && chargeType !== 'fuelSurcharge' ? null : chargeType;
+    movement.parties.some(
+      ({ role, last }) => (role === 'at' || role === 'to') && last.end < charge.start,
+    ) ||
+    figures.some(
+      ({ token }) =>
+        token === charge.next || (token === charge.next.next && charge.next.tag === 'of'),
+    );
+  return isAside ? null : chargeType;
 }
 
 function findCreditKind(
-  keywords: readonly Token[],
-  payment: Payment,
+  movement: Movement,
+  descriptors: readonly Token[],
+  { account, merchant }: Payment,
   chargeType: ChargeType | null,
 ): TransactionKind | null {
-  const kinds = keywords.map(({ term }) => term?.kind);
-  if (kinds.includes('cashback')) return 'cashback';
-  if (kinds.includes('refund') || keywords.some(({ tag }) => tag === 'failure')) return 'refund';
+  const isRefund = hasKind(descriptors, 'refund') || hasTag(movement.keywords, 'failure');
+  // One template says "reversal/cashback from Acme" for both.
+  if (
+    hasKind(descriptors, 'cashback') &&
+    (!isRefund || merchant === null || /cashback/i.test(merchant))
+  )
+    return 'cashback';
+  if (isRefund) return 'refund';
+
   const isCard =
-    payment.account.type === 'card' ||
-    (payment.account.type === null && keywords.some(({ term }) => term?.instrument === 'card'));
-  if (!isCard) return kinds.includes('income') || chargeType === 'interest' ? 'income' : null;
+    account.type === 'card' ||
+    (account.type === null && descriptors.some(({ meaning }) => meaning.instrument === 'card'));
+  if (!isCard) return hasKind(descriptors, 'income') || chargeType === 'interest' ? 'income' : null;
   if (chargeType !== null) return 'refund';
-  const isPayment = keywords.some(
-    ({ text, term }) => /payment|pymt|paid/.test(text) || term?.channel === 'bankTransfer',
+  const isPayment = movement.keywords.some(
+    ({ text, meaning }) =>
+      /payment|pymt|paid|receipt|thank/.test(text) || meaning.channel === 'bankTransfer',
   );
   return isPayment ? 'cardPayment' : null;
 }
 
 function findDebitKind(
-  keywords: readonly Token[],
-  payment: Payment,
+  descriptors: readonly Token[],
+  { account }: Payment,
   chargeType: ChargeType | null,
 ): TransactionKind | null {
   if (chargeType !== null) return 'fee';
-  if (payment.account.type !== 'bank') return null;
-  if (keywords.some(({ term }) => term?.instrument === 'creditCard')) return 'cardPayment';
-  return keywords.some(({ term }) => term?.kind === 'investment') ? 'investment' : null;
+  if (account.type !== 'bank') return null;
+  if (descriptors.some(({ meaning }) => meaning.instrument === 'creditCard')) return 'cardPayment';
+  return hasKind(descriptors, 'investment') ? 'investment' : null;
 }
 
 function findChannel(
-  { tokens }: ParsedMessage,
-  keywords: readonly Token[],
+  { keywords }: ParsedMessage,
+  descriptors: readonly Token[],
   merchant: string | null,
 ): Channel | null {
   if (merchant?.includes('@')) return 'upi';
   if (merchant !== null && /\batm\b/i.test(merchant)) return 'atm';
+  // In a later sentence, only "UPI Ref…" or a narration is about this payment.
   const token =
-    keywords.find(({ term }) => term?.channel) ??
-    tokens.find(
-      ({ tag }, index) =>
-        tag === 'channel' && ['referenceLabel', 'number'].includes(getToken(tokens, index + 1).tag),
+    descriptors.find(({ meaning }) => meaning.channel) ??
+    keywords.find(
+      ({ tag, next }) =>
+        tag === 'channel' && ['referenceLabel', 'number', 'identifier'].includes(next.tag),
     );
-  return token?.term?.channel ?? null;
+  return token?.meaning.channel ?? null;
 }
 
 /** What the wording establishes about a transaction. The ledger decides whatever is null. */
@@ -99,13 +126,15 @@ export function classifyTransaction(
   movement: Movement,
   payment: Payment,
 ): Pick<TransactionAlert, 'statedKind' | 'chargeType' | 'channel'> {
-  const keywords = listKeywords(message, movement);
-  const chargeType = findChargeType(message, movement, keywords);
-  const findKind = payment.direction === 'credit' ? findCreditKind : findDebitKind;
-  const statedKind = findKind(keywords, payment, chargeType);
+  const descriptors = listDescriptors(message, movement);
+  const chargeType = findChargeType(message, movement, descriptors);
+  const statedKind =
+    payment.direction === 'credit'
+      ? findCreditKind(movement, descriptors, payment, chargeType)
+      : findDebitKind(descriptors, payment, chargeType);
   return {
     statedKind,
     chargeType: statedKind === 'fee' || statedKind === 'refund' ? chargeType : null,
-    channel: findChannel(message, keywords, payment.merchant),
+    channel: findChannel(message, descriptors, payment.merchant),
   };
 }

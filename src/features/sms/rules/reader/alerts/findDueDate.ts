@@ -1,37 +1,38 @@
 import { toLedgerDate, type IsoDate } from '../../../../../model/dates';
 import type { ParsedMessage } from '../parseMessage';
 import { parseDueDate } from '../spans/dates';
-import { createTagSet, getToken, skipBackward, type Token } from '../tokens/token';
+import { TagSet, type Token } from '../tokens/token';
 
-const DATE_FILLERS = createTagSet('on', 'auxiliary', 'of', 'for', 'noun', 'filler', 'lineBreak');
-const DEADLINE_WORDS = new Set(['by', 'before', 'till', 'until']);
-const ISSUE_WORDS = new Set(['dated', 'dtd', 'generated', 'as', 'statement', 'stmt', 'bill']);
+const DATE_FILLERS = new TagSet('on', 'auxiliary', 'of', 'for', 'noun', 'filler', 'lineBreak');
+const DEADLINE_WORDS = ['by', 'before', 'till', 'until'];
+const ISSUE_WORDS = ['dated', 'dtd', 'generated', 'as', 'statement', 'stmt', 'bill'];
 
-function isDeadline(tokens: readonly Token[], index: number): boolean {
-  const label = getToken(tokens, skipBackward(tokens, index, DATE_FILLERS));
-  return label.tag === 'due' || label.tag === 'figureLabel' || DEADLINE_WORDS.has(label.text);
+function isDeadline(date: Token): boolean {
+  const label = DATE_FILLERS.skipBefore(date);
+  // "Total due as on 5 May" is not due on 5 May.
+  if (label.tag === 'due' || label.tag === 'figureLabel') return date.previous.text !== 'as';
+  return DEADLINE_WORDS.includes(label.text);
 }
 
-/** Whether the date at `index` is the one on which a statement or a bill was issued. */
-export function isIssueDate(tokens: readonly Token[], index: number): boolean {
+/** Whether `date` is the one on which a statement or a bill was issued. */
+export function isIssueDate(date: Token): boolean {
+  const { previous } = date;
   return (
-    !isDeadline(tokens, index) &&
-    (ISSUE_WORDS.has(getToken(tokens, index - 1).text) ||
-      ISSUE_WORDS.has(getToken(tokens, index - 2).text))
+    !isDeadline(date) &&
+    (ISSUE_WORDS.includes(previous.text) || ISSUE_WORDS.includes(previous.previous.text))
   );
 }
 
 /** The date labelled as a deadline, else the first one that has not passed. */
-export function findDueDate({ tokens, receivedAt }: ParsedMessage): IsoDate | null {
-  let upcoming: IsoDate | null = null;
-  for (const [index, { tag, text, term }] of tokens.entries()) {
-    const date = tag === 'date' ? parseDueDate(text, receivedAt) : null;
-    if (date === null) continue;
-    if (isDeadline(tokens, index)) return date;
+export function findDueDate({ dates, receivedAt }: ParsedMessage): IsoDate | null {
+  const deadline = dates.find(isDeadline);
+  if (deadline !== undefined) return parseDueDate(deadline.text, receivedAt);
+
+  const today = toLedgerDate(receivedAt);
+  const upcoming = dates
     // "Pay today" sets no deadline.
-    const isUrging = term !== null && text === 'today';
-    if (!isUrging && !isIssueDate(tokens, index) && date >= toLedgerDate(receivedAt))
-      upcoming ??= date;
-  }
-  return upcoming;
+    .filter((token) => token.text !== 'today' && !isIssueDate(token))
+    .map(({ text }) => parseDueDate(text, receivedAt))
+    .find((date) => date !== null && date >= today);
+  return upcoming ?? null;
 }

@@ -1,35 +1,55 @@
+import { minBy } from 'es-toolkit';
+
 import type { Direction } from '../../../../../model/records/transaction';
+import type { Movement } from '../movement/findMovement';
 import type { ParsedMessage } from '../parseMessage';
-import type { PartyRole } from '../spans/bareNames';
 import { isCapitalized } from '../spans/names';
-import type { Party } from '../spans/parties';
-import { getToken, type TokenRange } from '../tokens/token';
+import type { Party, PartyRole } from '../spans/party';
 
 /** The roles that can name the other party, the most reliable first. */
 const ROLES_BY_DIRECTION: Record<Direction, readonly PartyRole[]> = {
   debit: ['at', 'to', 'label', 'narration', 'on', 'for', 'line', 'bare', 'by', 'from'],
   credit: ['from', 'label', 'by', 'narration', 'at', 'for', 'on', 'line', 'bare'],
 };
+const WEAK_ROLES: readonly PartyRole[] = ['for', 'on', 'line', 'bare'];
 
-/** The other party as written. `range` is the part of the message that states the payment. */
+/** Other sentences hold slogans and offers, so a name there needs a clear introduction. */
+function isClearlyIntroduced(text: string, { role, first, name }: Party): boolean {
+  return (
+    !WEAK_ROLES.includes(role) &&
+    (role === 'narration' || name.includes('@') || isCapitalized(text, first))
+  );
+}
+
+/** "debited at Acme Bank UPI" names the sender. */
+function isSender({ source }: ParsedMessage, { first, last }: Party): boolean {
+  return (
+    first.meaning.issuerId === source.issuerId && (last === first || last.meaning.channel === 'upi')
+  );
+}
+
+/** The other party as written. */
 export function findMerchant(
   message: ParsedMessage,
+  movement: Movement,
   direction: Direction,
-  range: TokenRange,
 ): string | null {
-  const { text, tokens, parties } = message;
-  const offerIndex = tokens.findIndex(({ tag }, index) => tag === 'offer' && index >= range.end);
-  const isWithinRange = ({ start }: Party) => start >= range.start && start < range.end;
-  // Other sentences hold slogans and offers, so a name there needs a clear introduction.
-  const isClearlyIntroduced = ({ role, start, name }: Party) =>
-    (offerIndex < 0 || start < offerIndex) &&
-    !['line', 'bare', 'for', 'on'].includes(role) &&
-    (role === 'narration' || name.includes('@') || isCapitalized(text, getToken(tokens, start)));
-
-  const candidates = parties.filter((party) => isWithinRange(party) || isClearlyIntroduced(party));
-  for (const role of ROLES_BY_DIRECTION[direction]) {
-    const party = candidates.find((candidate) => candidate.role === role);
-    if (party !== undefined) return party.name.replace(/\s{2,}/g, ' ');
-  }
-  return null;
+  const roles = ROLES_BY_DIRECTION[direction];
+  const offer = message.keywords.find(
+    ({ tag, sentence }) => tag === 'offer' && sentence > movement.lastSentence,
+  );
+  const candidates = message.parties.filter((party) => {
+    const { sentence, start } = party.first;
+    if (
+      !roles.includes(party.role) ||
+      isSender(message, party) ||
+      start > (offer?.start ?? Infinity)
+    )
+      return false;
+    return (
+      (sentence >= movement.firstSentence && sentence <= movement.lastSentence) ||
+      isClearlyIntroduced(message.text, party)
+    );
+  });
+  return minBy(candidates, ({ role }) => roles.indexOf(role))?.name ?? null;
 }

@@ -3,26 +3,27 @@ import type { TransactionKind } from '../../../../../model/records/transaction';
 import type { Movement } from '../movement/findMovement';
 import type { ParsedMessage } from '../parseMessage';
 import { parsePastDate, parseTime } from '../spans/dates';
-import { getToken, type Token } from '../tokens/token';
+import type { Token } from '../tokens/token';
+
+function refersToPurchase({ tag, text, meaning }: Token): boolean {
+  if (tag === 'noun') return meaning.direction !== 'credit' && meaning.chargeType === undefined;
+  return text === 'dated' || text === 'done' || text === 'made' || text === 'order';
+}
 
 /**
- * A refund or cashback may also state the date of its purchase. Its own date follows its verb,
- * before any "for the transaction of…".
+ * A refund or cashback may also state when its purchase was made. Its own date and time follow its
+ * verb, before any "for the transaction of…".
  */
-function listCreditTokens({ tokens }: ParsedMessage, { verbIndexes, amount }: Movement): Token[] {
-  const verbIndex = verbIndexes.find(
-    (index) => getToken(tokens, index).term?.direction === 'credit',
-  );
-  const afterVerb = tokens.slice((verbIndex ?? amount.index) + 1);
-  const purchaseIndex = afterVerb.findIndex(
-    ({ tag, text, term }) =>
-      text === 'dated' ||
-      text === 'done' ||
-      text === 'made' ||
-      tag === 'narrationLabel' ||
-      (tag === 'noun' && term?.direction !== 'credit'),
-  );
-  return purchaseIndex < 0 ? afterVerb : afterVerb.slice(0, purchaseIndex);
+function excludePurchaseMoments(tokens: readonly Token[], { verbs, amount }: Movement): Token[] {
+  const verb = verbs.find(({ meaning }) => meaning.direction === 'credit') ?? amount.token;
+  let last = verb;
+  while (!last.next.isBoundary && !refersToPurchase(last.next)) last = last.next;
+  return tokens.filter(({ start }) => start > verb.start && start <= last.start);
+}
+
+function isOtherDate({ previous }: Token): boolean {
+  const { tag } = previous.tag === 'on' || previous.tag === 'by' ? previous.previous : previous;
+  return tag === 'due' || tag === 'statement' || previous.text === 'till';
 }
 
 /** When the money moved, if the message says. */
@@ -31,14 +32,13 @@ export function findStatedMoment(
   movement: Movement,
   kind: TransactionKind | null,
 ): Pick<TransactionAlert, 'statedDate' | 'statedTime'> {
-  const tokens =
-    kind === 'refund' || kind === 'cashback' ? listCreditTokens(message, movement) : message.tokens;
-  const date = tokens.find(({ tag }, index) => {
-    if (tag !== 'date') return false;
-    const labels = [getToken(tokens, index - 1).tag, getToken(tokens, index - 2).tag];
-    return !labels.includes('due') && !labels.includes('statement');
-  });
-  const time = tokens.find(({ tag }) => tag === 'time');
+  const followsPurchase = kind === 'refund' || kind === 'cashback';
+  const dates = followsPurchase ? excludePurchaseMoments(message.dates, movement) : message.dates;
+  const times = followsPurchase ? excludePurchaseMoments(message.times, movement) : message.times;
+  // A narration may hold a date of its own, so one after "on" wins.
+  const ownDates = dates.filter((token) => !isOtherDate(token));
+  const date = ownDates.find(({ previous }) => previous.tag === 'on') ?? ownDates[0];
+  const time = times[0];
   return {
     statedDate: date === undefined ? null : parsePastDate(date.text, message.receivedAt),
     statedTime: time === undefined ? null : parseTime(time.text),

@@ -1,7 +1,7 @@
 import type { AccountHint, Alert } from '../../../../../model/alert';
 import { toPaise, type Paise } from '../../../../../model/money';
 import type { ParsedMessage } from '../parseMessage';
-import { isTrackable } from '../spans/accounts';
+import { hasDigits, isTrackable } from '../spans/accounts';
 import { parsePastDate } from '../spans/dates';
 import { findFigure, type Figure } from '../spans/figures';
 import { createAccountHint } from './accountHint';
@@ -32,13 +32,18 @@ export function findBalances(
 
 /** Reads a message that only reports a balance or an available limit. */
 export function readBalance(message: ParsedMessage): Alert | null {
-  const mention = message.accounts.find(({ digits }) => digits !== null) ?? message.accounts[0];
-  if (mention === undefined || !isTrackable(mention)) return null;
+  const mention = message.accounts.find(hasDigits) ?? message.accounts[0];
+  const figureStart = message.figures[0]?.token.start ?? 0;
+  const isHypothetical = message.keywords.some(
+    ({ tag, start }) => (tag === 'offer' || tag === 'future') && start < figureStart,
+  );
+  if (mention === undefined || !isTrackable(mention) || isHypothetical) return null;
+
   const account = createAccountHint(message, mention);
   const { balance, availableLimit } = findBalances(message, account);
   if (balance === null && availableLimit === null) return null;
 
-  const date = message.tokens.find(({ tag }) => tag === 'date');
+  const [date] = message.dates;
   const statedDate = date === undefined ? null : parsePastDate(date.text, message.receivedAt);
   return { kind: 'balance', account, balance, availableLimit, statedDate };
 }

@@ -1,15 +1,16 @@
 import type { Alert } from '../../../../../model/alert';
 import { toPaise } from '../../../../../model/money';
+import { MONTH_NAMES } from '../../../data/vocabulary/grammarTerms';
 import type { Movement } from '../movement/findMovement';
 import { findObjection } from '../movement/findObjection';
 import type { ParsedMessage } from '../parseMessage';
 import { findFigure, isRupees, type Figure } from '../spans/figures';
-import { createTagSet, getSentence, getToken, hasTag } from '../tokens/token';
+import type { Party } from '../spans/party';
+import { hasTag, TagSet, type Token } from '../tokens/token';
 import { findDueDate } from './findDueDate';
 
 const CONSUMER_NUMBER_SHAPE = /^[a-z]{0,4}\d{6,18}$/;
-/** The words that introduce a consumer number. */
-const CONSUMER_LABELS = createTagSet(
+const CONSUMER_NUMBER_INTRODUCERS = new TagSet(
   'consumerLabel',
   'account',
   'numberLabel',
@@ -19,40 +20,47 @@ const CONSUMER_LABELS = createTagSet(
   'name',
   'word',
 );
-
-function findConsumerNumber({ text, tokens, reference }: ParsedMessage): string | null {
-  const token = tokens.find(
-    (candidate, index) =>
-      CONSUMER_NUMBER_SHAPE.test(candidate.text) &&
-      candidate.text !== reference?.toLowerCase() &&
-      CONSUMER_LABELS.has(getToken(tokens, index - 1).tag) &&
-      !/^(?:receipt|invoice|bill) (?:no|number|id)$/.test(
-        `${getToken(tokens, index - 2).text} ${getToken(tokens, index - 1).text}`,
-      ),
-  );
-  return token === undefined ? null : text.slice(token.start, token.end);
-}
-
-/** A sender may pass on another provider's bill: "your Acme Broadband bill", "Bill for Acme". */
-function findProvider({ tokens, parties, source }: ParsedMessage): string | null {
-  const named = parties.find(
-    ({ role, start, end, name }) =>
-      role === 'for' &&
-      (getToken(tokens, end).tag === 'bill' ||
-        (source.billerName === null && getToken(tokens, start - 2).tag === 'bill')) &&
-      !name
-        .toLowerCase()
-        .split(' ')
-        .every((word) => SERVICE_WORDS.has(word)),
-  );
-  return named?.name ?? source.billerName;
-}
-
+const OTHER_DOCUMENTS = ['receipt', 'invoice', 'bill'];
 const SERVICE_WORDS = new Set(
   'broadband current electricity energy gas landline last latest mobile monthly new piped png postpaid power water'.split(
     ' ',
   ),
 );
+
+function isConsumerNumber({ text, previous }: Token): boolean {
+  const isDocumentNumber =
+    previous.tag === 'numberLabel' && OTHER_DOCUMENTS.includes(previous.previous.text);
+  return (
+    CONSUMER_NUMBER_SHAPE.test(text) &&
+    CONSUMER_NUMBER_INTRODUCERS.has(previous) &&
+    !isDocumentNumber
+  );
+}
+
+function findConsumerNumber({ text, first, reference }: ParsedMessage): string | null {
+  for (let token = first; !token.isBoundary; token = token.next) {
+    if (isConsumerNumber(token) && token.text !== reference?.toLowerCase())
+      return text.slice(token.start, token.end);
+  }
+  return null;
+}
+
+/** "Your March electricity bill" names no provider. */
+function isProviderName({ name }: Party): boolean {
+  const words = name.toLowerCase().match(/[a-z]+/g) ?? [];
+  return words.some((word) => !SERVICE_WORDS.has(word) && !MONTH_NAMES.has(word));
+}
+
+/** A sender may pass on another provider's bill: "your Acme Broadband bill", "Bill for Acme". */
+function findProvider({ parties, source }: ParsedMessage): string | null {
+  const named = parties.filter(({ role, first, last }) => {
+    if (role !== 'for') return false;
+    if (last.next.tag === 'bill')
+      return first.previous.tag === 'your' || source.billerName === null;
+    return first.previous.previous.tag === 'bill' && source.billerName === null;
+  });
+  return named.find(isProviderName)?.name ?? source.billerName;
+}
 
 function createBillerAlert(
   message: ParsedMessage,
@@ -60,13 +68,8 @@ function createBillerAlert(
   amount: Figure,
 ): Alert | null {
   const provider = findProvider(message);
-  if (
-    provider === null ||
-    !isRupees(amount) ||
-    amount.money.sign === 'minus' ||
-    amount.money.sign === 'cr'
-  )
-    return null;
+  const isCreditBalance = amount.money.sign === 'minus' || amount.money.sign === 'cr';
+  if (provider === null || !isRupees(amount) || isCreditBalance) return null;
   return {
     kind,
     provider,
@@ -78,41 +81,42 @@ function createBillerAlert(
 
 /** Reads a utility bill or its reminder, from the biller or passed on by a bank. */
 export function readBill(message: ParsedMessage): Alert | null {
-  const { tokens, figures, source } = message;
+  const { keywords, figures, source } = message;
+  const namesBill = hasTag(keywords, 'bill');
+  if (source.billerName === null && !namesBill) return null;
   const labelled = findFigure(figures, 'totalDue');
+  if (labelled !== undefined) return createBillerAlert(message, 'bill', labelled);
+
   const amount =
-    labelled ??
     findFigure(figures, 'total') ??
     findFigure(figures, 'amount') ??
     findFigure(figures, 'outstanding');
   if (amount === undefined) return null;
-
-  const { start, end } = getSentence(tokens, amount.index);
-  const isOther = tokens
-    .slice(start, end)
-    .some(({ tag, term }) => tag === 'offer' || tag === 'failure' || term?.kind === 'cashback');
-  const isOwed =
-    labelled !== undefined || tokens.some(({ tag, text }) => tag === 'due' || text === 'generated');
-  const isBill =
-    source.billerName === null
-      ? isOwed && hasTag(tokens, 'bill')
-      : isOwed || hasTag(tokens, 'bill');
-  return isBill && (labelled !== undefined || !isOther)
-    ? createBillerAlert(message, 'bill', amount)
-    : null;
+  const isOther = keywords.some(
+    ({ tag, meaning, sentence, start }) =>
+      sentence === amount.token.sentence &&
+      (tag === 'failure' ||
+        meaning.kind === 'cashback' ||
+        (tag === 'offer' && start < amount.token.start)),
+  );
+  const isOwed = keywords.some(({ tag, text }) => tag === 'due' || text === 'generated');
+  const isBill = isOwed || (source.billerName !== null && namesBill && message.dates.length > 0);
+  return isBill && !isOther ? createBillerAlert(message, 'bill', amount) : null;
 }
 
 /** Reads a biller's receipt. The bank sends its own alert for the same money. */
 export function readReceipt(message: ParsedMessage, movement: Movement): Alert | null {
-  const lead = message.tokens.slice(0, movement.range.end);
-  const isPaid = lead.some(
-    ({ tag, text }) => tag === 'success' || ['received', 'paid', 'credited'].includes(text),
+  const { keywords, verbs } = movement;
+  const isPaid = verbs.some(({ start, end }) =>
+    /rece|paid|paying/i.test(message.text.slice(start, end)),
   );
-  const isPayment = lead.some(({ text }) =>
-    ['payment', 'paid', 'recharge', 'received'].includes(text),
+  const isSuccess =
+    hasTag(keywords, 'success') &&
+    keywords.some(({ text }) => text === 'payment' || text === 'recharge');
+  const isRefund = keywords.some(
+    ({ meaning }) => meaning.kind === 'refund' || meaning.kind === 'cashback',
   );
-  const isRefund = lead.some(({ term }) => term?.kind === 'refund' || term?.kind === 'cashback');
-  return isPaid && isPayment && !isRefund && findObjection(message, movement) === null
+  return (isPaid || isSuccess) && !isRefund && findObjection(message, movement) === null
     ? createBillerAlert(message, 'billPaid', movement.amount)
     : null;
 }

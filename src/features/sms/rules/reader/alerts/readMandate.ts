@@ -1,35 +1,42 @@
 import type { Alert } from '../../../../../model/alert';
 import { toPaise } from '../../../../../model/money';
-import type { Movement } from '../movement/findMovement';
+import { listAmountNouns, type Movement } from '../movement/findMovement';
 import type { ParsedMessage } from '../parseMessage';
 import { isRupees } from '../spans/figures';
-import { createTagSet, hasTag } from '../tokens/token';
+import { hasTag, TagSet } from '../tokens/token';
 import { createAccountHint, findOwnAccount } from './accountHint';
 import { findDueDate } from './findDueDate';
 import { findMerchant } from './findMerchant';
 
-const OBJECTIONS = createTagSet('failure', 'request', 'offer', 'hold', 'conversion');
+const OBJECTIONS = new TagSet('failure', 'not', 'request', 'offer', 'hold', 'conversion');
+const INSTALMENT_WORDS = ['emi', 'sip', 'debit', 'instalment', 'installment'];
 
 /** Reads a bank's notice that it will debit an automatic payment. */
-export function readMandate(message: ParsedMessage, { amount, range }: Movement): Alert | null {
-  const lead = message.tokens.slice(0, range.end);
-  const isUpcoming = hasTag(lead, 'future') || hasTag(lead, 'due');
-  if (!isUpcoming || !isRupees(amount) || lead.some(({ tag }) => OBJECTIONS.has(tag))) return null;
+export function readMandate(message: ParsedMessage, movement: Movement): Alert | null {
+  const { amount, keywords } = movement;
+  const upcoming = keywords.find(({ tag }) => tag === 'future' || tag === 'due');
   if (
-    lead.some(({ tag, term }) => tag === 'noun' && (term?.chargeType ?? term?.kind) !== undefined)
+    upcoming === undefined ||
+    !isRupees(amount) ||
+    keywords.some((token) => OBJECTIONS.has(token))
   )
+    return null;
+  if (listAmountNouns(movement).some(({ meaning }) => meaning.chargeType ?? meaning.kind))
     return null;
 
   const dueDate = findDueDate(message);
-  const isDebit = lead.some(({ tag, term }) => tag === 'verb' && term?.direction === 'debit');
+  const isDebit = keywords.some(
+    ({ tag, meaning, start }) =>
+      tag === 'verb' && meaning.direction === 'debit' && start > upcoming.start,
+  );
   const isInstalment =
-    dueDate !== null && lead.some(({ text }) => /^(?:emi|sip|debit|install?ment)$/.test(text));
-  if (!isDebit && !isInstalment && !hasTag(message.tokens, 'mandate')) return null;
+    dueDate !== null && keywords.some(({ text }) => INSTALMENT_WORDS.includes(text));
+  if (!isDebit && !isInstalment && !hasTag(message.keywords, 'mandate')) return null;
 
   return {
     kind: 'mandate',
     account: createAccountHint(message, findOwnAccount(message, 'debit')),
-    merchant: findMerchant(message, 'debit', range),
+    merchant: findMerchant(message, movement, 'debit'),
     amount: toPaise(amount.money.hundredths),
     dueDate,
   };

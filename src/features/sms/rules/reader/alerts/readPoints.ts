@@ -1,69 +1,69 @@
 import type { Alert } from '../../../../../model/alert';
 import type { ParsedMessage } from '../parseMessage';
-import { isTrackable } from '../spans/accounts';
-import {
-  createTagSet,
-  getSentence,
-  getToken,
-  hasTag,
-  skipBackward,
-  skipForward,
-  type Token,
-} from '../tokens/token';
+import { hasDigits, isTrackable } from '../spans/accounts';
+import { hasTag, TagSet, type Token } from '../tokens/token';
 import { createAccountHint } from './accountHint';
 import { findDueDate } from './findDueDate';
 
-const PROGRAM_WORDS = createTagSet('word', 'issuer');
-const COUNT_FILLERS = createTagSet(
+const PROGRAM_WORDS = new TagSet('word', 'issuer');
+const COUNT_FILLERS = new TagSet(
   'verb',
   'figureLabel',
   'auxiliary',
   'of',
   'word',
+  'topic',
   'on',
   'date',
   'filler',
 );
 const COUNT_SHAPE = /^[\d,]{1,9}(?:\.\d+)?$/;
 
+function listSentenceTokens(token: Token): Token[] {
+  let first = token;
+  while (first.previous.sentence === token.sentence) first = first.previous;
+  const tokens: Token[] = [];
+  for (let next = first; next.sentence === token.sentence; next = next.next) tokens.push(next);
+  return tokens;
+}
+
 /** "250 reward points", "Points credited: 250" or "points balance on card XX1234 is 250". */
-function findCount(tokens: readonly Token[], pointsIndex: number): number | null {
+function findCount(points: Token, sentence: readonly Token[]): number | null {
   const count = [
-    getToken(tokens, skipBackward(tokens, pointsIndex, PROGRAM_WORDS)),
-    getToken(tokens, skipForward(tokens, pointsIndex, COUNT_FILLERS)),
-    tokens.find(
-      ({ tag }, index) =>
-        index > pointsIndex && tag === 'number' && getToken(tokens, index - 1).tag === 'auxiliary',
-    ),
-  ].find((token) => token?.tag === 'number' && COUNT_SHAPE.test(token.text));
+    PROGRAM_WORDS.skipBefore(points),
+    COUNT_FILLERS.skipAfter(points),
+    sentence.find(({ tag, previous }) => tag === 'number' && previous.tag === 'auxiliary'),
+  ].find(
+    (token) =>
+      token?.tag === 'number' && token.previous.tag !== 'account' && COUNT_SHAPE.test(token.text),
+  );
   return count === undefined ? null : Math.floor(Number(count.text.replaceAll(',', '')));
 }
 
-function findEvent(lead: readonly Token[]): 'earned' | 'balance' | 'expiry' | null {
-  if (lead.some(({ text }) => text === 'redeemed' || text === 'debited' || text === 'expired'))
+function findEvent(sentence: readonly Token[]): 'earned' | 'balance' | 'expiry' | null {
+  if (sentence.some(({ text }) => ['redeemed', 'debited', 'expired', 'reversed'].includes(text)))
     return null;
-  if (hasTag(lead, 'expiry')) return 'expiry';
-  if (hasTag(lead, 'offer') || hasTag(lead, 'future')) return null;
-  if (lead.some(({ text, term }) => text === 'earned' || term?.direction === 'credit'))
+  if (hasTag(sentence, 'expiry')) return 'expiry';
+  if (hasTag(sentence, 'offer') || hasTag(sentence, 'future')) return null;
+  if (sentence.some(({ text, meaning }) => text === 'earned' || meaning.direction === 'credit'))
     return 'earned';
-  const isBalance = lead.some(
-    ({ text, term }) =>
-      text === 'you' || text === 'has' || (term?.role !== undefined && term.role !== 'other'),
+  const isBalance = sentence.some(
+    ({ text, meaning }) =>
+      text === 'you' || text === 'has' || (meaning.role ?? 'other') !== 'other',
   );
   return isBalance ? 'balance' : null;
 }
 
 /** Reads a notice of reward points that were earned, are held or will expire. */
 export function readPoints(message: ParsedMessage): Alert | null {
-  const { tokens, accounts } = message;
-  const pointsIndex = tokens.findIndex(({ tag }) => tag === 'points');
-  if (pointsIndex < 0) return null;
-  const points = findCount(tokens, pointsIndex);
-  const { start, end } = getSentence(tokens, pointsIndex);
-  const event = findEvent(tokens.slice(start, end));
+  const token = message.keywords.find(({ tag }) => tag === 'points');
+  if (token === undefined) return null;
+  const sentence = listSentenceTokens(token);
+  const points = findCount(token, sentence);
+  const event = findEvent(sentence);
   if (points === null || event === null) return null;
 
-  const mention = accounts.find(({ digits }) => digits !== null) ?? accounts.find(isTrackable);
+  const mention = message.accounts.find(hasDigits) ?? message.accounts.find(isTrackable);
   return {
     kind: 'points',
     account: createAccountHint(message, mention),

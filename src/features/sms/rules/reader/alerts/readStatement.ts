@@ -1,10 +1,10 @@
 import type { Alert } from '../../../../../model/alert';
 import { toPaise, type Paise } from '../../../../../model/money';
 import type { ParsedMessage } from '../parseMessage';
-import { isCard } from '../spans/accounts';
+import { hasDigits, isCard } from '../spans/accounts';
 import { parsePastDate } from '../spans/dates';
 import { findFigure, type Figure } from '../spans/figures';
-import { getSentence, hasTag } from '../tokens/token';
+import { hasTag, type Token } from '../tokens/token';
 import { findDueDate, isIssueDate } from './findDueDate';
 
 /** A credit balance is a negative due. */
@@ -14,58 +14,71 @@ function toDue(figure: Figure | undefined): Paise | null {
   return toPaise(sign === 'minus' || sign === 'cr' ? -hundredths : hundredths);
 }
 
+/** An offer, an instalment, a fee or a refund is not the bill. */
+function isOtherSubject({ tag, text, meaning }: Token): boolean {
+  return tag === 'offer' || text === 'emi' || (meaning.kind ?? meaning.chargeType) !== undefined;
+}
+
 /** A figure that its sentence calls the bill: "Payment of Rs 500 for your card is due". */
-function findUnlabelledTotal({ tokens, figures }: ParsedMessage): Figure | undefined {
+function findUnlabelledTotal({
+  keywords,
+  figures,
+  parties,
+  accounts,
+}: ParsedMessage): Figure | undefined {
   const figure =
     findFigure(figures, 'total') ??
     findFigure(figures, 'outstanding') ??
     findFigure(figures, 'amount');
   if (figure === undefined) return undefined;
-  if (figure.role !== 'amount' && findFigure(figures, 'minimumDue')) return figure;
-  const { start, end } = getSentence(tokens, figure.index);
-  const sentence = tokens.slice(start, end);
-  const isOtherSubject = tokens
-    .slice(start, figure.index)
-    .some(
-      ({ tag, text, term }) =>
-        tag === 'offer' || text === 'emi' || (term?.kind ?? term?.chargeType) !== undefined,
-    );
-  if (isOtherSubject || hasTag(sentence, 'mandate') || hasTag(sentence, 'conversion'))
-    return undefined;
-  if (hasTag(sentence, 'statement') || hasTag(sentence, 'bill')) return figure;
-  const isAutopay = hasTag(sentence, 'future') && hasTag(sentence, 'name');
-  const hasMinimum = figures.some(
-    ({ role }) => role === 'minimumDue' || (role === 'minimum' && sentence[0]?.text === 'pay'),
+  const hasMinimumDue = findFigure(figures, 'minimumDue') !== undefined;
+  if (figure.role !== 'amount' && hasMinimumDue) return figure;
+
+  const { sentence, start, previous } = figure.token;
+  const words = keywords.filter((token) => token.sentence === sentence);
+  const isOther = words.some(
+    (token) =>
+      ['mandate', 'conversion', 'failure'].includes(token.tag) ||
+      (token.start < start && isOtherSubject(token)),
   );
-  return (hasMinimum || hasTag(tokens, 'due')) && !isAutopay ? figure : undefined;
+  if (isOther) return undefined;
+  if (hasTag(words, 'statement') || hasTag(words, 'bill')) return figure;
+
+  const isAutopay =
+    hasTag(words, 'future') && parties.some(({ first }) => first.sentence === sentence);
+  // "Pay Rs 500 towards your card", "Pay Rs 500 (min Rs 25)"
+  const isDemand =
+    previous.text === 'pay' &&
+    (accounts.some(({ introducer }) => introducer === 'towards') ||
+      findFigure(figures, 'minimum') !== undefined);
+  return !isAutopay && (hasMinimumDue || isDemand || hasTag(keywords, 'due')) ? figure : undefined;
+}
+
+function statesOnlyDueDate({ figures, keywords, dates }: ParsedMessage): boolean {
+  const namesBill = keywords.some(
+    ({ tag, text }) => tag === 'statement' || tag === 'bill' || text === 'payment',
+  );
+  return figures.length === 0 && dates.length > 0 && namesBill && hasTag(keywords, 'due');
 }
 
 /** Reads a credit card's statement notice or due reminder. */
 export function readStatement(message: ParsedMessage): Alert | null {
-  const { tokens, figures, accounts, source } = message;
+  const { keywords, figures, accounts, source } = message;
   const cards = accounts.filter((account) => isCard(account) && account.introducer !== 'via');
-  if (cards.length === 0 && source.accountType !== 'card' && !findFigure(figures, 'minimumDue'))
-    return null;
+  const minimumDue = findFigure(figures, 'minimumDue');
+  if (cards.length === 0 && source.accountType !== 'card' && minimumDue === undefined) return null;
 
   const total = findFigure(figures, 'totalDue') ?? findUnlabelledTotal(message);
   const minimum =
-    findFigure(figures, 'minimumDue') ??
-    (total !== undefined || hasTag(tokens, 'due') ? findFigure(figures, 'minimum') : undefined);
-  const dueDate = findDueDate(message);
-  const statesOnlyDueDate =
-    dueDate !== null &&
-    figures.length === 0 &&
-    hasTag(tokens, 'due') &&
-    tokens.some(({ tag, text }) => tag === 'statement' || tag === 'bill' || text === 'payment');
-  if (total === undefined && minimum === undefined && !statesOnlyDueDate) return null;
+    minimumDue ??
+    (total !== undefined || hasTag(keywords, 'due') ? findFigure(figures, 'minimum') : undefined);
+  if (total === undefined && minimum === undefined && !statesOnlyDueDate(message)) return null;
 
-  const numbered = [...cards, ...accounts.filter(({ instrument }) => instrument === null)].find(
-    ({ digits }) => digits !== null,
-  );
-  const issueDate = tokens.find(({ tag }, index) => tag === 'date' && isIssueDate(tokens, index));
-  const isIssued = tokens.some(
+  const numbered = cards.find(hasDigits) ?? accounts.find(({ instrument }) => instrument === null);
+  const isIssued = keywords.some(
     ({ tag, text }) => tag === 'statement' || text === 'generated' || text === 'ready',
   );
+  const issueDate = isIssued ? message.dates.find(isIssueDate) : undefined;
   return {
     kind: 'statement',
     account: {
@@ -74,12 +87,10 @@ export function readStatement(message: ParsedMessage): Alert | null {
       digits: numbered?.digits ?? null,
       isDebitCard: false,
     },
-    isReminder: !isIssued || tokens.some(({ text }) => text === 'reminder' || text === 'overdue'),
+    isReminder: !isIssued || keywords.some(({ text }) => text === 'reminder' || text === 'overdue'),
     statementDate:
-      isIssued && issueDate !== undefined
-        ? parsePastDate(issueDate.text, message.receivedAt)
-        : null,
-    dueDate,
+      issueDate === undefined ? null : parsePastDate(issueDate.text, message.receivedAt),
+    dueDate: findDueDate(message),
     totalDue: toDue(total),
     minimumDue: toDue(minimum),
   };

@@ -7,26 +7,29 @@ import { isOnUntrackedAccount } from '../movement/isOnUntrackedAccount';
 import type { ParsedMessage } from '../parseMessage';
 import { ignoreMessage, UNCLEAR, type Reading } from '../reading';
 import type { AccountMention } from '../spans/accounts';
-import { isRupees, type Figure } from '../spans/figures';
-import { getToken } from '../tokens/token';
+import type { Money } from '../spans/money';
+import { TagSet } from '../tokens/token';
 import { createAccountHint, findOwnAccount } from './accountHint';
 import { classifyTransaction } from './classifyTransaction';
 import { findMerchant } from './findMerchant';
 import { findStatedMoment } from './findStatedMoment';
 import { findBalances } from './readBalance';
 
-const MAX_EQUIVALENT_DISTANCE = 4;
+const EQUIVALENT_FILLERS = new TagSet('comma', 'lineBreak', 'word', 'to', 'filler');
 
-/** The same amount in the other currency, which stands right after it: "USD 10 (INR 850)". */
-function findEquivalent({ figures }: ParsedMessage, amount: Figure): Figure | undefined {
-  return figures.find(
-    (figure) =>
-      figure.role === 'amount' &&
-      figure.index > amount.index &&
-      figure.index - amount.index <= MAX_EQUIVALENT_DISTANCE &&
-      figure.money.hundredths > 0 &&
-      isRupees(figure) !== isRupees(amount),
-  );
+/** A foreign spend may state its rupee value right beside it: "USD 10 (INR 850)". */
+function findAmounts(
+  { figures }: ParsedMessage,
+  { amount }: Movement,
+): { rupees?: Money; foreign?: Money } {
+  const neighbour = EQUIVALENT_FILLERS.skipAfter(amount.token);
+  const equivalent = figures.find(
+    ({ token, money }) => token === neighbour && money.hundredths > 0,
+  )?.money;
+  const isEquivalentInRupees = equivalent?.currency === 'INR';
+  return amount.money.currency === 'INR'
+    ? { rupees: amount.money, foreign: isEquivalentInRupees ? undefined : equivalent }
+    : { rupees: isEquivalentInRupees ? equivalent : undefined, foreign: amount.money };
 }
 
 function findCounterpartyDigits(
@@ -53,39 +56,36 @@ export function readTransaction(message: ParsedMessage, movement: Movement): Rea
   if (hundredths === 0) return ignoreMessage('noMoney');
   const direction = findDirection(message, movement);
   if (direction === null || Number.isNaN(hundredths)) return UNCLEAR;
-
   if (isOnUntrackedAccount(message, movement, direction)) return ignoreMessage('untrackedAccount');
-  // "Rs 500 debited from A/c XX1234 has been reversed"
-  const isReversal = movement.verbIndexes.some(
-    (index) => getToken(message.tokens, index).term?.kind === 'refund',
-  );
-  const mention =
-    findOwnAccount(message, direction) ??
-    (isReversal ? findOwnAccount(message, 'debit') : undefined);
 
-  const equivalent = findEquivalent(message, movement.amount);
-  const rupees = isRupees(movement.amount) ? movement.amount.money : equivalent?.money;
-  const foreign = isRupees(movement.amount) ? equivalent?.money : movement.amount.money;
-  if (!Number.isSafeInteger(hundredths) || (rupees?.hundredths ?? 0) > MAX_AMOUNT) {
+  const { rupees, foreign } = findAmounts(message, movement);
+  if ((rupees?.hundredths ?? 0) > MAX_AMOUNT || !Number.isSafeInteger(foreign?.hundredths ?? 0)) {
     return { kind: 'unread', reason: 'overLimit' };
   }
 
+  // "Rs 500 debited from A/c XX1234 has been reversed"
+  const isReversal = movement.verbs.some(({ meaning }) => meaning.kind === 'refund');
+  const mention =
+    findOwnAccount(message, direction) ??
+    (isReversal ? findOwnAccount(message, 'debit') : undefined);
   const account = createAccountHint(message, mention);
-  const merchant = findMerchant(message, direction, movement.range);
+  const merchant = findMerchant(message, movement, direction);
   const { statedKind, chargeType, channel } = classifyTransaction(message, movement, {
     direction,
     account,
     merchant,
   });
+  // Only a credit card is repaid.
+  if (direction === 'credit' && statedKind === 'cardPayment') account.type = 'card';
   const { statedDate, statedTime } = findStatedMoment(message, movement, statedKind);
   const { balance, availableLimit } = findBalances(message, account);
-  const isCardRepayment = direction === 'credit' && statedKind === 'cardPayment';
   return {
     kind: 'transaction',
-    account: isCardRepayment ? { ...account, type: 'card' } : account,
+    account,
     direction,
     amount: rupees === undefined ? null : toPaise(rupees.hundredths),
-    foreign: foreign?.currency ? { currency: foreign.currency, amount: foreign.hundredths } : null,
+    foreign:
+      foreign === undefined ? null : { currency: foreign.currency, amount: foreign.hundredths },
     merchant,
     counterpartyDigits: findCounterpartyDigits(message, direction, mention),
     ref: message.reference,

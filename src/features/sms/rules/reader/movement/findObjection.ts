@@ -1,10 +1,10 @@
 import type { ParsedMessage } from '../parseMessage';
 import type { IgnoredReason } from '../reading';
-import { BREAKS, createTagSet, getToken, hasTag, type Tag, type Token } from '../tokens/token';
+import { hasTag, TagSet, type Tag, type Token } from '../tokens/token';
 import type { Movement } from './findMovement';
+import { hasAdvice } from './hasEvidence';
 
 const REASONS = new Map<Tag, IgnoredReason>([
-  ['failure', 'failed'],
   ['not', 'failed'],
   ['future', 'notYetMoved'],
   ['pending', 'notYetMoved'],
@@ -21,18 +21,26 @@ const REASONS = new Map<Tag, IgnoredReason>([
 ]);
 
 // The weaker the wording of the movement, the more cues count against it.
-const CUES_BEFORE_VERB = createTagSet('offer');
-const CUES_BEFORE_GENERAL_VERB = createTagSet(
+const CUES_BEFORE_VERB = new TagSet('offer');
+const CUES_AFTER_VERB = new TagSet('future', 'pending', 'conversion');
+const CUES_BEFORE_GENERAL_VERB = new TagSet(
   'offer',
   'request',
   'hold',
   'code',
   'statement',
   'pending',
+  'summary',
 );
-const CUES_AFTER_VERB = createTagSet('future', 'pending', 'conversion');
-const CUES_AFTER_GENERAL_VERB = createTagSet('future', 'pending', 'conversion', 'hold', 'request');
-const CUES_IN_LATER_SENTENCES = createTagSet(
+const CUES_AFTER_GENERAL_VERB = new TagSet(
+  'future',
+  'pending',
+  'conversion',
+  'hold',
+  'request',
+  'summary',
+);
+const CUES_IN_LATER_SENTENCES = new TagSet(
   'future',
   'pending',
   'due',
@@ -40,78 +48,82 @@ const CUES_IN_LATER_SENTENCES = createTagSet(
   'hold',
   'conversion',
 );
+const CLAUSE_ENDS = new TagSet('stop', 'lineBreak', 'comma', 'and', 'figureLabel');
 
-function findCue(
-  tokens: readonly Token[],
-  cues: Pick<ReadonlySet<Tag>, 'has'>,
-): IgnoredReason | null {
-  const cue = tokens.find(({ tag }) => cues.has(tag));
-  return cue === undefined ? null : (REASONS.get(cue.tag) ?? null);
-}
-
-function findClauseEnd(tokens: readonly Token[], index: number): number {
-  let end = index;
-  for (let { tag } = getToken(tokens, end); !BREAKS.has(tag); { tag } = getToken(tokens, ++end)) {
-    if (tag === 'and' || tag === 'figureLabel') break;
-  }
-  return end;
-}
-
-/** A failed payment moves no money, but its refund does, and so does the fee for it. */
-function isFailure(tokens: readonly Token[], { verbIndexes, range }: Movement): boolean {
-  const failureIndex = tokens.findIndex(({ tag }) => tag === 'failure');
-  if (failureIndex < 0) return false;
-  const isCharge = tokens.slice(range.start, range.end).some(({ term }) => term?.chargeType);
-  return !verbIndexes.some((index) => {
-    const { tag, term } = getToken(tokens, index);
-    // "The cheque deposited on Monday was returned."
-    const isOverruled =
-      failureIndex > index && getToken(tokens, failureIndex - 1).tag === 'auxiliary';
-    if (term?.kind === 'refund') return true;
-    return tag === 'verb' && (term?.direction === 'credit' ? !isOverruled : isCharge);
-  });
-}
-
-function findVerbObjection(
-  { tokens }: ParsedMessage,
-  movement: Movement,
-  verbIndex: number,
-): IgnoredReason | null {
-  const verb = getToken(tokens, verbIndex);
-  const isGeneral = verb.tag === 'generalVerb';
-  const lastIndex = Math.max(verbIndex, movement.amount.index);
-  const before = tokens.slice(movement.range.start, lastIndex);
-  // In "Rs 500 spent at Acme is eligible for EMI", the last predicate of the clause decides.
-  const after = tokens.slice(lastIndex, findClauseEnd(tokens, lastIndex));
-  const mayBeTotal = isGeneral || verb.text === 'spent';
-  if (mayBeTotal && (hasTag(before, 'summary') || hasTag(after, 'summary'))) return 'notice';
-  // "Biller added for Rs 5,000"
-  if (verb.text === 'added' && movement.amount.index > verbIndex + 2) return 'notice';
+/** The payer's own remark ends a narration: "UPI/Asha/cancelled ticket". */
+function isRemark({ parties }: ParsedMessage, token: Token): boolean {
   return (
-    findCue(before, isGeneral ? CUES_BEFORE_GENERAL_VERB : CUES_BEFORE_VERB) ??
-    findCue(after, isGeneral ? CUES_AFTER_GENERAL_VERB : CUES_AFTER_VERB)
+    token.previous.tag !== 'auxiliary' &&
+    parties.some(
+      ({ role, last }) =>
+        role === 'narration' && last.sentence === token.sentence && last.end < token.start,
+    )
   );
 }
 
-function findNounObjection({ tokens }: ParsedMessage, { range }: Movement): IgnoredReason | null {
-  const lead = tokens.slice(0, range.end);
-  const reason = findCue(lead, REASONS);
-  if (reason !== null) return reason;
-  const rest = tokens.slice(range.end);
-  if (!hasTag(lead, 'success')) return findCue(rest, CUES_IN_LATER_SENTENCES);
-  // "Your refund is processed. It will be credited in 5 days."
-  const isCreditPromised =
-    lead.some(({ term }) => term?.direction === 'credit') &&
-    hasTag(rest, 'future') &&
-    hasTag(rest, 'verb');
-  return isCreditPromised ? 'notYetMoved' : null;
+/** A failed payment moves no money, but its refund does, and so does the fee for it. */
+function isFailure(message: ParsedMessage, { verbs, keywords }: Movement): boolean {
+  const failure = message.keywords.find(({ tag }) => tag === 'failure');
+  if (failure === undefined) return false;
+  if (verbs[0]?.tag !== 'verb') return true;
+  if (verbs.some(({ meaning }) => meaning.kind === 'refund') || isRemark(message, failure))
+    return false;
+
+  const credit = verbs.find(({ meaning }) => meaning.direction === 'credit');
+  if (credit === undefined) return !keywords.some(({ meaning }) => meaning.chargeType);
+  // "The cheque deposited on Monday was returned."
+  return failure.start > credit.start && failure.previous.tag === 'auxiliary';
+}
+
+/** In "payment of Rs 500 towards your statement received", the statement is not the subject. */
+function isPurpose(cue: Token, { amount }: Movement): boolean {
+  return (cue.tag === 'statement' || cue.tag === 'due') && cue.start > amount.token.start;
+}
+
+function findVerbCue(movement: Movement, verb: Token): Token | undefined {
+  const isGeneral = verb.tag === 'generalVerb';
+  const last = verb.start > movement.amount.token.start ? verb : movement.amount.token;
+  // In "Rs 500 spent at Acme is eligible for EMI", the last predicate of the clause decides.
+  let clauseEnd = last;
+  while (!CLAUSE_ENDS.has(clauseEnd.next)) clauseEnd = clauseEnd.next;
+
+  const cuesBefore = isGeneral ? CUES_BEFORE_GENERAL_VERB : CUES_BEFORE_VERB;
+  const cuesAfter = isGeneral ? CUES_AFTER_GENERAL_VERB : CUES_AFTER_VERB;
+  return movement.keywords.find((cue) => {
+    if (cue.sentence < movement.firstSentence || cue.start > clauseEnd.start) return false;
+    if (cue.tag === 'summary' && verb.text === 'spent') return true;
+    return (cue.start < last.start ? cuesBefore : cuesAfter).has(cue) && !isPurpose(cue, movement);
+  });
+}
+
+function findNounCue(message: ParsedMessage, movement: Movement): Token | undefined {
+  const isSuccess = hasTag(movement.keywords, 'success');
+  const isDisputable = hasAdvice(message, 'dispute');
+  return message.keywords.find((cue) => {
+    if (cue.sentence > movement.lastSentence) return !isSuccess && CUES_IN_LATER_SENTENCES.has(cue);
+    // "Enjoy your meal! Your payment of…"
+    const isGreeting = cue.tag === 'offer' && cue.sentence < movement.firstSentence && isDisputable;
+    return REASONS.has(cue.tag) && !isGreeting && !(isSuccess && isPurpose(cue, movement));
+  });
+}
+
+/** "Refund initiated", or "Your refund is processed. It will be credited in 5 days." */
+function isPromisedCredit({ keywords }: ParsedMessage, movement: Movement): boolean {
+  return (
+    movement.keywords.some(({ meaning }) => meaning.direction === 'credit') &&
+    (hasTag(movement.keywords, 'initiated') ||
+      (hasTag(keywords, 'future') && hasTag(keywords, 'verb')))
+  );
 }
 
 /** Why the movement is not a transaction, or null when nothing in the wording says so. */
 export function findObjection(message: ParsedMessage, movement: Movement): IgnoredReason | null {
-  if (isFailure(message.tokens, movement)) return 'failed';
-  const verbIndex = movement.verbIndexes[0];
-  return verbIndex === undefined
-    ? findNounObjection(message, movement)
-    : findVerbObjection(message, movement, verbIndex);
+  if (isFailure(message, movement)) return 'failed';
+  const verb = movement.verbs[0];
+  const cue = verb === undefined ? findNounCue(message, movement) : findVerbCue(movement, verb);
+  if (cue !== undefined) return REASONS.get(cue.tag) ?? null;
+  if (verb === undefined) return isPromisedCredit(message, movement) ? 'notYetMoved' : null;
+  // In "Biller added for Rs 5,000", what was added is not the money.
+  const addsOtherThing = verb.text === 'added' && verb.next.end < movement.amount.token.start;
+  return addsOtherThing ? 'notice' : null;
 }

@@ -1,38 +1,35 @@
 import { countDaysBetween, toLedgerDate } from '../../../../../model/dates';
 import type { ParsedMessage } from '../parseMessage';
-import { isTrackable } from '../spans/accounts';
+import { hasDigits, isTrackable } from '../spans/accounts';
 import { parsePastDate } from '../spans/dates';
-import { createTagSet, getToken, hasTag, type Token } from '../tokens/token';
-import { listAmountNouns } from './findDirection';
-import type { Movement } from './findMovement';
+import { hasTag, TagSet, type Token } from '../tokens/token';
+import { hasParty, listAmountNouns, type Movement } from './findMovement';
 
-const PAYMENT_NAMES = createTagSet('noun', 'channel', 'mandate', 'bill');
-const BALANCE_ROLES = new Set(['balance', 'availableBalance', 'availableLimit']);
+const PAYMENT_NAMES = new TagSet('noun', 'channel', 'mandate', 'bill');
 const MAX_ALERT_DELAY_DAYS = 2;
+const MAX_AMOUNT_COUNT = 2;
 
-function hasBalance({ figures }: ParsedMessage): boolean {
-  return figures.some(({ role }) => BALANCE_ROLES.has(role));
-}
-
-function hasAdvice({ advice }: ParsedMessage, purpose: 'dispute' | 'terms'): boolean {
-  return advice.some(({ term }) => term?.purpose === purpose);
+export function hasAdvice({ advice }: ParsedMessage, purpose: 'dispute' | 'terms'): boolean {
+  return advice.some(({ meaning }) => meaning.purpose === purpose);
 }
 
 function hasOffer(message: ParsedMessage): boolean {
-  return hasTag(message.tokens, 'offer') || hasAdvice(message, 'terms');
+  return hasTag(message.keywords, 'offer') || hasAdvice(message, 'terms');
 }
 
-function hasAccountDigits({ accounts }: ParsedMessage): boolean {
-  return accounts.some(({ digits }) => digits !== null);
+function hasBalance({ figures }: ParsedMessage): boolean {
+  return figures.some(
+    ({ role }) => role === 'balance' || role === 'availableBalance' || role === 'availableLimit',
+  );
 }
 
 /** How many of the details that accompany a real payment the message states. */
-function countDetails(message: ParsedMessage, { range }: Movement): number {
+function countDetails(message: ParsedMessage, movement: Movement): number {
   return [
     message.accounts.some(isTrackable),
-    message.parties.some(({ role, start }) => role !== 'bare' && start < range.end),
+    movement.parties.some(({ role }) => role !== 'bare'),
     message.reference !== null,
-    message.tokens.some(({ tag }) => tag === 'date' || tag === 'time'),
+    message.dates.length > 0 || message.times.length > 0,
     hasBalance(message),
     hasAdvice(message, 'dispute'),
   ].filter(Boolean).length;
@@ -40,49 +37,68 @@ function countDetails(message: ParsedMessage, { range }: Movement): number {
 
 /** An offer can name a card, a shop and a date too, but it has none of these. */
 function hasPostingDetail(message: ParsedMessage): boolean {
-  const { tokens, reference, receivedAt } = message;
+  const { dates, reference, receivedAt } = message;
   if (reference !== null || hasBalance(message) || hasAdvice(message, 'dispute')) return true;
-  const dateToken = tokens.find(({ tag, term }) => tag === 'date' && term === null);
+  const token = dates.find(({ text }) => text !== 'today');
   const date =
-    dateToken === undefined || hasOffer(message) ? null : parsePastDate(dateToken.text, receivedAt);
+    token === undefined || hasOffer(message) ? null : parsePastDate(token.text, receivedAt);
   return date !== null && countDaysBetween(date, toLedgerDate(receivedAt)) <= MAX_ALERT_DELAY_DAYS;
 }
 
 function hasEvidenceForVerb(message: ParsedMessage, movement: Movement, verb: Token): boolean {
   // "You have spent Rs 48,000 on your card" is a total.
   const mayBeTotal = verb.text === 'spent' || verb.text === 'used';
-  if (!mayBeTotal && hasAccountDigits(message)) return true;
+  if (!mayBeTotal && message.accounts.some(hasDigits)) return true;
   return countDetails(message, movement) >= (mayBeTotal || hasOffer(message) ? 2 : 1);
 }
 
-function hasEvidenceWithoutVerb(message: ParsedMessage, movement: Movement): boolean {
-  const lead = message.tokens.slice(0, movement.range.end);
-  const requiredCount = lead.some(({ tag, text }) => PAYMENT_NAMES.has(tag) || text === "you've")
-    ? 2
-    : 3;
-  if (countDetails(message, movement) < requiredCount) return false;
-  if (hasTag(lead, 'success')) return true;
+/** Banks announce bills, mandates, fees, refunds and cashback before the money moves. */
+function mayBeAnnouncement(message: ParsedMessage, movement: Movement): boolean {
+  if (hasBalance(message)) return false;
+  const isAtMerchant = hasParty(movement, 'at');
+  return (
+    hasTag(movement.keywords, 'mandate') ||
+    hasTag(movement.keywords, 'bill') ||
+    listAmountNouns(movement).some(
+      ({ meaning }) => meaning.kind ?? (meaning.chargeType && !isAtMerchant),
+    )
+  );
+}
 
-  // Banks announce fees, refunds, cashback and mandates before the money moves.
-  const isAtMerchant = message.parties.some(({ role }) => role === 'at');
-  const mayBeAnnouncement =
-    hasTag(lead, 'mandate') ||
-    hasTag(lead, 'bill') ||
-    listAmountNouns(message, movement).some(
-      ({ kind, chargeType }) => kind ?? (chargeType && !isAtMerchant),
-    );
-  const isList = message.figures.filter(({ role }) => role === 'amount').length > 2;
-  if (mayBeAnnouncement || isList) return false;
+function hasEvidenceWithoutVerb(message: ParsedMessage, movement: Movement): boolean {
+  const detailCount = countDetails(message, movement);
+  const namesPayment = movement.keywords.some((token) => PAYMENT_NAMES.has(token));
+  if (namesPayment && hasTag(movement.keywords, 'success'))
+    return detailCount >= (hasOffer(message) ? 2 : 1);
+
+  const isList = message.figures.filter(({ role }) => role === 'amount').length > MAX_AMOUNT_COUNT;
+  if (isList || mayBeAnnouncement(message, movement)) return false;
   // "You've <any verb> for Rs 500 at Acme on card XX1234"
   const isHolderAction =
-    isAtMerchant && hasAccountDigits(message) && lead.some(({ text }) => text === "you've");
-  return hasPostingDetail(message) || (isHolderAction && !hasOffer(message));
+    hasParty(movement, 'at', 'on') &&
+    movement.trackableAccounts.some(hasDigits) &&
+    /\byou've\b/i.test(message.text);
+  if (isHolderAction && !hasOffer(message)) return true;
+  return detailCount >= (namesPayment ? 2 : 3) && hasPostingDetail(message);
 }
 
 /** Whether the message says enough to book. The weaker its wording, the more details it needs. */
 export function hasEvidence(message: ParsedMessage, movement: Movement): boolean {
-  const verbIndex = movement.verbIndexes[0];
-  return verbIndex === undefined
+  const verb = movement.verbs[0];
+  return verb === undefined
     ? hasEvidenceWithoutVerb(message, movement)
-    : hasEvidenceForVerb(message, movement, getToken(message.tokens, verbIndex));
+    : hasEvidenceForVerb(message, movement, verb);
+}
+
+/** Whether a message with too little evidence is still worth showing to the user as unread. */
+export function mayBeTransaction(message: ParsedMessage, movement: Movement): boolean {
+  if (hasOffer(message)) return false;
+  if (movement.verbs.length > 0) return true;
+  if (message.figures[0] !== movement.amount) return false;
+  const isAboutFuture = message.dates.some(
+    ({ text }) => parsePastDate(text, message.receivedAt) === null,
+  );
+  return (
+    hasPostingDetail(message) || (movement.trackableAccounts.some(hasDigits) && !isAboutFuture)
+  );
 }

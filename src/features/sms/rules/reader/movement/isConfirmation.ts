@@ -1,39 +1,35 @@
 import type { ParsedMessage } from '../parseMessage';
-import { isCard, isTrackable } from '../spans/accounts';
-import { getToken, hasTag } from '../tokens/token';
-import type { Movement } from './findMovement';
+import { isCard } from '../spans/accounts';
+import { hasTag } from '../tokens/token';
+import { hasParty, type Movement } from './findMovement';
+
+const TRANSFER_WORDS = ['neft', 'rtgs', 'imps', 'fund', 'funds', 'transfer'];
 
 /** Whether the message only says that an earlier debit has reached its payee. */
-export function isConfirmation(message: ParsedMessage, { verbIndexes, range }: Movement): boolean {
-  const { tokens, parties } = message;
-  const isOnlyCredit = verbIndexes.every((index) => {
-    const { term } = getToken(tokens, index);
-    return term?.direction === 'credit' && term.kind !== 'refund';
-  });
-  const mainVerb = getToken(tokens, verbIndexes[0] ?? -1);
-  if (mainVerb.term?.direction !== 'credit' || (mainVerb.tag === 'verb' && !isOnlyCredit))
-    return false;
-
-  const accounts = message.accounts.filter(({ index }) => index < range.end);
-  const ownAccounts = accounts.filter(isTrackable);
+export function isConfirmation({ accounts }: ParsedMessage, movement: Movement): boolean {
+  const { verbs, keywords, trackableAccounts } = movement;
+  if (verbs[0]?.meaning.direction !== 'credit') return false;
   if (
-    ownAccounts.some(
-      (account) => account.direction !== 'debit' && (account.owner === 'holder' || isCard(account)),
+    verbs.some(
+      ({ tag, meaning }) =>
+        meaning.kind === 'refund' || (tag === 'verb' && meaning.direction === 'debit'),
     )
-  ) {
+  )
     return false;
-  }
 
-  const lead = tokens.slice(range.start, range.end);
-  if (hasTag(lead, 'beneficiary')) return true;
-  if (ownAccounts.some(({ direction }) => direction === 'debit')) return false;
+  const creditsHolder = trackableAccounts.some(
+    (account) => account.direction !== 'debit' && (account.owner === 'holder' || isCard(account)),
+  );
+  if (creditsHolder) return false;
+  if (hasTag(keywords, 'beneficiary')) return true;
+  if (trackableAccounts.some(({ direction }) => direction === 'debit')) return false;
+
   // "Your NEFT of Rs 500 has been credited to A/c XX1234"
-  const isOwnTransfer = lead.some(
-    ({ tag }, index) =>
-      tag === 'your' && /^(?:neft|rtgs|imps|funds?|transfer)$/.test(getToken(lead, index + 1).text),
+  const isOwnTransfer = keywords.some(
+    ({ previous, text }) => previous.tag === 'your' && TRANSFER_WORDS.includes(text),
   );
   const namesPayee =
-    parties.some(({ role, start }) => role === 'to' && start < range.end) ||
+    hasParty(movement, 'to') ||
     accounts.some(({ owner, direction }) => owner === 'otherParty' && direction === 'credit');
-  return isOwnTransfer || (namesPayee && ownAccounts.length === 0);
+  return isOwnTransfer || (namesPayee && trackableAccounts.length === 0);
 }

@@ -6,11 +6,11 @@ import type { Movement } from './findMovement';
 /** Whether the money moved only on a loan, a deposit, a toll tag or another company's wallet. */
 export function isOnUntrackedAccount(
   { accounts }: ParsedMessage,
-  { range }: Movement,
+  { lastSentence }: Movement,
   direction: Direction,
 ): boolean {
   const untracked = accounts.filter(
-    ({ instrument, index }) => instrument === 'external' && index < range.end,
+    ({ instrument, first }) => instrument === 'external' && first.sentence <= lastSentence,
   );
   if (untracked.length === 0) return false;
   const tracked = accounts.filter(isTrackable);

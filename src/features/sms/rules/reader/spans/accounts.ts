@@ -1,18 +1,10 @@
 import type { Direction } from '../../../../../model/records/transaction';
 import type { Instrument } from '../../../data/vocabulary/term';
-import {
-  createTagSet,
-  getToken,
-  isPreposition,
-  skipBackward,
-  skipForward,
-  type Tag,
-  type Token,
-} from '../tokens/token';
+import { PREPOSITIONS, TagSet, type Tag, type Token } from '../tokens/token';
 
 export interface AccountMention {
-  /** The index of its first token. */
-  index: number;
+  first: Token;
+  last: Token;
   /** Null for a mask with no word for what it is. */
   instrument: Instrument | null;
   digits: string | null;
@@ -23,8 +15,8 @@ export interface AccountMention {
   direction: Direction | null;
 }
 
-const NUMBER_FILLERS = createTagSet('numberLabel', 'otherIdLabel');
-const MODIFIERS = createTagSet(
+const NUMBER_FILLERS = new TagSet('numberLabel', 'otherIdLabel');
+const MODIFIERS = new TagSet(
   'word',
   'issuer',
   'filler',
@@ -33,83 +25,73 @@ const MODIFIERS = createTagSet(
   'account',
   'topic',
 );
-const VERB_FILLERS = createTagSet('auxiliary', 'filler', 'success');
-const AMOUNT_FILLERS = createTagSet('money', 'of', 'success');
-const OTHER_PARTY_LABELS = createTagSet('beneficiary', 'remitter');
+const VERB_FILLERS = new TagSet('auxiliary', 'filler', 'success');
+const AMOUNT_FILLERS = new TagSet('money', 'of', 'success');
+const OTHER_PARTY_LABELS = new TagSet('beneficiary', 'remitter');
 /** A mask after one of these hides a phone number or a reference. */
-const OTHER_MASK_LABELS = createTagSet('consumerLabel', 'referenceLabel', 'otherIdLabel');
+const OTHER_MASK_LABELS = new TagSet('consumerLabel', 'referenceLabel', 'otherIdLabel');
 
 function readDigits({ tag, text }: Token): string | null {
-  if (tag !== 'mask' && tag !== 'number' && tag !== 'identifier') return null;
-  if (tag === 'number' && /[.,]/.test(text)) return null;
-  return /\d{2,4}$/.exec(text.slice(-4))?.[0] ?? null;
+  const isAccountNumber =
+    tag === 'mask' || tag === 'identifier' || (tag === 'number' && !/[.,]/.test(text));
+  return isAccountNumber ? (/\d{2,4}$/.exec(text.slice(-4))?.[0] ?? null) : null;
 }
 
-function getDirection({ tag, term }: Token): Direction | null {
-  return tag === 'verb' || tag === 'noun' ? (term?.direction ?? null) : null;
+function getDirection({ tag, meaning }: Token): Direction | null {
+  return tag === 'verb' || tag === 'noun' ? (meaning.direction ?? null) : null;
 }
 
-function findDirection(
-  tokens: readonly Token[],
-  introducerIndex: number,
-  lastIndex: number,
-): Direction | null {
-  const { tag } = getToken(tokens, introducerIndex);
+function findDirection(introducer: Token, last: Token): Direction | null {
+  const { tag } = introducer;
   if (tag === 'from' || tag === 'by') return 'debit';
   if (tag === 'towards') return 'credit';
+  // "debited to your card"
   if (tag === 'to' || tag === 'in') {
-    // "debited to your card"
-    const verb = getToken(tokens, skipBackward(tokens, introducerIndex, AMOUNT_FILLERS));
-    return getDirection(verb) ?? (tag === 'to' ? 'credit' : null);
+    return getDirection(AMOUNT_FILLERS.skipBefore(introducer)) ?? (tag === 'to' ? 'credit' : null);
   }
-  if (isPreposition(tag)) return null;
-  return getDirection(getToken(tokens, skipForward(tokens, lastIndex, VERB_FILLERS)));
+  return PREPOSITIONS.has(introducer) ? null : getDirection(VERB_FILLERS.skipAfter(last));
 }
 
-function findOwner(
-  tokens: readonly Token[],
-  determiner: Token,
-  lastIndex: number,
-): AccountMention['owner'] {
+function findOwner(determiner: Token, { next }: Token): AccountMention['owner'] {
   if (determiner.tag === 'your') return 'holder';
   const namesOwner =
-    getToken(tokens, lastIndex + 1).tag === 'of' && getToken(tokens, lastIndex + 2).tag === 'name';
-  return namesOwner || determiner.text.endsWith("'s") || OTHER_PARTY_LABELS.has(determiner.tag)
-    ? 'otherParty'
-    : null;
+    (next.tag === 'of' && next.next.tag === 'name') ||
+    (determiner.tag === 'name' && determiner.text.endsWith("'s"));
+  return namesOwner || OTHER_PARTY_LABELS.has(determiner) ? 'otherParty' : null;
 }
 
-/** The index of the token that holds the number of the account word at `index`, else `index`. */
-function findNumberIndex(tokens: readonly Token[], index: number): number {
-  const opensBracket = getToken(tokens, index + 1).text === '(';
-  const numberIndex = skipForward(tokens, opensBracket ? index + 1 : index, NUMBER_FILLERS);
-  const token = getToken(tokens, numberIndex);
-  return token.tag === 'mask' || readDigits(token) !== null ? numberIndex : index;
+function readMention(first: Token, determiner: Token, issuerId: string): AccountMention {
+  const number =
+    first.tag === 'mask'
+      ? first
+      : NUMBER_FILLERS.skipAfter(first.next.text === '(' ? first.next : first);
+  const digits = readDigits(number);
+  const last = digits !== null || number.tag === 'mask' ? number : first;
+  const hasDeterminer = determiner.tag === 'your' || OTHER_PARTY_LABELS.has(determiner);
+  const introducer = hasDeterminer ? determiner.previous : determiner;
+  const { instrument = null, issuerId: namedIssuerId = issuerId } = first.meaning;
+  return {
+    first,
+    last,
+    instrument: instrument === 'wallet' && namedIssuerId !== issuerId ? 'external' : instrument,
+    digits,
+    owner: findOwner(determiner, last),
+    introducer: introducer.tag,
+    direction: findDirection(introducer, last),
+  };
 }
 
 /** Finds each mention of an account or a card, the holder's or another party's. */
-export function findAccounts(tokens: readonly Token[], issuerId: string): AccountMention[] {
+export function findAccounts(first: Token, issuerId: string): AccountMention[] {
   const mentions: AccountMention[] = [];
-  let lastIndex = -1;
-  tokens.forEach(({ tag, term }, index) => {
-    if ((tag !== 'account' && tag !== 'mask') || index <= lastIndex) return;
-    const determinerIndex = skipBackward(tokens, index, MODIFIERS);
-    const determiner = getToken(tokens, determinerIndex);
-    if (tag === 'mask' && OTHER_MASK_LABELS.has(determiner.tag)) return;
-
-    lastIndex = tag === 'mask' ? index : findNumberIndex(tokens, index);
-    const hasDeterminer = determiner.tag === 'your' || OTHER_PARTY_LABELS.has(determiner.tag);
-    const introducerIndex = hasDeterminer ? determinerIndex - 1 : determinerIndex;
-    const isOtherWallet = term?.instrument === 'wallet' && (term.issuerId ?? issuerId) !== issuerId;
-    mentions.push({
-      index,
-      instrument: isOtherWallet ? 'external' : (term?.instrument ?? null),
-      digits: readDigits(getToken(tokens, lastIndex)),
-      owner: findOwner(tokens, determiner, lastIndex),
-      introducer: getToken(tokens, introducerIndex).tag,
-      direction: findDirection(tokens, introducerIndex, lastIndex),
-    });
-  });
+  for (let token = first; !token.isBoundary; token = token.next) {
+    if (token.tag !== 'account' && token.tag !== 'mask') continue;
+    const determiner = MODIFIERS.skipBefore(token);
+    if (token.tag === 'mask' && OTHER_MASK_LABELS.has(determiner)) continue;
+    const mention = readMention(token, determiner, issuerId);
+    mentions.push(mention);
+    token = mention.last;
+  }
   return mentions;
 }
 
@@ -120,4 +102,8 @@ export function isTrackable({ owner, instrument }: AccountMention): boolean {
 
 export function isCard({ instrument }: AccountMention): boolean {
   return instrument === 'creditCard' || instrument === 'card';
+}
+
+export function hasDigits({ digits }: AccountMention): boolean {
+  return digits !== null;
 }

@@ -1,106 +1,99 @@
 import type { FigureRole } from '../../../data/vocabulary/term';
-import {
-  createTagSet,
-  getToken,
-  skipBackward,
-  skipForward,
-  type Token,
-  type TokenizedText,
-} from '../tokens/token';
-import { readMoney, type Money } from './money';
+import { TagSet, type Token, type TokenizedText } from '../tokens/token';
+import { findTrailingCurrency, readMoney, type Money } from './money';
 
 export interface Figure {
-  /** The index of its token. */
-  index: number;
+  token: Token;
   role: FigureRole;
   money: Money;
 }
 
 const MAX_BARE_NUMBER_DIGITS = 8;
-
-/** A label applies to the next figure unless one of these comes first. */
-const LABEL_TERMINATORS = createTagSet('stop', 'verb', 'generalVerb', 'name', 'statement');
-const LABEL_FILLERS = createTagSet('auxiliary', 'of', 'filler', 'your');
-const RATE_WORDS = new Set(['per', 'each', 'month', 'onwards']);
-const AMOUNT_FILLERS = createTagSet('auxiliary', 'of', 'by', 'via', 'for');
-const AMOUNT_INTRODUCERS = createTagSet('verb', 'generalVerb', 'amountLabel');
-const BRAND_WORDS = createTagSet('word', 'issuer');
+const LABEL_TERMINATORS = new TagSet('stop', 'verb', 'generalVerb', 'name', 'statement');
+const LABEL_FILLERS = new TagSet('auxiliary', 'of', 'filler', 'your');
+const AMOUNT_FILLERS = new TagSet('auxiliary', 'of', 'by', 'via', 'for');
+const AMOUNT_INTRODUCERS = new TagSet('verb', 'generalVerb', 'amountLabel');
+const BRAND_WORDS = new TagSet('word', 'issuer');
+const RATE_WORDS = ['per', 'each', 'month', 'onwards'];
+const GIFT_WORD = /^(?:e?voucher|coupon|gift)/;
 
 /** Whether the words beside a number with no currency show that it is money. */
-function isBareMoney({ text, tokens }: TokenizedText, index: number): boolean {
-  const token = getToken(tokens, index);
-  const next = getToken(tokens, index + 1);
+function isBareMoney(text: string, token: Token): boolean {
+  const { next } = token;
   const isFormatted = /[.,]/.test(token.text);
   if (!isFormatted && (token.text.length > MAX_BARE_NUMBER_DIGITS || /^0\d/.test(token.text)))
     return false;
-  // A unit follows: "5%", "3 times", "200 points", or a currency that is not in the table.
+  // A unit follows: "5%", "200 points", "3 times", or a currency that is not in the table.
   if (text[token.end] === '%' || next.tag === 'points') return false;
   if (next.tag === 'word' && (!isFormatted || next.text.length === 3)) return false;
 
-  if (getToken(tokens, skipBackward(tokens, index, LABEL_FILLERS)).tag === 'figureLabel')
-    return true;
-  const introducerIndex = skipBackward(tokens, index, AMOUNT_FILLERS);
-  const introducer = getToken(tokens, introducerIndex);
-  if (AMOUNT_INTRODUCERS.has(introducer.tag))
-    return getToken(tokens, introducerIndex - 1).tag !== 'points';
+  if (LABEL_FILLERS.skipBefore(token).tag === 'figureLabel') return true;
+  const introducer = AMOUNT_FILLERS.skipBefore(token);
+  if (AMOUNT_INTRODUCERS.has(introducer)) return introducer.previous.tag !== 'points';
   if (!isFormatted || introducer.tag === 'word') return false;
-  return (
-    introducer.tag === 'noun' ||
-    getToken(tokens, skipForward(tokens, index, LABEL_FILLERS)).tag === 'verb'
-  );
+  return introducer.tag === 'noun' || LABEL_FILLERS.skipAfter(token).tag === 'verb';
 }
 
 /** The role from a label that follows the figure: "Rs 500 is due", "Rs 500 Acme voucher". */
-function findTrailingRole(tokens: readonly Token[], index: number): FigureRole {
-  if (RATE_WORDS.has(getToken(tokens, index + 1).text)) return 'other';
-  const gift = getToken(tokens, skipForward(tokens, index, BRAND_WORDS));
-  if (gift.tag === 'figureLabel' && /^(?:e?voucher|coupon|gift)/.test(gift.text)) return 'other';
+function findTrailingRole(token: Token): FigureRole {
+  const gift = BRAND_WORDS.skipAfter(token);
+  if (
+    RATE_WORDS.includes(token.next.text) ||
+    (gift.tag === 'figureLabel' && GIFT_WORD.test(gift.text))
+  )
+    return 'other';
 
-  const labelIndex = skipForward(tokens, index, LABEL_FILLERS);
-  const label = getToken(tokens, labelIndex);
+  const label = LABEL_FILLERS.skipAfter(token);
   if (label.tag === 'due') return 'totalDue';
-  const valueTag = getToken(tokens, skipForward(tokens, labelIndex, LABEL_FILLERS)).tag;
-  const hasOwnFigure = valueTag === 'money' || valueTag === 'number';
-  return label.tag === 'figureLabel' && !hasOwnFigure ? (label.term?.role ?? 'amount') : 'amount';
+  if (label.tag !== 'figureLabel') return 'amount';
+  const value = LABEL_FILLERS.skipAfter(label);
+  const hasOwnFigure =
+    value.tag === 'money' || value.tag === 'number' || (value.tag === 'in' && label === token.next);
+  return hasOwnFigure ? 'amount' : (label.meaning.role ?? 'amount');
 }
 
-/** A noun takes the figure from an earlier label: "limit restored after payment of Rs 500". */
-function introducesAmount(tokens: readonly Token[], index: number): boolean {
-  const next = getToken(tokens, index + 1);
-  return next.tag === 'money' || (next.tag === 'of' && getToken(tokens, index + 2).tag === 'money');
+function introducesFigure({ next }: Token): boolean {
+  return next.tag === 'money' || (next.tag === 'of' && next.next.tag === 'money');
+}
+
+/** A label applies to the next figure, unless a verb, a name or a full stop comes first. */
+function updateLabelRole(role: FigureRole | undefined, token: Token): FigureRole | undefined {
+  const { tag } = token;
+  if (tag === 'figureLabel') return token.previous.tag === 'points' ? 'other' : token.meaning.role;
+  if (tag === 'points') return 'other';
+  if (role === undefined) return tag === 'due' && introducesFigure(token) ? 'totalDue' : undefined;
+  // A noun takes the figure for itself: "limit restored after payment of Rs 500".
+  if (tag === 'noun') return introducesFigure(token) ? undefined : role;
+  return LABEL_TERMINATORS.has(token) ? undefined : role;
 }
 
 /** Finds each sum of money, with the role that the label beside it gives it. */
-export function findFigures(message: TokenizedText): Figure[] {
-  const { tokens } = message;
+export function findFigures({ text, first }: TokenizedText): Figure[] {
   const figures: Figure[] = [];
   let labelRole: FigureRole | undefined;
-  tokens.forEach(({ tag, term }, index) => {
-    if (tag === 'money' || tag === 'number') {
-      const money = readMoney(message, index);
-      if (money.currency === null && !isBareMoney(message, index)) return;
-      figures.push({ index, money, role: labelRole ?? findTrailingRole(tokens, index) });
-      // The "Cr" of "Bal 500 Cr" is a sign, not a credit.
-      const next = getToken(tokens, index + 1);
-      if (labelRole !== undefined && next.text === money.sign) next.tag = 'filler';
-      labelRole = undefined;
-    } else if (tag === 'figureLabel') {
-      labelRole = term?.role;
-    } else if (tag === 'due' && introducesAmount(tokens, index)) {
-      labelRole ??= 'totalDue';
-    } else if (tag === 'points') {
-      labelRole = 'other';
-    } else if (LABEL_TERMINATORS.has(tag) || (tag === 'noun' && introducesAmount(tokens, index))) {
-      labelRole = undefined;
+  for (let token = first; !token.isBoundary; token = token.next) {
+    const isMoney =
+      token.tag === 'money' ||
+      (token.tag === 'number' &&
+        (findTrailingCurrency(text, token) !== null || isBareMoney(text, token)));
+    if (!isMoney) {
+      labelRole = updateLabelRole(labelRole, token);
+      continue;
     }
-  });
+    const money = readMoney(text, token);
+    figures.push({ token, money, role: labelRole ?? findTrailingRole(token) });
+    // The "Cr" of "Bal 500 Cr" is a sign, not a credit.
+    if (labelRole !== undefined && token.next.text === money.sign) token.next.tag = 'filler';
+    labelRole = undefined;
+  }
   return figures;
 }
 
-export function findFigure(figures: readonly Figure[], role: FigureRole): Figure | undefined {
-  return figures.find((figure) => figure.role === role && isRupees(figure));
+export function isRupees({ money }: Figure): boolean {
+  return money.currency === 'INR' && Number.isSafeInteger(money.hundredths);
 }
 
-export function isRupees({ money }: Figure): boolean {
-  return (money.currency ?? 'INR') === 'INR' && Number.isSafeInteger(money.hundredths);
+/** The first rupee figure with this role. */
+export function findFigure(figures: readonly Figure[], role: FigureRole): Figure | undefined {
+  return figures.find((figure) => figure.role === role && isRupees(figure));
 }

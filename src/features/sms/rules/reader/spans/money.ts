@@ -1,51 +1,53 @@
-import { CURRENCIES } from '../../../data/vocabulary/currencies';
-import { getGapBefore, getToken, type TokenizedText } from '../tokens/token';
+import { getGapBefore, type Token } from '../tokens/token';
 
 export interface Money {
-  /** An ISO 4217 code, or null when the message states none. */
-  currency: string | null;
+  /** An ISO 4217 code. */
+  currency: string;
   /** Never negative. NaN when the digits are malformed, as in "12,50". */
   hundredths: number;
   /** A minus sign, or the "Cr" or "Dr" beside the digits. */
   sign: 'minus' | 'cr' | 'dr' | null;
 }
 
-const MONEY_PARTS = /^([^\s\d.:=),-]+)(\D*)(.*)$/;
-/** "USD .50" is half a dollar, but "Rs.50" is fifty rupees. */
-const LEADING_DECIMAL_POINT = /[ .]\.$/;
 /** Digits that continue a number in no known format. A date or a time may follow a comma. */
-const STRAY_DIGITS = /^[,.]\d+(?![\d/:a-z-])/i;
+const STRAY_DIGITS = /[,.]\d+(?![\d/:a-z-])/iy;
+/** Prefixes such as "rs." and "inr " hold no sign and no decimal point. */
+const PLAIN_PREFIX = /^[^ .-]*\.? ?$/;
 
-function parseHundredths(digits: string, followingText: string): number {
-  if (STRAY_DIGITS.test(followingText)) return NaN;
-  return Math.round(Number(digits.replaceAll(',', '')) * 100);
+function parseHundredths(digits: string): number {
+  return Math.round(Number(digits.includes(',') ? digits.replaceAll(',', '') : digits) * 100);
 }
 
-function findSign(prefix: string, nextWord: string): Money['sign'] {
-  if (prefix.includes('cr') || nextWord === 'cr') return 'cr';
-  if (prefix.includes('dr') || nextWord === 'dr') return 'dr';
+function findPrefixSign(prefix: string): Money['sign'] {
+  if (/\bcr/.test(prefix)) return 'cr';
+  if (/\bdr/.test(prefix)) return 'dr';
   return /[ .]-,?$/.test(prefix) ? 'minus' : null;
 }
 
-/** Reads the `money` or `number` token at `index`. */
-export function readMoney(message: TokenizedText, index: number): Money {
-  const token = getToken(message.tokens, index);
-  const nextWord = getToken(message.tokens, index + 1).text;
-  const followingText = message.text.slice(token.end, token.end + 8);
-  if (token.tag === 'number') {
-    return {
-      currency: CURRENCIES.get(nextWord) ?? (followingText.startsWith('/-') ? 'INR' : null),
-      hundredths: parseHundredths(token.text, followingText),
-      sign: findSign(getGapBefore(message, index), nextWord),
-    };
+/** The currency written after a number: "20.00 USD", "450/-". */
+export function findTrailingCurrency(text: string, { next, end }: Token): string | null {
+  if (text.startsWith('/-', end)) return 'INR';
+  // In "card 1234 Rs INR 500", the currency belongs to the next figure.
+  return next.tag === 'money' || next.next.tag === 'money' ? null : next.word.currency;
+}
+
+/** Reads a `money` or `number` token. With no stated currency, it is in rupees. */
+export function readMoney(text: string, token: Token): Money {
+  const isNumber = token.tag === 'number';
+  const digitsStart = token.text.search(/\d/);
+  const prefix = isNumber ? getGapBefore(text, token) : token.text.slice(0, digitsStart);
+  let digits = token.text.slice(digitsStart);
+  let sign: Money['sign'] =
+    token.next.text === 'cr' || token.next.text === 'dr' ? token.next.text : null;
+  if (!PLAIN_PREFIX.test(prefix)) {
+    sign ??= findPrefixSign(prefix);
+    // "USD .50" is half a dollar, but "Rs.50" is fifty rupees.
+    if (digits.length <= 2 && /[ .]\.$/.test(prefix)) digits = `.${digits}`;
   }
-  const parts = MONEY_PARTS.exec(token.text);
-  const prefix = parts?.[2] ?? '';
-  const digits = parts?.[3] ?? '';
-  const isFraction = digits.length <= 2 && LEADING_DECIMAL_POINT.test(prefix);
+  STRAY_DIGITS.lastIndex = token.end;
   return {
-    currency: CURRENCIES.get(parts?.[1] ?? '') ?? null,
-    hundredths: parseHundredths(isFraction ? `.${digits}` : digits, followingText),
-    sign: findSign(prefix, nextWord),
+    currency: (isNumber ? findTrailingCurrency(text, token) : token.word.currency) ?? 'INR',
+    hundredths: STRAY_DIGITS.test(text) ? NaN : parseHundredths(digits),
+    sign,
   };
 }

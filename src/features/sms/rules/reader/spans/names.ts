@@ -1,86 +1,102 @@
-import { CURRENCIES } from '../../../data/vocabulary/currencies';
 import { NAME_ABBREVIATIONS } from '../../../data/vocabulary/grammarTerms';
-import {
-  createTagSet,
-  getGapBefore,
-  getToken,
-  isPreposition,
-  skipForward,
-  type Token,
-  type TokenizedText,
-} from '../tokens/token';
+import { getGapBefore, PREPOSITIONS, TagSet, type Token } from '../tokens/token';
 
 const MAX_NAME_TOKENS = 9;
+const MAX_NAME_NUMBER_DIGITS = 5;
 
 /** Tokens that are never part of a name. */
-const TERMINATORS = createTagSet(
-  ...(['lineBreak', 'comma', 'money', 'date', 'time', 'mask', 'link', 'name'] as const),
-  ...(['auxiliary', 'your', 'not', 'prose', 'verb', 'generalVerb', 'initiated'] as const),
-  ...(['future', 'failure', 'pending', 'conversion', 'referenceLabel', 'beneficiary'] as const),
+export const NAME_TERMINATORS = new TagSet(
+  'lineBreak',
+  'comma',
+  'money',
+  'date',
+  'time',
+  'mask',
+  'name',
+  'auxiliary',
+  'your',
+  'not',
+  'verb',
+  'generalVerb',
+  'initiated',
+  'failure',
+  'pending',
+  'conversion',
+  'referenceLabel',
+  'beneficiary',
 );
 /** Labels end a name when their value follows: "Bal Rs 10", but not "New Balance on…". */
-const LABELS = createTagSet(
-  ...(['figureLabel', 'amountLabel', 'numberLabel', 'otherIdLabel', 'consumerLabel'] as const),
-  ...(['partyLabel', 'account', 'channel', 'noun', 'bill', 'mandate', 'due'] as const),
+const LABELS = new TagSet(
+  'figureLabel',
+  'amountLabel',
+  'numberLabel',
+  'otherIdLabel',
+  'consumerLabel',
+  'partyLabel',
+  'account',
+  'channel',
+  'noun',
+  'bill',
+  'mandate',
+  'due',
 );
-const LABEL_FILLERS = createTagSet('auxiliary', 'of', 'numberLabel', 'otherIdLabel', 'amountLabel');
-const VALUES = createTagSet('money', 'number', 'identifier', 'mask', 'handle', 'referenceLabel');
-const CONNECTORS = createTagSet('of', 'and');
+const LABEL_FILLERS = new TagSet('auxiliary', 'of', 'numberLabel', 'otherIdLabel', 'amountLabel');
+const VALUES = new TagSet('money', 'number', 'identifier', 'mask', 'handle', 'referenceLabel');
+/** These belong to a name only when more of it follows: "Success Books", "Will Power Gym". */
+const LEADING_KEYWORDS = new TagSet('success', 'narrationLabel', 'future', 'prose');
 
 export function isCapitalized(text: string, token: Token): boolean {
-  return text[token.start] !== token.text[0];
+  return text.charCodeAt(token.start) !== token.text.charCodeAt(0);
 }
 
 function isUpperCase(text: string, token: Token): boolean {
-  return !/[a-z]/.test(text.slice(token.start, token.end));
+  return isCapitalized(text, token) && !/[a-z]/.test(text.slice(token.start, token.end));
 }
 
 /** The full stops of "R.K. Stores", "Pvt. Ltd" and "Amazon.in". */
-function isStopWithinName({ tokens }: TokenizedText, index: number): boolean {
-  const previous = getToken(tokens, index - 1);
-  const next = getToken(tokens, index + 1);
-  if (getToken(tokens, index).text !== '.') return false;
+function isStopWithinName({ text, previous, next }: Token): boolean {
+  if (text !== '.') return false;
   if (next.start === previous.end + 1) return next.tag === 'word' || next.text === 'in';
   return (
     next.tag === 'word' && (previous.text.length === 1 || NAME_ABBREVIATIONS.has(previous.text))
   );
 }
 
-function isNameToken(message: TokenizedText, index: number): boolean {
-  const { text, tokens } = message;
-  const token = getToken(tokens, index);
-  if (token.tag === 'word' || token.tag === 'identifier' || token.tag === 'issuer') return true;
-  if (TERMINATORS.has(token.tag)) return false;
-  if (token.tag === 'stop') return isStopWithinName(message, index);
-
-  const next = getToken(tokens, index + 1);
-  if (token.tag === 'number') return /^\d{1,5}$/.test(token.text) && !CURRENCIES.has(next.text);
-  const precedesName = next.tag === 'word' || next.text === 'the';
-  if (CONNECTORS.has(token.tag)) return precedesName && isCapitalized(text, next);
-  if (isPreposition(token.tag))
-    return precedesName && token.text !== '@' && isUpperCase(text, token);
-  if (token.tag === 'success' || token.tag === 'narrationLabel') {
-    return precedesName && isCapitalized(text, token) && text[token.end] === ' ';
+function isNameToken(text: string, token: Token): boolean {
+  const { tag, next } = token;
+  if (tag === 'word' || tag === 'identifier' || tag === 'issuer') return true;
+  if (tag === 'stop') return isStopWithinName(token);
+  if (tag === 'number') {
+    return (
+      token.text.length <= MAX_NAME_NUMBER_DIGITS &&
+      !/[.,]/.test(token.text) &&
+      next.word.currency === null
+    );
   }
-  const hasValue =
-    LABELS.has(token.tag) &&
-    VALUES.has(getToken(tokens, skipForward(tokens, index, LABEL_FILLERS)).tag);
-  // Banks write their own wording in lower case, so a capitalized keyword belongs to the name.
-  return !hasValue && (isCapitalized(text, token) || text[token.start - 1] === '.');
+  if (tag === 'link' || NAME_TERMINATORS.has(token)) return false;
+
+  const precedesName = next.tag === 'word' || next.text === 'the';
+  if (tag === 'of' || tag === 'and') return precedesName && isCapitalized(text, next);
+  if (PREPOSITIONS.has(token))
+    return text[token.start - 1] === '.' || (precedesName && isUpperCase(text, token));
+  // Banks write their own wording in lower case, so only a capitalized keyword can be a name's.
+  if (!isCapitalized(text, token)) return false;
+  if (tag === 'prose' && isUpperCase(text, token)) return text[token.end] !== ':';
+  if (LEADING_KEYWORDS.has(token)) return precedesName && text[token.end] === ' ';
+  return !LABELS.has(token) || !VALUES.has(LABEL_FILLERS.skipAfter(token));
 }
 
-/** The index after the last token of the name at `start`. It equals `start` when there is none. */
-export function findNameEnd(message: TokenizedText, start: number, fieldSeparator: RegExp): number {
-  const { tokens } = message;
-  const { tag, text } = getToken(tokens, start);
-  if (tag === 'handle' || (tag === 'link' && !text.startsWith('http'))) return start + 1;
-  let end = start;
-  while (isNameToken(message, end)) {
-    if (++end - start > MAX_NAME_TOKENS) return start;
-    const gap = getGapBefore(message, end);
+/** The tokens of the name that begins at `first`. Empty when none does. */
+export function listNameTokens(text: string, first: Token, fieldSeparator: RegExp): Token[] {
+  if (first.tag === 'handle' || (first.tag === 'link' && !first.text.startsWith('http')))
+    return [first];
+  const tokens: Token[] = [];
+  for (let token = first; isNameToken(text, token); token = token.next) {
+    if (tokens.push(token) > MAX_NAME_TOKENS) return [];
+    const gap = getGapBefore(text, token.next);
     if (gap === ' ') continue;
-    const isSignature = gap.includes('-') && getToken(tokens, end).tag === 'issuer';
-    if (isSignature || fieldSeparator.test(gap)) break;
+    const precedesSignature = token.next.tag === 'issuer' && gap.includes('-');
+    if (precedesSignature || fieldSeparator.test(gap)) break;
   }
-  return end;
+  return tokens;
 }

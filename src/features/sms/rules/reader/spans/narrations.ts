@@ -1,43 +1,46 @@
 // A narration is the bank's packed description of a payment: "UPI/P2M/512345678901/ACME/Pune".
-import { createTagSet, getGapBefore, getToken, type TokenizedText } from '../tokens/token';
+import { getGapBefore, type Token } from '../tokens/token';
 
 const SEPARATOR = /[/*:_-]/;
-const CODES = createTagSet('channel', 'narrationCode');
-const KEYWORDS = createTagSet('noun', 'topic', 'mandate');
 const MAX_CODE_COUNT = 8;
 
-export function isNarrationStart(message: TokenizedText, index: number): boolean {
-  return (
-    CODES.has(getToken(message.tokens, index).tag) && skipNarrationCodes(message, index) > index
-  );
+function isCode({ tag }: Token): boolean {
+  return tag === 'channel' || tag === 'narrationCode';
 }
 
-function isCodeField(message: TokenizedText, index: number): boolean {
-  const { tag, text } = getToken(message.tokens, index);
-  if (CODES.has(tag) || tag === 'number' || tag === 'mask') return true;
-  if (tag === 'identifier') return /\d{4}/.test(text);
-  const next = getToken(message.tokens, index + 1);
-  const endsField = SEPARATOR.test(getGapBefore(message, index + 1));
-  if (KEYWORDS.has(tag)) return endsField || CODES.has(next.tag);
+function isKeyword({ tag }: Token): boolean {
+  return tag === 'noun' || tag === 'topic' || tag === 'mandate';
+}
+
+export function followsSeparator(text: string, token: Token): boolean {
+  const gap = getGapBefore(text, token);
+  return gap !== ' ' && SEPARATOR.test(gap);
+}
+
+function isCodeField(text: string, token: Token): boolean {
+  if (isCode(token) || token.tag === 'number' || token.tag === 'mask') return true;
+  if (token.tag === 'identifier') return /\d{4}/.test(token.text);
+  const { next } = token;
+  if (isKeyword(token)) return isCode(next) || followsSeparator(text, next);
   // A direction letter ("ACH D- ACME"), or a bank's code before the reference.
+  const isBankCode = token.text.length === 4 && next.tag === 'number' && next.text.length === 12;
   return (
-    endsField &&
-    (text.length === 1 || (text.length === 4 && next.text.length === 12 && next.tag === 'number'))
+    (token.text.length === 1 || isBankCode) && token.tag !== 'stop' && followsSeparator(text, next)
   );
 }
 
-/** The index of the first field that may be a name. It is `start` when no narration begins there. */
-export function skipNarrationCodes(message: TokenizedText, start: number): number {
-  const { tag } = getToken(message.tokens, start);
-  // A terminal pads some names with full stops: "at ..ACME".
-  if (tag === 'stop' && getToken(message.tokens, start - 1).tag === 'at') return start + 1;
-  if (!CODES.has(tag) && !KEYWORDS.has(tag)) return start;
+/** The first field that may be a name. It is `start` when no narration begins there. */
+export function skipNarrationCodes(text: string, start: Token): Token {
+  // A terminal may put full stops or its own number before a name: "at ..ACME".
+  const isPadding = start.tag === 'stop' || (start.tag === 'number' && start.text.length > 5);
+  if (isPadding && start.previous.tag === 'at') return start.next;
+  if (!isCode(start) && !isKeyword(start)) return start;
 
-  let end = start;
+  let token = start;
   let hasSeparator = false;
-  while (end - start < MAX_CODE_COUNT && isCodeField(message, end)) {
-    end++;
-    hasSeparator ||= SEPARATOR.test(getGapBefore(message, end));
+  for (let count = 0; count < MAX_CODE_COUNT && isCodeField(text, token); count++) {
+    token = token.next;
+    hasSeparator ||= followsSeparator(text, token);
   }
-  return hasSeparator ? end : start;
+  return hasSeparator ? token : start;
 }

@@ -1,117 +1,104 @@
-import {
-  getGapBefore,
-  getToken,
-  type Tag,
-  type Token,
-  type TokenizedText,
-  type TokenRange,
-} from '../tokens/token';
-import { BARE_NAME_PRECEDERS, findBareNameRole, type PartyRole } from './bareNames';
-import { findNameEnd, isCapitalized } from './names';
-import { isNarrationStart, skipNarrationCodes } from './narrations';
-
-export interface Party extends TokenRange {
-  role: PartyRole;
-  /** As written. */
-  name: string;
-}
+import { getGapBefore, hasTag, type Tag, type Token, type TokenizedText } from '../tokens/token';
+import { findBareNameRole } from './bareNames';
+import { isCapitalized, listNameTokens, NAME_TERMINATORS } from './names';
+import { skipNarrationCodes } from './narrations';
+import type { Party, PartyRole } from './party';
 
 const MAX_NAME_LENGTH = 64;
 const SLASH = /\//;
 const NARRATION_SEPARATOR = /[/*:-]/;
 
-const ROLES_BY_INTRODUCER = new Map<Tag, PartyRole>([
+/** A name may begin only after one of these. */
+const ROLES_BY_PREVIOUS_TAG = new Map<Tag, PartyRole>([
   ['at', 'at'],
   ['to', 'to'],
-  ['beneficiary', 'label'],
   ['from', 'from'],
   ['remitter', 'from'],
   ['by', 'by'],
   ['for', 'for'],
   ['towards', 'for'],
   ['on', 'on'],
+  ['beneficiary', 'label'],
   ['partyLabel', 'label'],
   ['narrationLabel', 'narration'],
+  ...(
+    ['stop', 'lineBreak', 'comma', 'and', 'your', 'of', 'money', 'date', 'time', 'mask'] as const
+  ).map((tag) => [tag, 'bare'] as const),
 ]);
 
-function findIntroducedRole(message: TokenizedText, index: number): PartyRole | null {
-  const previous = getToken(message.tokens, index - 1);
-  const role = ROLES_BY_INTRODUCER.get(previous.tag);
-  if (role === undefined) {
-    if (isNarrationStart(message, index)) return 'narration';
-    if (previous.tag === 'filler' && getToken(message.tokens, index).tag === 'handle') return 'for';
-    return BARE_NAME_PRECEDERS.has(previous.tag) ? 'bare' : null;
-  }
+function canBeginName(text: string, first: Token, role: PartyRole): boolean {
+  if (NAME_TERMINATORS.has(first) || ROLES_BY_PREVIOUS_TAG.has(first.tag)) return false;
+  const introducer = first.previous;
+  // "Your VPA asha@bank" is the holder's own.
+  if (introducer.tag === 'partyLabel') return introducer.previous.tag !== 'your';
   // A sentence that begins with "To" or "For" states a purpose.
-  const isPurpose =
-    (previous.tag === 'to' || previous.tag === 'for') &&
-    getToken(message.tokens, index - 2).text === '.' &&
-    !getGapBefore(message, index).includes(':');
-  const isOwnHandle =
-    previous.tag === 'partyLabel' && getToken(message.tokens, index - 2).tag === 'your';
-  return isPurpose || isOwnHandle ? null : role;
+  if ((role === 'to' || role === 'for') && introducer.previous.text === '.')
+    return getGapBefore(text, first).includes(':');
+  return (role !== 'for' && role !== 'by') || first.tag !== 'word' || isCapitalized(text, first);
 }
 
 /** Keywords alone, as in "for NEFT transaction", are not a name. */
-function isDistinctive({ tag, text, term }: Token, role: PartyRole): boolean {
-  if (tag === 'word') return text.length > 1 || role === 'at' || role === 'to';
+function isDistinctive({ tag, text, meaning }: Token, role: PartyRole): boolean {
+  if (tag === 'word') return text.length > 1 || role === 'at' || role === 'to' || role === 'line';
   if (tag === 'identifier') return /[a-z]{5}|^\D*\d{1,3}\D*$/.test(text);
-  if (term?.issuerId !== undefined) return role !== 'bare' && role !== 'by';
   if (tag === 'link') return role === 'at' || role === 'on';
-  return tag === 'handle' || (role === 'at' && tag !== 'channel' && tag !== 'number');
+  if (role === 'at') return tag !== 'channel' && tag !== 'number';
+  if (meaning.issuerId === undefined) return tag === 'handle';
+  return tag === 'issuer'
+    ? role !== 'bare' && role !== 'by'
+    : role === 'to' || role === 'narration';
 }
 
 /** "on Acme Bank Card 1234" names an account, not a party. */
-function describesAccount(tokens: readonly Token[], { start, end }: TokenRange): boolean {
-  const words = tokens.slice(start, end + 1);
-  const account = words.find(({ tag }) => tag === 'account' || tag === 'mask');
-  if (account === undefined || account.term?.instrument === 'external') return false;
-  const isCardOrWallet = account.tag === 'account' && account.term?.instrument !== 'account';
-  const isOwnerNamedNext = getToken(tokens, end + 2).tag === 'of';
-  if (account === tokens[end] && (isCardOrWallet || isOwnerNamedNext)) return true;
-  return words.some(({ tag }) => tag === 'issuer');
+function describesAccount(tokens: readonly Token[], { next }: Token): boolean {
+  if (next.tag === 'account') {
+    const { instrument } = next.meaning;
+    const isCardOrWallet = instrument !== 'account' && instrument !== 'external';
+    const isOwnerNamedNext = next.next.next.tag === 'of';
+    if (isCardOrWallet || isOwnerNamedNext) return true;
+  }
+  const hasAccount = next.tag === 'account' || next.tag === 'mask' || hasTag(tokens, 'account');
+  return hasAccount && hasTag(tokens, 'issuer');
 }
 
-function readParty(message: TokenizedText, index: number, introducedRole: PartyRole): Party | null {
-  const { text, tokens } = message;
-  const start = skipNarrationCodes(message, index);
-  const first = getToken(tokens, start);
-  if (ROLES_BY_INTRODUCER.has(first.tag) || BARE_NAME_PRECEDERS.has(first.tag)) return null;
+function readParty(text: string, start: Token, introducedRole: PartyRole): Party | null {
+  const first = skipNarrationCodes(text, start);
+  const isNarration = first !== start && introducedRole !== 'at';
+  const statedRole = isNarration ? 'narration' : introducedRole;
+  if (!canBeginName(text, first, statedRole)) return null;
 
-  const isNarration = start > index;
-  const mayBeProse = !isNarration && first.tag === 'word' && !isCapitalized(text, first);
-  if (mayBeProse && (introducedRole === 'for' || introducedRole === 'by')) return null;
+  const tokens = listNameTokens(text, first, first === start ? SLASH : NARRATION_SEPARATOR);
+  const last = tokens.at(-1);
+  if (last === undefined || last.end - first.start > MAX_NAME_LENGTH) return null;
+  const role = statedRole === 'bare' ? findBareNameRole(text, first, last) : statedRole;
+  if (role === null || !tokens.some((token) => isDistinctive(token, role))) return null;
+  if (role !== 'at' && describesAccount(tokens, last)) return null;
+  return { role, name: text.slice(first.start, last.end), first, last };
+}
 
-  const end = findNameEnd(message, start, isNarration ? NARRATION_SEPARATOR : SLASH);
-  if (end === start) return null;
-  let role: PartyRole | null =
-    isNarration && introducedRole !== 'at' ? 'narration' : introducedRole;
-  if (role === 'bare') role = findBareNameRole(message, { start, end });
-  if (role === null) return null;
-
-  const party = { role, name: text.slice(first.start, getToken(tokens, end - 1).end), start, end };
-  const isName =
-    party.name.length <= MAX_NAME_LENGTH &&
-    tokens.slice(start, end).some((token) => isDistinctive(token, party.role)) &&
-    (role === 'at' || !describesAccount(tokens, party));
-  return isName ? party : null;
+function findIntroducedRole(text: string, token: Token): PartyRole | undefined {
+  const role = ROLES_BY_PREVIOUS_TAG.get(token.previous.tag);
+  if (role !== undefined) return role;
+  const isCode = token.tag === 'channel' || token.tag === 'narrationCode';
+  if (isCode && skipNarrationCodes(text, token) !== token) return 'narration';
+  return token.tag === 'handle' && token.previous.tag === 'filler' ? 'for' : undefined;
 }
 
 /**
  * Finds the names in a message and retags their tokens as `name`, so that no later step takes the
  * words of "Request Foods" for the bank's own.
  */
-export function markParties(message: TokenizedText): Party[] {
+export function markParties({ text, first }: TokenizedText): Party[] {
   const parties: Party[] = [];
-  for (let index = 0; index < message.tokens.length; index++) {
-    const role = findIntroducedRole(message, index);
-    const party = role === null ? null : readParty(message, index, role);
+  for (let token = first; !token.isBoundary; token = token.next) {
+    const role = findIntroducedRole(text, token);
+    const party = role === undefined ? null : readParty(text, token, role);
     if (party === null) continue;
     parties.push(party);
     // These two roles are only a guess, so their keywords keep their meaning.
     if (party.role === 'bare' || party.role === 'line') continue;
-    for (const token of message.tokens.slice(party.start, party.end)) token.tag = 'name';
-    index = party.end - 1;
+    for (token = party.first; token !== party.last; token = token.next) token.tag = 'name';
+    token.tag = 'name';
   }
   return parties;
 }

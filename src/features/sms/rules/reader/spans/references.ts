@@ -1,54 +1,54 @@
-import {
-  createTagSet,
-  getGapBefore,
-  getToken,
-  skipBackward,
-  type TokenizedText,
-} from '../tokens/token';
+import { TagSet, type Token, type TokenizedText } from '../tokens/token';
+import { followsSeparator } from './narrations';
 
-const REFERENCE_SHAPE = /^[a-z\d]{6,35}$/;
-const IFSC_SHAPE = /^[a-z]{4}0[a-z\d]{6}$/;
+/** Excludes a branch's IFSC and a placeholder of zeros. */
+const REFERENCE_SHAPE = /^(?![a-z]{4}0[a-z\d]{6}$|0+$)[a-z\d]{6,35}$/;
 /** The 12 digits of UPI and IMPS, or the UTR of NEFT and RTGS. */
 const NETWORK_REFERENCE_SHAPE = /^(?:\d{11,12}|[a-z]{1,6}\d{3}[a-z\d]{7,15})$/;
+/** Other narrations, such as those of ACH, hold a loan or folio number that every payment repeats. */
+const NETWORKS = new Set(['upi', 'bhim', 'imps', 'neft', 'neftinward', 'rtgs', 'p2m', 'p2a']);
 
-const LABEL_FILLERS = createTagSet('auxiliary', 'numberLabel', 'lineBreak');
-const NARRATION_SEPARATOR = /[/*:-]/;
+const LABEL_FILLERS = new TagSet('auxiliary', 'numberLabel', 'lineBreak');
+const OTHER_NUMBER_LABELS = new TagSet('account', 'numberLabel', 'otherIdLabel', 'consumerLabel');
 
-function hasReferenceLabel({ tokens }: TokenizedText, index: number): boolean {
-  const labelIndex = skipBackward(tokens, index, LABEL_FILLERS);
-  const label = getToken(tokens, labelIndex);
+function hasReferenceLabel(token: Token): boolean {
+  const label = LABEL_FILLERS.skipBefore(token);
   if (label.tag === 'referenceLabel') return true;
   // "Txn ID 123456", "transaction number 123456", "txn# 123456"
-  const noun = label.text === 'id' ? getToken(tokens, labelIndex - 1) : label;
+  const noun = label.text === 'id' ? label.previous : label;
   return noun.tag === 'noun' && noun.text.startsWith('t');
+}
+
+function isNarrationField(text: string, token: Token, followsNetwork: boolean): boolean {
+  if (text[token.end] === '/' && NETWORKS.has(token.next.text)) return true;
+  const { previous } = token;
+  return (
+    followsNetwork &&
+    (previous.tag === 'channel' ||
+      (!OTHER_NUMBER_LABELS.has(previous) && followsSeparator(text, token)))
+  );
 }
 
 /**
  * Finds the number that identifies this one payment. A wrong one would merge different payments,
  * so it needs a label, or a payment network's format and a position in that network's narration.
  */
-export function findReference(message: TokenizedText): string | null {
-  const { text, tokens } = message;
+export function findReference({ text, first }: TokenizedText): string | null {
   let unlabelled: string | null = null;
-  let followsChannel = false;
-  for (let index = 0; index < tokens.length; index++) {
-    const token = getToken(tokens, index);
-    if (token.tag === 'channel' || token.tag === 'narrationCode') followsChannel = true;
-    if (token.tag === 'stop') followsChannel = false;
-    if (token.tag !== 'number' && token.tag !== 'identifier') continue;
-    if (!REFERENCE_SHAPE.test(token.text) || IFSC_SHAPE.test(token.text) || /^0+$/.test(token.text))
-      continue;
+  let networkSentence = -1;
+  for (let token = first; !token.isBoundary; token = token.next) {
+    const { tag } = token;
+    if ((tag === 'channel' || tag === 'narrationCode') && NETWORKS.has(token.text))
+      networkSentence = token.sentence;
+    if ((tag !== 'number' && tag !== 'identifier') || !REFERENCE_SHAPE.test(token.text)) continue;
 
-    const reference = text.slice(token.start, token.end);
-    if (hasReferenceLabel(message, index)) return reference;
-    const previousTag = getToken(tokens, index - 1).tag;
-    const isField =
-      previousTag === 'channel' ||
-      (!previousTag.endsWith('Label') && NARRATION_SEPARATOR.test(getGapBefore(message, index)));
-    const precedesChannel =
-      text[token.end] === '/' && getToken(tokens, index + 1).tag === 'channel';
-    const isInNarration = precedesChannel || (followsChannel && isField);
-    if (isInNarration && NETWORK_REFERENCE_SHAPE.test(token.text)) unlabelled ??= reference;
+    if (hasReferenceLabel(token)) return text.slice(token.start, token.end);
+    if (
+      NETWORK_REFERENCE_SHAPE.test(token.text) &&
+      isNarrationField(text, token, token.sentence === networkSentence)
+    ) {
+      unlabelled ??= text.slice(token.start, token.end);
+    }
   }
   return unlabelled;
 }

@@ -11,7 +11,8 @@ export function matchAt(pattern: RegExp, text: string, start: number): number {
   return pattern.test(text) ? pattern.lastIndex : 0;
 }
 
-export const WORD = createPattern(
+/** A word that is not a plain run of the letters a to z. */
+export const IRREGULAR_WORD = createPattern(
   /a\/c(?:ct?)?|[om]\/s\b|w\/d\b/.source,
   // A label joined to its narration: "InfoACH*".
   /info(?=[a-z]{3,4}\*|neft|rtgs|imps|upi)/.source,
@@ -19,7 +20,8 @@ export const WORD = createPattern(
   /[₹$€£]/.source,
 );
 export const ALPHANUMERIC = /[a-z\d]+/y;
-export const HANDLE = /[a-z\d][\w.-]{0,63}@(?:[a-z][a-z\d]*(?:\.(?:com|co|in|ifsc|npci)\b)*)?/y;
+export const HANDLE =
+  /(?!(?:rs|inr)\.\d)[a-z\d][\w.-]{0,63}@(?:[a-z][a-z\d]*(?:\.(?:com|co|in|ifsc|npci)\b)*)?/y;
 export const LINK =
   /(?:https?:|www\.|(?:[a-z\d-]{1,30}\.){1,3}(?:com|in|io|ly|co|me|gl)\/)\S*[^\s.,]/y;
 

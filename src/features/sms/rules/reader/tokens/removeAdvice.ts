@@ -1,38 +1,40 @@
-import { BREAKS, createTagSet, getToken, skipForward, type Token } from './token';
+import { BREAKS, linkTokens, TagSet, type Token, type TokenizedText } from './token';
 
-const CONTACT_FILLERS = createTagSet('on', 'at', 'to', 'numberLabel', 'issuer');
-const LABEL_FILLERS = createTagSet('auxiliary', 'of', 'filler');
-const VALUES = createTagSet('money', 'number', 'identifier');
+const CONTACT_FILLERS = new TagSet('on', 'at', 'to', 'numberLabel', 'issuer');
+const LABEL_FILLERS = new TagSet('auxiliary', 'of', 'filler');
+const VALUES = new TagSet('money', 'number', 'identifier');
 
-function opensAdvice(tokens: readonly Token[], index: number): boolean {
-  const previousTag = getToken(tokens, index - 1).tag;
-  if (getToken(tokens, index).tag === 'advice') return previousTag !== 'at';
-  const nextTag = getToken(tokens, skipForward(tokens, index, CONTACT_FILLERS)).tag;
-  if (nextTag === 'number' || nextTag === 'link' || previousTag === 'prose') return true;
-  // A line of its own may be a payee.
-  return BREAKS.has(previousTag) && (previousTag !== 'lineBreak' || nextTag !== 'word');
+function opensAdvice(token: Token): boolean {
+  const { previous } = token;
+  if (token.tag === 'advice') return previous.tag !== 'at';
+  if (token.tag !== 'contact') return false;
+  const next = CONTACT_FILLERS.skipAfter(token);
+  if (next.tag === 'number' || next.tag === 'link' || previous.tag === 'prose') return true;
+  // A line or a clause may begin with a payee: "; SMS Medicals credited".
+  return previous.tag === 'stop' || (BREAKS.has(previous) && next.tag !== 'word');
 }
 
-function isLabelWithValue(tokens: readonly Token[], index: number): boolean {
-  const { tag } = getToken(tokens, index);
-  return (
-    (tag === 'figureLabel' || tag === 'referenceLabel') &&
-    VALUES.has(getToken(tokens, skipForward(tokens, index, LABEL_FILLERS)).tag)
-  );
+function closesAdvice(token: Token): boolean {
+  if (token.tag === 'stop' || token.tag === 'lineBreak') return true;
+  const isLabel = token.tag === 'figureLabel' || token.tag === 'referenceLabel';
+  return isLabel && VALUES.has(LABEL_FILLERS.skipAfter(token));
 }
 
 /**
- * Removes warnings, conditions and instructions ("If not done by you, call…"). Each runs to the
- * end of its sentence or line, or to a labelled figure or reference.
+ * Unlinks warnings, conditions and instructions ("If not done by you, call…"), and returns the
+ * `advice` tokens among them. Each runs to the end of its sentence or line, or to a labelled figure
+ * or reference.
  */
-export function removeAdvice(tokens: readonly Token[]): Token[] {
-  let isAdvice = false;
-  return tokens.filter(({ tag }, index) => {
-    if (isAdvice) {
-      isAdvice = tag !== 'stop' && tag !== 'lineBreak' && !isLabelWithValue(tokens, index);
-    } else if (tag === 'advice' || tag === 'contact') {
-      isAdvice = opensAdvice(tokens, index);
+export function removeAdvice(message: TokenizedText): Token[] {
+  const advice: Token[] = [];
+  for (let token = message.first; !token.isBoundary; token = token.next) {
+    if (!opensAdvice(token)) continue;
+    const { previous } = token;
+    for (; !closesAdvice(token); token = token.next) {
+      if (token.tag === 'advice') advice.push(token);
     }
-    return !isAdvice;
-  });
+    linkTokens(previous, token);
+    if (previous.isBoundary) message.first = token;
+  }
+  return advice;
 }

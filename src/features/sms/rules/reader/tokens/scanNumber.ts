@@ -1,5 +1,4 @@
-import { CURRENCIES } from '../../../data/vocabulary/currencies';
-import { UNSPACED_WORDS } from '../../../data/vocabulary/grammarTerms';
+import { LEXICON } from './lexicon';
 import {
   ALPHANUMERIC,
   DATE,
@@ -11,14 +10,17 @@ import {
   SHORT_DATE,
   TIME,
 } from './patterns';
-import { createToken, type Tag, type Token } from './token';
+import { Token, type Tag } from './token';
 
 interface Shape {
   tag: Tag;
   pattern: RegExp;
 }
 
+/** The first shape that matches wins. */
 const SHAPES: readonly Shape[] = [
+  // Most numbers are plain, so this spares them the other patterns.
+  { tag: 'number', pattern: /\d{3,}(?=[\n),;](?!\d)|\.? (?!\d{0,2}[x*])|\.?$)/y },
   { tag: 'date', pattern: DATE },
   { tag: 'time', pattern: TIME },
   { tag: 'handle', pattern: HANDLE },
@@ -29,24 +31,24 @@ const SHAPES_WITH_DOTTED_TIME: readonly Shape[] = [
   ...SHAPES,
 ];
 const SHAPES_WITH_SHORT_DATE: readonly Shape[] = [...SHAPES, { tag: 'date', pattern: SHORT_DATE }];
-const DATE_INTRODUCERS = new Set(['on', 'by', 'date', 'dt']);
 
-function listShapesAfter(previous: Token): readonly Shape[] {
-  if (previous.text === 'at' || previous.tag === 'date') return SHAPES_WITH_DOTTED_TIME;
-  return DATE_INTRODUCERS.has(previous.text) ? SHAPES_WITH_SHORT_DATE : SHAPES;
+function listShapesAfter({ tag, text }: Token): readonly Shape[] {
+  if (text === 'at' || tag === 'date') return SHAPES_WITH_DOTTED_TIME;
+  return text === 'on' || text === 'by' || text === 'date' ? SHAPES_WITH_SHORT_DATE : SHAPES;
 }
 
 /** Reads the token that begins with a digit at `start`. */
 export function scanNumber(text: string, start: number, previous: Token): Token {
   for (const { tag, pattern } of listShapesAfter(previous)) {
     const end = matchAt(pattern, text, start);
-    if (end > 0) return createToken(tag, text, start, end);
+    if (end > 0) return new Token(tag, text.slice(start, end), start, end);
   }
 
   const numberEnd = matchAt(NUMBER, text, start);
   const suffixEnd = matchAt(ALPHANUMERIC, text, numberEnd);
-  const suffix = text.slice(numberEnd, suffixEnd);
-  return suffix === '' || UNSPACED_WORDS.has(suffix) || CURRENCIES.has(suffix)
-    ? createToken('number', text, start, numberEnd)
-    : createToken('identifier', text, start, suffixEnd);
+  const suffix = LEXICON.get(text.slice(numberEnd, suffixEnd));
+  const isNumber =
+    suffixEnd === 0 || (suffix !== undefined && (suffix.isUnspaced || suffix.currency !== null));
+  const end = isNumber ? numberEnd : suffixEnd;
+  return new Token(isNumber ? 'number' : 'identifier', text.slice(start, end), start, end);
 }

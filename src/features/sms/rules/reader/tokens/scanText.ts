@@ -1,8 +1,14 @@
-import { ABBREVIATIONS, UNSPACED_WORDS } from '../../../data/vocabulary/grammarTerms';
 import { MASK, matchAt } from './patterns';
 import { scanNumber } from './scanNumber';
 import { scanWord } from './scanWord';
-import { createToken, getToken, type Tag, type Token } from './token';
+import { BOUNDARY, linkTokens, Token, type Tag } from './token';
+
+const SPACE = ' '.charCodeAt(0);
+const DIGIT_ZERO = '0'.charCodeAt(0);
+const DIGIT_NINE = '9'.charCodeAt(0);
+const LOWER_A = 'a'.charCodeAt(0);
+const LOWER_Z = 'z'.charCodeAt(0);
+const LAST_ASCII = 127;
 
 /** Other punctuation makes no token. */
 const PUNCTUATION_TAGS = new Map<string, Tag>([
@@ -24,40 +30,48 @@ const PUNCTUATION_TAGS = new Map<string, Tag>([
 /** In "acme*1234" the star is a separator. In "card*1234" it begins a mask. */
 function continuesName(start: number, previous: Token): boolean {
   const isName =
-    previous.tag === 'identifier' ||
-    (previous.tag === 'word' && !UNSPACED_WORDS.has(previous.text));
+    previous.tag === 'identifier' || (previous.tag === 'word' && !previous.word.isUnspaced);
   return isName && previous.end === start;
 }
 
-function scanToken(text: string, start: number, previous: Token): Token | null {
+function scanPunctuation(text: string, start: number, previous: Token): Token | null {
   const character = text.charAt(start);
-  if (character >= 'a' && character <= 'z') return scanWord(text, start);
-  if (character >= '0' && character <= '9') return scanNumber(text, start, previous);
-
-  const mayBeginMask = (character === '*' || character === '.') && !continuesName(start, previous);
-  const maskEnd = mayBeginMask ? matchAt(MASK, text, start) : 0;
-  if (maskEnd > 0) return createToken('mask', text, start, maskEnd);
+  const mayBeginMask = character === '*' || (character === '.' && text[start + 1] === '.');
+  const maskEnd = mayBeginMask && !continuesName(start, previous) ? matchAt(MASK, text, start) : 0;
+  if (maskEnd > 0) return new Token('mask', text.slice(start, maskEnd), start, maskEnd);
 
   const tag = PUNCTUATION_TAGS.get(character);
-  if (tag === undefined) return scanWord(text, start);
-  const isAbbreviation = character === '.' && ABBREVIATIONS.has(previous.text);
-  return isAbbreviation || tag === previous.tag ? null : createToken(tag, text, start, start + 1);
+  const endsAbbreviation =
+    character === '.' && previous.tag === 'word' && previous.word.isAbbreviation;
+  return tag === undefined || tag === previous.tag || endsAbbreviation
+    ? null
+    : new Token(tag, character, start, start + 1);
 }
 
-/** Splits lower-case `text` into words, punctuation and typed values, in one pass. */
-export function scanText(text: string): Token[] {
-  const tokens: Token[] = [];
-  let previous = getToken(tokens, -1);
-  let offset = 0;
-  while (offset < text.length) {
-    const token = text[offset] === ' ' ? null : scanToken(text, offset, previous);
-    if (token === null) {
-      offset++;
+/** Splits lower-case `text` into words, punctuation and typed values. Returns the first token. */
+export function scanText(text: string): Token {
+  const lastAtSign = text.lastIndexOf('@');
+  let first = BOUNDARY;
+  let previous = BOUNDARY;
+  for (let offset = 0; offset < text.length; offset++) {
+    const code = text.charCodeAt(offset);
+    if (code === SPACE) continue;
+
+    let token: Token | null;
+    if (code >= DIGIT_ZERO && code <= DIGIT_NINE) {
+      token = scanNumber(text, offset, previous);
+    } else if ((code >= LOWER_A && code <= LOWER_Z) || code > LAST_ASCII || text[offset] === '$') {
+      token = scanWord(text, offset, offset < lastAtSign);
     } else {
-      tokens.push(token);
-      previous = token;
-      offset = token.end;
+      token = scanPunctuation(text, offset, previous);
     }
+    if (token === null) continue;
+
+    if (first.isBoundary) first = token;
+    linkTokens(previous, token);
+    previous = token;
+    offset = token.end - 1;
   }
-  return tokens;
+  linkTokens(previous, BOUNDARY);
+  return first;
 }

@@ -1,61 +1,92 @@
-import { CURRENCIES } from '../../../data/vocabulary/currencies';
-import { UNSPACED_WORDS } from '../../../data/vocabulary/grammarTerms';
+import { LEXICON } from './lexicon';
 import {
   ALPHANUMERIC,
   AMOUNT_AFTER_CURRENCY,
   HANDLE,
+  IRREGULAR_WORD,
   LINK,
   MASK,
   matchAt,
   MONTH_FIRST_DATE,
-  WORD,
 } from './patterns';
-import { createToken, type Token } from './token';
+import { Token } from './token';
 
-const MONTH_NAMES = new Set(
-  `jan january feb february mar march apr april may jun june jul july aug august sep sept september
-   oct october nov november dec december`.split(/\s+/),
-);
+const LOWER_A = 'a'.charCodeAt(0);
+const LOWER_Z = 'z'.charCodeAt(0);
 const PREFIXED_MASK = /^[a-z]{1,4}\d{0,6}x{2,}\d+$/;
-const DIGIT = /\d/y;
-const IDENTIFIER_TAIL = /[a-z]{1,3}\d/y;
+/** Person to merchant, account, person or virtual address. */
+const TRANSFER_TYPE = /^p2[mapv]$/;
+/** After "rs4455", these show an identifier or a handle and not money. */
+const IDENTIFIER_TAIL = /[a-z]{1,3}\d|[a-z]{0,4}@[a-z]/y;
 
-/** Reads the token that begins with a letter or a currency symbol at `start`. */
-export function scanWord(text: string, start: number): Token | null {
-  const end = matchAt(WORD, text, start);
-  if (end === 0) return null;
-
-  const maskEnd = text[start] === 'x' ? matchAt(MASK, text, start) : 0;
-  if (maskEnd > 0) return createToken('mask', text, start, maskEnd);
-
-  const word = createToken('word', text, start, end);
-  if (CURRENCIES.has(word.text)) {
-    const moneyEnd = matchAt(AMOUNT_AFTER_CURRENCY, text, end);
-    if (moneyEnd > 0 && matchAt(IDENTIFIER_TAIL, text, moneyEnd) === 0) {
-      return createToken('money', text, start, moneyEnd);
-    }
-  } else if (MONTH_NAMES.has(word.text)) {
-    const dateEnd = matchAt(MONTH_FIRST_DATE, text, start);
-    if (dateEnd > 0) return createToken('date', text, start, dateEnd);
+function skipLetters(text: string, start: number): number {
+  let end = start;
+  for (; end < text.length; end++) {
+    const code = text.charCodeAt(end);
+    if (code < LOWER_A || code > LOWER_Z) break;
   }
-  return text[end] === ' ' ? word : extendWord(text, word);
+  return end;
+}
+
+function createWordToken(text: string, start: number, end: number): Token {
+  const token = new Token('word', text.slice(start, end), start, end);
+  token.word = LEXICON.get(token.text) ?? token.word;
+  return token;
+}
+
+/** Makes `token` a value that runs to `end`. Returns null when `end` is 0: no match. */
+function extendToken(text: string, token: Token, tag: Token['tag'], end: number): Token | null {
+  if (end === 0) return null;
+  token.tag = tag;
+  token.text = text.slice(token.start, end);
+  token.end = end;
+  return token;
+}
+
+function scanMoney(text: string, currency: Token): Token | null {
+  const end = matchAt(AMOUNT_AFTER_CURRENCY, text, currency.end);
+  return matchAt(IDENTIFIER_TAIL, text, end) > 0 ? null : extendToken(text, currency, 'money', end);
+}
+
+function scanIdentifier(text: string, token: Token): Token {
+  // "cardxx1234" is a word and a mask.
+  const stem = createWordToken(text, token.start, token.start + token.text.indexOf('x'));
+  if (stem.word.isUnspaced) return stem;
+  extendToken(text, token, 'identifier', matchAt(ALPHANUMERIC, text, token.end));
+  if (PREFIXED_MASK.test(token.text)) token.tag = 'mask';
+  if (TRANSFER_TYPE.test(token.text)) token.tag = 'narrationCode';
+  return token;
 }
 
 /** A word with no space after it may begin a link, a handle or an identifier. */
-function extendWord(text: string, word: Token): Token {
-  const { start, end } = word;
-  const linkEnd = matchAt(LINK, text, start);
-  if (linkEnd > 0) return createToken('link', text, start, linkEnd);
-  if (UNSPACED_WORDS.has(word.text)) return word;
+function scanJoinedValue(text: string, token: Token, mayBeHandle: boolean): Token | null {
+  const following = text.charAt(token.end);
+  // In "spent@acme" and "upi-acme@bank" the first word stands alone.
+  const standsAlone = token.word.isUnspaced && (following === '@' || following === '-');
+  const handleEnd = mayBeHandle && !standsAlone ? matchAt(HANDLE, text, token.start) : 0;
+  if (handleEnd > 0) return extendToken(text, token, 'handle', handleEnd);
+  if (token.word.isUnspaced) return null;
+  if (following >= '0' && following <= '9') return scanIdentifier(text, token);
+  return following === '.' || following === ':'
+    ? extendToken(text, token, 'link', matchAt(LINK, text, token.start))
+    : null;
+}
 
-  const handleEnd = matchAt(HANDLE, text, start);
-  if (handleEnd > 0) return createToken('handle', text, start, handleEnd);
-  if (matchAt(DIGIT, text, end) === 0) return word;
+/** Reads the token that begins with a letter or a currency symbol at `start`. */
+export function scanWord(text: string, start: number, mayBeHandle: boolean): Token | null {
+  const lettersEnd = skipLetters(text, start);
+  const isPlainWord = text[lettersEnd] === ' ';
+  const end = isPlainWord ? lettersEnd : matchAt(IRREGULAR_WORD, text, start);
+  if (end === 0) return null;
 
-  // "cardxx1234" is a word and a mask.
-  const [stem = ''] = word.text.split('x', 1);
-  if (UNSPACED_WORDS.has(stem)) return createToken('word', text, start, start + stem.length);
-  const token = createToken('identifier', text, start, matchAt(ALPHANUMERIC, text, end));
-  if (PREFIXED_MASK.test(token.text)) token.tag = 'mask';
-  return token;
+  const token = createWordToken(text, start, end);
+  let value: Token | null = null;
+  if (token.word.currency !== null) {
+    value = scanMoney(text, token);
+  } else if (token.word.isMonth) {
+    value = extendToken(text, token, 'date', matchAt(MONTH_FIRST_DATE, text, start));
+  } else if (text[start] === 'x') {
+    value = extendToken(text, token, 'mask', matchAt(MASK, text, start));
+  }
+  return value ?? (isPlainWord ? null : scanJoinedValue(text, token, mayBeHandle)) ?? token;
 }

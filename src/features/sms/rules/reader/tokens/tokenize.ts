@@ -1,31 +1,31 @@
 import { normalizeText } from './normalizeText';
-import { PHRASE_TREE } from './phraseTree';
 import { scanText } from './scanText';
-import { getToken, type Token, type TokenizedText } from './token';
+import { linkTokens, type Token, type TokenizedText } from './token';
 
-/** Joins the words of each longest known phrase into one token, tagged with its meaning. */
-function mergePhrases(scanned: readonly Token[]): Token[] {
-  const tokens: Token[] = [];
-  for (let index = 0; index < scanned.length; index++) {
-    const token = getToken(scanned, index);
-    let lastWord = token;
-    let node = PHRASE_TREE.children?.get(token.text);
-    for (let lastIndex = index; node !== undefined; lastIndex++) {
-      if (node.term !== null) {
-        token.tag = node.term.tag;
-        token.term = node.term;
-        token.end = lastWord.end;
-        index = lastIndex;
-      }
-      lastWord = getToken(scanned, lastIndex + 1);
-      node = node.children?.get(lastWord.text);
+/** Extends the word `token` over the longest known phrase, and tags it with its meaning. */
+function mergePhrase(token: Token): void {
+  let node = token.word.phrases;
+  let lastWord = token;
+  while (node !== undefined) {
+    if (node.tag !== null) {
+      token.tag = node.tag;
+      token.meaning = node.meaning;
+      token.end = lastWord.end;
+      if (lastWord !== token) linkTokens(token, lastWord.next);
     }
-    tokens.push(token);
+    lastWord = lastWord.next;
+    node = lastWord.tag === 'word' ? node.children?.get(lastWord.text) : undefined;
   }
-  return tokens;
 }
 
 export function tokenize(body: string): TokenizedText {
   const text = normalizeText(body);
-  return { text, tokens: mergePhrases(scanText(text.toLowerCase())) };
+  const first = scanText(text.toLowerCase());
+  let sentence = 0;
+  for (let token = first; !token.isBoundary; token = token.next) {
+    token.sentence = sentence;
+    if (token.tag === 'word') mergePhrase(token);
+    else if (token.tag === 'stop') sentence++;
+  }
+  return { text, first };
 }
