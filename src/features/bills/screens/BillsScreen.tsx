@@ -9,6 +9,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { QueryResult } from '../../../ui/QueryResult';
 import { Screen } from '../../../ui/Screen';
 import { StatusLabel } from '../../../ui/StatusLabel';
+import { BillerSendersRow } from '../../sms/screens/BillerSendersRow';
 import { getBillsOverview } from '../queries/getBillsOverview';
 import type { Agenda } from '../rules/agenda';
 import { AgendaSections } from './overview/AgendaSections';
@@ -60,6 +61,7 @@ export function BillsScreen() {
             <AgendaSections overview={overview} />
             <RadarSection radar={overview.radar} agenda={overview.agenda} />
             <PlanningSection runway={overview.runway} />
+            <BillerSendersRow />
           </>
         )}
       </QueryResult>
