@@ -1,4 +1,5 @@
 import type { RouteTable } from '../../../hooks/navigation';
+import { ImportScreen } from './ImportScreen';
 
 declare module '../../../hooks/navigation' {
   interface RouteParams {
@@ -6,4 +7,4 @@ declare module '../../../hooks/navigation' {
   }
 }
 
-export const IMPORT_ROUTES: RouteTable = {};
+export const IMPORT_ROUTES: RouteTable = { Import: ImportScreen };

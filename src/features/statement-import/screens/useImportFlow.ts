@@ -1,0 +1,84 @@
+import { useEffect, useRef, useState } from 'react';
+
+import type { PickedFile } from '../../../device/files';
+import { useAction } from '../../../hooks/useAction';
+import { useAppContext } from '../../../hooks/useAppContext';
+import { yieldToEventLoop, type WorkOptions } from '../../../model/progress';
+import { getUserMessage } from '../../../ui/feedback/getUserMessage';
+import { commitImport, type ImportResult } from '../commitImport';
+import { PasswordError } from '../formats/loadPdf';
+import {
+  openStatementFile,
+  prepareImport,
+  type ImportChoices,
+  type ImportDraft,
+} from '../prepareImport';
+
+type ImportStep =
+  | { name: 'start'; error?: string }
+  | { name: 'password'; file: PickedFile; error?: string }
+  | { name: 'account' | 'columns' | 'preview'; draft: ImportDraft }
+  | { name: 'result'; draft: ImportDraft; result: ImportResult };
+
+/** The steps of an import. They share one route, since a file's content cannot be a route param. */
+export function useImportFlow(preferredAccountId?: string) {
+  const context = useAppContext();
+  const [step, setStep] = useState<ImportStep>({ name: 'start' });
+  const [readingProgress, setReadingProgress] = useState<number | null>(null);
+  const abortControllerRef = useRef<AbortController>(null);
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
+
+  function cancelReading() {
+    abortControllerRef.current?.abort();
+    setReadingProgress(null);
+  }
+
+  async function readNextStep(getStep: (options: WorkOptions) => Promise<ImportStep>) {
+    abortControllerRef.current?.abort();
+    abortControllerRef.current = new AbortController();
+    const { signal } = abortControllerRef.current;
+    const onProgress = (fraction: number) => {
+      if (!signal.aborted) setReadingProgress(fraction);
+    };
+    const nextStep = await yieldToEventLoop({ onProgress }, 0)
+      .then(() => getStep({ signal, onProgress }))
+      .catch((error: unknown): ImportStep => ({ name: 'start', error: getUserMessage(error) }));
+    if (signal.aborted) return;
+    setStep(nextStep);
+    setReadingProgress(null);
+  }
+
+  function getDraftStep(draft: ImportDraft): ImportStep {
+    if (draft.statement.rows.length === 0) return { name: 'columns', draft };
+    return { name: draft.plan ? 'preview' : 'account', draft };
+  }
+
+  const openFile = (file: PickedFile, password?: string) =>
+    readNextStep(async (options) => {
+      try {
+        const input = { file, password, preferredAccountId };
+        return getDraftStep(await openStatementFile(context, input, options));
+      } catch (error) {
+        if (!(error instanceof PasswordError)) throw error;
+        return { name: 'password', file, error: password && error.message };
+      }
+    });
+
+  const reviseDraft = ({ source, choices }: ImportDraft, changes: ImportChoices) =>
+    readNextStep(async (options) =>
+      getDraftStep(await prepareImport(context, source, { ...choices, ...changes }, options)),
+    );
+
+  const pickFile = useAction(({ device }) => device.files.pickFile(), {
+    onSuccess(file) {
+      if (file) void openFile(file);
+    },
+  });
+
+  const commit = useAction(commitImport, {
+    onSuccess: (result) =>
+      setStep((current) => ('draft' in current ? { ...current, name: 'result', result } : current)),
+  });
+
+  return { step, setStep, readingProgress, cancelReading, pickFile, openFile, reviseDraft, commit };
+}
