@@ -3,7 +3,7 @@ import { uniq } from 'es-toolkit';
 import type { AppContext } from '../../src/db/appContext';
 import type { CollectionName, RecordOf } from '../../src/db/collections';
 import type { Session } from '../../src/db/session';
-import type { SqlConnection } from '../../src/device/sqlite';
+import { dumpStoredRows } from '../support/dumpStoredData';
 
 type AppFunction = (...params: unknown[]) => Promise<unknown>;
 
@@ -24,15 +24,6 @@ function findAppFunction(exportName: string): AppFunction {
     throw new Error(`exportName "${exportName}" matches ${matches.length} exports, expected 1`);
   }
   return matches[0]!;
-}
-
-async function dumpTables(selectRows: SqlConnection['all']) {
-  const rowsByTable: Record<string, Record<string, unknown>[]> = {};
-  const tables = await selectRows<{ name: string }>(
-    "SELECT name FROM sqlite_schema WHERE type = 'table'",
-  );
-  for (const { name } of tables) rowsByTable[name] = await selectRows(`SELECT * FROM "${name}"`);
-  return rowsByTable;
 }
 
 /** Lets a browser test arrange and inspect data without going through the screens. */
@@ -56,10 +47,7 @@ export function createDataControls(getSession: () => Promise<Session>) {
       (await getDatabase()).read((reader) => reader.selectRecords(name, 'ORDER BY id')),
     upsertRecords: async (name: CollectionName, records: RecordOf<CollectionName>[]) =>
       (await getDatabase()).write((writer) => writer.upsertRecords(name, records)),
-    /** Every row of every table in both database files. */
-    dumpStoredRows: async () => ({
-      ledger: await (await getDatabase()).read((reader) => dumpTables(reader.selectRows)),
-      capture: await (await getSession()).withCaptureFile(({ all }) => dumpTables(all)),
-    }),
+    dumpStoredRows: async () =>
+      dumpStoredRows({ database: await getDatabase(), session: await getSession() }),
   };
 }

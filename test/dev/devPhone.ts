@@ -1,6 +1,7 @@
 import type { Instant } from '../../src/model/dates';
 import { createFakePhone } from '../fakes/fakePhone';
 import { createStateStore } from '../fakes/stateStore';
+import { generateSampleInbox, type SampleInboxOptions } from '../sample-inbox/generateSampleInbox';
 import { createAppProcess } from './appProcess';
 import { createBrowserSqlite } from './browserSqlite';
 import { createBrowserStorage } from './browserStorage';
@@ -34,6 +35,8 @@ export function createDevPhone(getBaseTime: () => Instant) {
     closeApp,
     getUiSession: appProcess.getUiSession,
     listDatabaseFiles,
+    loadSampleInbox: (options?: SampleInboxOptions) =>
+      phone.addInboxMessages(generateSampleInbox(phone.getTime(), options).messages),
     /** The phone is unusable afterwards. */
     async erasePhone() {
       await closeApp();

@@ -22,6 +22,7 @@ function startInteractivePhone(rootElement: HTMLElement): void {
   const phone = createDevPhone(Date.now);
   const isFirstLaunch = phone.getInboxCount() === 0 && phone.listDatabaseFiles().length === 0;
   if (isFirstLaunch) {
+    phone.loadSampleInbox();
     phone.setPermission('sms', 'denied');
     phone.setPermission('notifications', 'denied');
   }

@@ -1,3 +1,5 @@
+import { countBy } from 'es-toolkit';
+
 import { getSettings, updateSettings } from '../../src/db/settings';
 import { expect, test } from '../support/browserTest';
 
@@ -16,4 +18,13 @@ test('stored data survives closing the app', async ({ page, phone }) => {
 
 test('a test starts without the data of earlier tests', async ({ phone }) => {
   expect(await phone.runQuery(getSettings, 'sms')).toMatchObject({ addedHeaders: [] });
+});
+
+test.describe('with the sample inbox', () => {
+  test.use({ sampleMonthCount: 2 });
+
+  test('the app starts with two bank accounts and five cards', async ({ phone }) => {
+    const accounts = await phone.listRecords('accounts');
+    expect(countBy(accounts, ({ type }) => type)).toEqual({ bank: 2, card: 5 });
+  });
 });

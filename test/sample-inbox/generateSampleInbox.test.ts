@@ -25,7 +25,8 @@ async function scanSampleInbox(monthCount: number, startTime = DEFAULT_START_TIM
 
 describe('generateSampleInbox', () => {
   it('gives the same messages for the same seed', () => {
-    const generateMessages = () => generateSampleInbox(DEFAULT_START_TIME, { monthCount: 2 }).messages;
+    const generateMessages = () =>
+      generateSampleInbox(DEFAULT_START_TIME, { monthCount: 2 }).messages;
     expect(generateMessages()).toEqual(generateMessages());
   });
 
@@ -45,21 +46,27 @@ describe('generateSampleInbox', () => {
 describe('a scan of the sample inbox', () => {
   it('records each payment once, with its amount, kind and category', async () => {
     const { app, events } = await scanSampleInbox(24);
-    const transactions = await app.database.read((reader) => reader.selectRecords('transactions', ''));
+    const transactions = await app.database.read((reader) =>
+      reader.selectRecords('transactions', ''),
+    );
     expect(sortBy(transactions, [({ sources }) => sources[0]?.occurredAt])).toMatchObject(
-      events.filter(isPayment).map(({ amount, category, direction, foreign, kind, occurredAt }) => ({
-        date: toLedgerDate(occurredAt),
-        direction,
-        kind,
-        ...(foreign ? { foreign } : { amount }),
-        ...(category ? { category } : {}),
-      })),
+      events
+        .filter(isPayment)
+        .map(({ amount, category, direction, foreign, kind, occurredAt }) => ({
+          date: toLedgerDate(occurredAt),
+          direction,
+          kind,
+          ...(foreign ? { foreign } : { amount }),
+          ...(category ? { category } : {}),
+        })),
     );
   });
 
   it('keeps each notice, and nothing of codes, promotions and personal texts', async () => {
     const { app, events } = await scanSampleInbox(3);
-    const notices = await app.database.read((reader) => reader.selectRecords('notices', 'ORDER BY observedAt'));
+    const notices = await app.database.read((reader) =>
+      reader.selectRecords('notices', 'ORDER BY observedAt'),
+    );
     const expectedKinds = events
       .flatMap((event) => (isPayment(event) ? [] : event.expectedKind))
       .filter((kind) => kind !== 'ignored');
@@ -69,7 +76,11 @@ describe('a scan of the sample inbox', () => {
   it('ends with the balance of each account', async () => {
     const { app, closingBalances } = await scanSampleInbox(3);
     const balances = await app.runQuery(getAccountBalances);
-    expect(Object.fromEntries(balances.map(({ account, balance }) => [account.digits[0], balance?.amount ?? null]))).toEqual({
+    expect(
+      Object.fromEntries(
+        balances.map(({ account, balance }) => [account.digits[0], balance?.amount ?? null]),
+      ),
+    ).toEqual({
       ...Object.fromEntries([...closingBalances].map(([{ digits }, amount]) => [digits, amount])),
       // This issuer's alerts never state the available limit.
       [HDFC_CARD.digits]: null,
@@ -91,7 +102,9 @@ describe('a scan of the sample inbox', () => {
     async (today) => {
       const { app } = await scanSampleInbox(4, Date.parse(today));
       const cards = await app.runQuery(listCardsWithDues, today);
-      const daysUntilDue = cards.flatMap(({ dues }) => dues.dueStatement ? countDaysBetween(today, dues.dueStatement.dueDate) : []);
+      const daysUntilDue = cards.flatMap(({ dues }) =>
+        dues.dueStatement ? countDaysBetween(today, dues.dueStatement.dueDate) : [],
+      );
       expect(daysUntilDue).toEqual([4, 11, 17]);
     },
   );

@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 
 import { updateSettings } from '../../src/db/settings';
 import type { PermissionResult } from '../../src/device/permissions';
+import { completeOnboarding } from '../../src/features/onboarding/completeOnboarding';
+import { scanHistory } from '../../src/features/sms/inbox/scanHistory';
 import { listAllowedHeaders } from '../../src/features/sms/rules/senders';
 import type { Instant } from '../../src/model/dates';
 import { DEFAULT_SMS_SETTINGS } from '../../src/model/settings/smsSettings';
@@ -17,6 +19,8 @@ interface PhoneOptions {
   isOnboarded: boolean;
   isPro: boolean;
   isAppOpen: boolean;
+  /** The months of the sample inbox that are scanned before the test. */
+  sampleMonthCount: number;
 }
 
 interface PhoneFixtures {
@@ -31,6 +35,7 @@ export const test = testWithSharedPage.extend<PhoneOptions & PhoneFixtures>({
   isOnboarded: [true, { option: true }],
   isPro: [false, { option: true }],
   isAppOpen: [true, { option: true }],
+  sampleMonthCount: [0, { option: true }],
 
   pageErrors: [
     async ({ page }, provide) => {
@@ -52,19 +57,26 @@ export const test = testWithSharedPage.extend<PhoneOptions & PhoneFixtures>({
   ],
 
   phone: [
-    async ({ page, startTime, initialPermission, isOnboarded, isPro, isAppOpen }, provide) => {
+    async (
+      { page, startTime, initialPermission, isOnboarded, isPro, isAppOpen, sampleMonthCount },
+      provide,
+    ) => {
       if (page.url() === 'about:blank') await page.goto('/');
       const phone = createRemotePhone(page);
       await phone.setTime(startTime);
       await phone.setPermission('sms', initialPermission);
       await phone.setPermission('notifications', initialPermission);
       if (isOnboarded) {
-        await phone.runWrite(updateSettings<'onboarding'>, 'onboarding', { isComplete: true });
+        await phone.runAction(completeOnboarding);
         await phone.setAllowedHeaders(listAllowedHeaders(DEFAULT_SMS_SETTINGS));
       }
       if (isPro) {
         await phone.completePurchase();
         await phone.runWrite(updateSettings<'entitlement'>, 'entitlement', { isPro: true });
+      }
+      if (sampleMonthCount > 0) {
+        await phone.loadSampleInbox({ monthCount: sampleMonthCount });
+        await phone.runAction(scanHistory, { monthCount: sampleMonthCount });
       }
       if (isAppOpen) await phone.openApp();
       await provide(phone);

@@ -1,29 +1,21 @@
-import { chromium, type FullConfig } from '@playwright/test';
-
-import { waitForDevPhone } from './remotePhone';
+import { request, type FullConfig } from '@playwright/test';
 
 const COLD_BUILD_TIMEOUT_MS = 15 * 60_000;
+const BUNDLE_URL = /(?<=")\/[^"\s]+\.bundle\?platform=web[^"\s]+/g;
 
-/** Has Metro build the app and the SQLite worker, so that no test's timeout includes a build. */
+/** Has Metro build the app, its workers and its lazy chunks, so that no test waits for a build. */
 export default async function warmUpBundler({ projects }: FullConfig) {
-  const { baseURL, launchOptions, viewport } = projects[0]!.use;
-  const browser = await chromium.launch(launchOptions);
-  try {
-    const page = await browser.newPage({ baseURL, viewport });
-    const failure = new Promise((_resolve, reject) => {
-      page.on('pageerror', reject);
-      page.on('response', async (response) => {
-        if (response.status() >= 400) reject(new Error(`build failed: ${await response.text()}`));
-      });
-    });
-    const loadApp = async () => {
-      await page.addInitScript(() => (window.isBrowserTest = true));
-      await page.goto('/', { timeout: COLD_BUILD_TIMEOUT_MS });
-      await waitForDevPhone(page);
-      await page.evaluate(() => window.devPhone!.listRecords('settings'));
-    };
-    await Promise.race([loadApp(), failure]);
-  } finally {
-    await browser.close();
+  const client = await request.newContext({
+    baseURL: projects[0]?.use.baseURL,
+    timeout: COLD_BUILD_TIMEOUT_MS,
+  });
+  // Iterating a Set also visits the entries that are added meanwhile.
+  const urls = new Set(['/']);
+  for (const url of urls) {
+    const response = await client.get(url);
+    const text = await response.text();
+    if (!response.ok()) throw new Error(`Metro could not build ${url}: ${text}`);
+    for (const [bundleUrl] of text.matchAll(BUNDLE_URL)) urls.add(bundleUrl);
   }
+  await client.dispose();
 }

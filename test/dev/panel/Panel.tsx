@@ -1,6 +1,7 @@
 import type { DevPhone } from '../devPhone';
 import { AppSection } from './AppSection';
 import { ClockSection } from './ClockSection';
+import { InboxSection } from './InboxSection';
 import { MailSection } from './MailSection';
 import { NotificationShade } from './NotificationShade';
 import { PermissionSection } from './PermissionSection';
@@ -18,6 +19,7 @@ export function Panel({ phone }: { phone: DevPhone }) {
       <div className="panel-column">
         <AppSection phone={phone} />
         <PermissionSection phone={phone} />
+        <InboxSection phone={phone} />
         <ClockSection phone={phone} />
         <StoreSection phone={phone} />
         <SecuritySection phone={phone} />

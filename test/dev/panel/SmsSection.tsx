@@ -25,20 +25,32 @@ export function SmsSection({ phone }: { phone: DevPhone }) {
   return (
     <Section title="Send this phone an SMS">
       {Object.entries(EXAMPLE_MESSAGES).map(([name, createMessage]) => (
-        <Button key={name} onClick={() => setMessage(createMessage(phone.getTime()))}>{name}</Button>
+        <Button key={name} onClick={() => setMessage(createMessage(phone.getTime()))}>
+          {name}
+        </Button>
       ))}
       <label className="panel-field">
         Sender
-        <input value={message.sender} onChange={(event) => setMessage({ ...message, sender: event.target.value })} />
+        <input
+          value={message.sender}
+          onChange={(event) => setMessage({ ...message, sender: event.target.value })}
+        />
       </label>
       <label className="panel-field">
         Message
-        <textarea rows={5} spellCheck={false} value={message.body} onChange={(event) => setMessage({ ...message, body: event.target.value })} />
+        <textarea
+          rows={5}
+          spellCheck={false}
+          value={message.body}
+          onChange={(event) => setMessage({ ...message, body: event.target.value })}
+        />
       </label>
       <button className="dev-button primary" onClick={deliverMessage}>
         Deliver SMS
       </button>
-      <p className="panel-hint" role="status">{getHint()}</p>
+      <p className="panel-hint" role="status">
+        {getHint()}
+      </p>
     </Section>
   );
 }

@@ -21,16 +21,15 @@ export function Section({ title, status, children }: SectionProps) {
 interface ButtonProps {
   onClick: () => unknown;
   isDisabled?: boolean;
-  isSelected?: boolean;
   children: ReactNode;
 }
 
-export function Button({ onClick, isDisabled, isSelected, children }: ButtonProps) {
+export function Button({ onClick, isDisabled, children }: ButtonProps) {
   return (
     <button
       className="dev-button"
       disabled={isDisabled}
-      aria-pressed={isSelected}
+
       onClick={() => onClick()}
     >
       {children}

@@ -75,8 +75,7 @@
   font-size: 13px;
   cursor: pointer;
 }
-.dev-button:enabled:hover,
-.dev-button[aria-pressed='true'] {
+.dev-button:enabled:hover {
   border-color: var(--dev-accent);
   box-shadow: inset 0 0 0 1px var(--dev-accent);
 }
