@@ -37,7 +37,10 @@ const RULE_CASES = [
     name: 'date',
     rule: dateInput,
     accepted: { '8/1/27': '2027-01-08' },
-    refused: { '30/02/2027': 'Enter a real date as DD/MM/YYYY', '08/01/2207': 'Check the year' },
+    refused: {
+      '30/02/2027': 'Enter a real date as DD/MM/YYYY',
+      '08/01/2207': 'Enter a real date as DD/MM/YYYY',
+    },
   },
   {
     name: 'integer',

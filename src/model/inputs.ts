@@ -11,8 +11,6 @@ interface NumberRange {
   max: number;
 }
 
-const MIN_DATE = '1970-01-01';
-const MAX_DATE = '2099-12-31';
 const DEFAULT_MAX_TEXT_LENGTH = 80;
 
 const fieldText = type('string');
@@ -52,9 +50,7 @@ function parseDecimal(text: string, context: Traversal, { min, max }: NumberRang
 }
 
 function parseDate(text: string, context: Traversal) {
-  const date = parseTypedDate(text);
-  if (date === null) return rejectInput(context, 'Enter a real date as DD/MM/YYYY');
-  return date >= MIN_DATE && date <= MAX_DATE ? date : rejectInput(context, 'Check the year');
+  return parseTypedDate(text) ?? rejectInput(context, 'Enter a real date as DD/MM/YYYY');
 }
 
 /** More than zero, up to ₹1 crore. */

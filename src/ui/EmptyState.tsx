@@ -9,7 +9,7 @@ interface EmptyStateProps {
   icon: string;
   /** One sentence. */
   message: string;
-  action?: ButtonAction;
+  action?: ButtonAction & { variant?: 'secondary' };
 }
 
 export function EmptyState({ icon, message, action }: EmptyStateProps) {

@@ -1,6 +1,7 @@
 import { use, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { ContentVisibilityContext, PrivacyCover } from './PrivacyCover';
 import { BACKDROP_COLOR } from './theme/tokens';
 
@@ -17,10 +18,12 @@ interface OverlayProps {
  */
 export function Overlay({ label, onClose, children }: OverlayProps) {
   const contentVisibility = use(ContentVisibilityContext);
+  const isScreenFocused = useIsScreenFocused();
   return (
     <Modal
-      // A Modal is a window of its own, and would show above the lock screen.
-      visible={contentVisibility !== 'hidden'}
+      // A Modal is a window of its own, and would show above the lock screen or a screen
+      // that a notification opens.
+      visible={contentVisibility !== 'hidden' && isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

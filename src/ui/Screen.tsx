@@ -1,10 +1,11 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SnackbarHost } from './feedback/SnackbarHost';
+import { FeedbackHost } from './feedback/FeedbackHost';
 import { ScreenHeader } from './ScreenHeader';
+import { ScrollBody } from './ScrollBody';
 import { SPACING } from './theme/tokens';
 import { useTheme } from './theme/useTheme';
 
@@ -52,13 +53,11 @@ export function Screen({
           <ScreenHeader title={title} actions={actions} onBack={onBack ?? popStack} />
         )}
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <ScrollBody style={styles.content}>{children}</ScrollBody>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        <SnackbarHost />
+        <FeedbackHost />
         {footer ? (
           <View style={[styles.footer, { borderColor: colors.hairline }]}>{footer}</View>
         ) : null}
@@ -69,7 +68,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flexGrow: 1, paddingBottom: SPACING.xl },
+  content: { paddingBottom: SPACING.xl },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SnackbarHost } from './feedback/SnackbarHost';
+import { FeedbackHost } from './feedback/FeedbackHost';
 import { IconButton } from './IconButton';
 import { Block } from './layout';
 import { Overlay } from './Overlay';
 import { ScreenHeader } from './ScreenHeader';
+import { ScrollBody } from './ScrollBody';
 import { RADIUS, SPACING } from './theme/tokens';
 import { useTheme } from './theme/useTheme';
 
@@ -15,8 +16,10 @@ interface SheetProps {
   /** A closed sheet unmounts its children. */
   isOpen: boolean;
   onClose: () => void;
-  /** Pass false for a list that scrolls by itself. The sheet then takes the full height. */
+  /** Pass false for a body that scrolls by itself. The sheet then grows to `maxHeight`. */
   isScrollable?: boolean;
+  /** Defaults to the height of the screen. */
+  maxHeight?: number;
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -26,6 +29,7 @@ export function Sheet({
   isOpen,
   onClose,
   isScrollable = true,
+  maxHeight,
   footer,
   children,
 }: SheetProps) {
@@ -34,24 +38,29 @@ export function Sheet({
   if (!isOpen) return null;
 
   const panelStyle = {
-    marginTop: insets.top + SPACING.xl,
+    maxHeight: maxHeight && maxHeight + insets.bottom,
     paddingBottom: insets.bottom + SPACING.sm,
     backgroundColor: colors.surface,
   };
   return (
     <Overlay label={title} onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
+      >
+        {/* The snackbar goes where its arrival does not move the content under a finger. */}
+        {isScrollable ? <FeedbackHost /> : null}
         <View style={[styles.panel, !isScrollable && styles.fill, panelStyle]}>
           <ScreenHeader
             title={title}
             actions={<IconButton icon="close" label="Close" onPress={onClose} />}
           />
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+            <ScrollBody>{children}</ScrollBody>
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
-          <SnackbarHost />
+          {isScrollable ? null : <FeedbackHost />}
           {footer ? <Block gap="sm">{footer}</Block> : null}
         </View>
       </KeyboardAvoidingView>

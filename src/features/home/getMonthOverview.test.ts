@@ -26,7 +26,7 @@ describe('the comparison', () => {
   ];
 
   test.each([
-    ['stops at the same day of last month', '2027-03-14', '₹250 more than by 14 Feb'],
+    ['stops at the same day of last month', '2027-03-14', '₹250 more than this time last month'],
     ['covers all of a shorter month', '2027-03-30', '₹4,750 less than in February 2027'],
     [
       'of a past month uses the whole month before',

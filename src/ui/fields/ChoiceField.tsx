@@ -17,10 +17,10 @@ export function ChoiceField<Values extends FieldValues, Output>(
   props: ChoiceFieldProps<Values, Output>,
 ) {
   const { label, hint, options } = props;
-  const { value, error, onChange } = useField(props, '');
+  const { value, error, onChange, registerInput } = useField(props, '');
   const Choice = options.length <= MAX_SEGMENT_COUNT ? SegmentedChoice : ChipChoice;
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame ref={registerInput} label={label} hint={hint} error={error}>
       <Choice label={label} options={options} value={value} onChange={onChange} />
     </FieldFrame>
   );

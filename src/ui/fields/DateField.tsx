@@ -1,16 +1,19 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { use, useState } from 'react';
+import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { DatePickerModal, enGB, registerTranslation } from 'react-native-paper-dates';
+import { Keyboard } from 'react-native';
+import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
 
 import { formatDateInput, parseTypedDate } from '../../model/typedDates';
 import { IconButton } from '../IconButton';
-import { ContentVisibilityContext } from '../PrivacyCover';
+import { Sheet } from '../Sheet';
 import { TextField } from './TextField';
 import { useField, type FieldProps } from './useField';
 
 const LOCALE = 'en-GB';
+const CALENDAR_YEARS = { startYear: 2000, endYear: 2059 };
+const CALENDAR_SHEET_HEIGHT = 512;
 
 registerTranslation(LOCALE, enGB);
 
@@ -18,8 +21,12 @@ registerTranslation(LOCALE, enGB);
 export function DateField<Values extends FieldValues, Output>(props: FieldProps<Values, Output>) {
   const { value, onChange } = useField(props, '');
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const contentVisibility = use(ContentVisibilityContext);
   const typedDate = parseTypedDate(value);
+
+  function openCalendar() {
+    Keyboard.dismiss();
+    setIsCalendarOpen(true);
+  }
 
   // The calendar works with dates in the phone's own time zone.
   function selectDate({ date }: { date: Date | undefined }) {
@@ -38,24 +45,25 @@ export function DateField<Values extends FieldValues, Output>(props: FieldProps<
             icon="calendar-outline"
             label="Open calendar"
             tone="accent"
-            onPress={() => setIsCalendarOpen(true)}
+            onPress={openCalendar}
           />
         }
       />
-      {isCalendarOpen ? (
-        <DatePickerModal
-          visible={contentVisibility !== 'hidden'}
+      <Sheet
+        isScrollable={false}
+        maxHeight={CALENDAR_SHEET_HEIGHT}
+        title={props.label}
+        isOpen={isCalendarOpen}
+        onClose={() => setIsCalendarOpen(false)}
+      >
+        <Calendar
+          {...CALENDAR_YEARS}
           mode="single"
           locale={LOCALE}
-          label={props.label}
-          saveLabel="Done"
-          inputEnabled={false}
           date={typedDate ? parseISO(typedDate) : undefined}
           onChange={selectDate}
-          onConfirm={selectDate}
-          onDismiss={() => setIsCalendarOpen(false)}
         />
-      ) : null}
+      </Sheet>
     </>
   );
 }

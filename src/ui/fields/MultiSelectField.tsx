@@ -23,7 +23,7 @@ export function MultiSelectField<Values extends FieldValues, Output>(
   props: MultiSelectFieldProps<Values, Output>,
 ) {
   const { label, hint, options, placeholder = 'None' } = props;
-  const { value: selectedValues, error, onChange } = useField(props, NO_VALUES);
+  const { value: selectedValues, error, onChange, registerInput } = useField(props, NO_VALUES);
   const [isOpen, setIsOpen] = useState(false);
   const selectionText = options
     .filter((option) => selectedValues.includes(option.value))
@@ -31,7 +31,7 @@ export function MultiSelectField<Values extends FieldValues, Output>(
     .join(', ');
 
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame ref={registerInput} label={label} hint={hint} error={error}>
       <SelectButton
         label={label}
         selectionText={selectionText}

@@ -21,7 +21,7 @@ export function SelectField<Values extends FieldValues, Output>(
   props: SelectFieldProps<Values, Output>,
 ) {
   const { label, hint, options, placeholder = 'Choose', action, onSelect } = props;
-  const { value, error, onChange } = useField(props, '');
+  const { value, error, onChange, registerInput } = useField(props, '');
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
 
@@ -36,7 +36,7 @@ export function SelectField<Values extends FieldValues, Output>(
   }
 
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame ref={registerInput} label={label} hint={hint} error={error}>
       <SelectButton
         label={label}
         selectionText={selectedOption?.label ?? ''}

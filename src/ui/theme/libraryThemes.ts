@@ -2,7 +2,7 @@ import type { Theme as NavigationTheme } from '@react-navigation/native';
 import { mapValues } from 'es-toolkit';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
-import { BACKDROP_COLOR, FONT_FAMILIES, type Theme } from './tokens';
+import { BACKDROP_COLOR, FONT_FAMILIES, TEXT_VARIANTS, type Theme } from './tokens';
 
 // Each weight is a font family of its own. Android falls back to the system font for any other
 // fontWeight.
@@ -11,9 +11,10 @@ const SEMIBOLD_FONT = { fontFamily: FONT_FAMILIES.semibold, fontWeight: '400' } 
 
 export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
   const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+  const fonts = configureFonts({ config: REGULAR_FONT });
   return {
     ...baseTheme,
-    fonts: configureFonts({ config: REGULAR_FONT }),
+    fonts: { ...fonts, bodySmall: { ...fonts.bodySmall, ...TEXT_VARIANTS.detail } },
     colors: {
       ...baseTheme.colors,
       primary: colors.accent,
@@ -27,7 +28,8 @@ export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
       surface: colors.surface,
       onSurface: colors.ink,
       surfaceVariant: colors.tint,
-      onSurfaceVariant: colors.muted,
+      // The calendar draws this colour at 70% opacity, where `muted` loses its contrast.
+      onSurfaceVariant: colors.ink,
       outline: colors.outline,
       outlineVariant: colors.hairline,
       error: colors.late,

@@ -1,4 +1,4 @@
-import { formatDayAndMonth, formatMonth } from '../../../model/dateFormats';
+import { formatMonth } from '../../../model/dateFormats';
 import {
   addMonths,
   addMonthsToDate,
@@ -33,7 +33,7 @@ export function compareSpend(
   if (previous.total <= 0) return null;
   const { end } = previous.range;
   const isWholeMonth = end === getMonthRange(getMonth(end)).end;
-  const period = isWholeMonth ? `in ${formatMonth(getMonth(end))}` : `by ${formatDayAndMonth(end)}`;
+  const period = isWholeMonth ? `in ${formatMonth(getMonth(end))}` : 'this time last month';
   const difference = toPaise(Math.abs(total - previous.total));
   if (difference < HALF_RUPEE) return { trend: 'neutral', text: `The same as ${period}` };
   return total > previous.total

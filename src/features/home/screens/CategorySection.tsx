@@ -23,7 +23,7 @@ export function CategorySection({ overview }: { overview: MonthOverview }) {
 
   return (
     <Section
-      title={largestSlice ? `Most went to ${largestSlice.name}` : 'Categories'}
+      title={largestSlice ? `You spent most on ${largestSlice.name}` : 'Categories'}
       action={{
         label: 'Breakdown',
         onPress: () => navigation.navigate('Breakdown', { month: overview.month }),

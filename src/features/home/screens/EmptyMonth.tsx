@@ -8,8 +8,12 @@ export function EmptyMonth({ month }: { month: IsoMonth }) {
   return (
     <EmptyState
       icon="chart-donut"
-      message={`No spending is recorded for ${formatMonth(month)} yet.`}
-      action={{ label: 'Fill it from a statement', onPress: () => navigation.navigate('Import') }}
+      message={`No spending recorded in ${formatMonth(month)}.`}
+      action={{
+        label: 'Fill it from a statement',
+        variant: 'secondary',
+        onPress: () => navigation.navigate('Import'),
+      }}
     />
   );
 }

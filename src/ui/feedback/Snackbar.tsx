@@ -1,36 +1,22 @@
-import { use, useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Touchable } from '../Touchable';
-import { SnackbarContext } from './useSnackbarState';
+import type { SnackbarMessage } from './useFeedback';
 
-/**
- * Each screen and sheet has a host in its layout, so the snackbar never covers an amount or a
- * footer, and never lies behind a sheet or the keyboard.
- */
-export function SnackbarHost() {
-  const snackbar = use(SnackbarContext);
-  if (!snackbar) throw new Error('SnackbarHost was rendered outside FeedbackProvider');
-  const { message, setMessage, activeHostId, registerHost } = snackbar;
+interface SnackbarProps {
+  message: SnackbarMessage;
+  onClose: () => void;
+}
+
+export function Snackbar({ message: { text, onUndo }, onClose }: SnackbarProps) {
   const { colors } = useTheme();
-  const hostId = useId();
-  const isFocused = useIsScreenFocused();
 
-  useEffect(
-    () => (isFocused ? registerHost(hostId) : undefined),
-    [isFocused, registerHost, hostId],
-  );
-
-  if (!message || activeHostId !== hostId) return null;
-
-  const { text, onUndo } = message;
   function handlePress() {
-    setMessage(null);
+    onClose();
     onUndo?.();
   }
 
