@@ -92,6 +92,22 @@ describe('a points balance', () => {
     expect((await getPoints(app, '2027-01-16')).balance).toBe(800);
   });
 
+  it('loses the part of a bank’s balance that has since expired', async () => {
+    const app = await createAppWithPoints();
+    await insertNotice(app, '2026-12-01', { event: 'balance', points: 1_000 });
+    expect((await getPoints(app, '2027-02-01')).balance).toBe(700);
+  });
+
+  it('loses the points of an expiry notice only once', async () => {
+    const app = await createAppWithPoints();
+    await insertNotice(app, '2027-01-10', {
+      event: 'expiry',
+      points: 300,
+      expiresOn: '2027-01-31',
+    });
+    expect((await getPoints(app, '2027-02-01')).balance).toBe(700);
+  });
+
   it('does not count an earned notice on top of the estimate', async () => {
     const app = await createAppWithPoints();
     await insertNotice(app, '2026-06-11', { event: 'earned', points: 700 });
@@ -119,6 +135,14 @@ describe('expiring points', () => {
     const app = await createAppWithPoints();
     await insertNotice(app, '2026-12-01', { event: 'balance', points: 820 });
     expect(await app.runQuery(listExpiringPoints, TODAY, 30)).toMatchObject([{ points: 120 }]);
+  });
+
+  it('exclude a purchase that was refunded in the next month', async () => {
+    const app = await createAppWithPoints();
+    await insertCardTransactions(app, cardId, [
+      { date: '2026-02-04', amount: 30_000_00, kind: 'refund', direction: 'credit' },
+    ]);
+    expect(await app.runQuery(listExpiringPoints, TODAY, 30)).toEqual([]);
   });
 
   it('are exact once the bank has stated them', async () => {

@@ -1,6 +1,8 @@
 import type { AppContext } from '../../../db/appContext';
+import { getToday } from '../../../device/clock';
 import type { IsoDate } from '../../../model/dates';
 import { createId } from '../../../model/identifiers';
+import { UserError } from '../../../model/userError';
 import { getCardRecord, updateCard } from '../../cards/actions/updateCard';
 import { listCardRules } from '../queries/listRewardCards';
 import { applyEntryTerms, findCatalogueEntry } from '../rules/catalogue';
@@ -26,9 +28,10 @@ export async function applyCatalogueEntry(
   });
 }
 
-export function setAnniversary(
-  { database }: AppContext,
+export async function setAnniversary(
+  { database, device }: AppContext,
   { cardId, anniversary }: { cardId: string; anniversary: IsoDate },
 ): Promise<void> {
-  return database.write((writer) => updateCard(writer, cardId, { anniversary }));
+  if (anniversary > getToday(device.clock)) throw new UserError('This date is in the future');
+  await database.write((writer) => updateCard(writer, cardId, { anniversary }));
 }

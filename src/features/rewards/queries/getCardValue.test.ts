@@ -46,6 +46,16 @@ describe('getCardValue', () => {
     });
   });
 
+  it('judges the waiver on the last 12 months when the anniversary is unknown', async () => {
+    const app = await createTestApp();
+    await insertRewardCard(app, 'card', [defineCashback(1)], {
+      annualFee: 500_00,
+      waiverSpendTarget: 50_000_00,
+    });
+    await insertCardTransactions(app, 'card', [{ date: '2026-01-16', amount: 50_000_00 }]);
+    expect((await app.runQuery(getCardValue, 'card', TODAY)).fee).toBe(0);
+  });
+
   it('reports an unknown fee as unknown', async () => {
     const app = await createAppWithSpend([]);
     expect((await app.runQuery(getCardValue, 'dining', TODAY)).fee).toBeNull();

@@ -12,12 +12,13 @@ import { getCardLabel } from '../rules/catalogue';
 import { addGst, calculateForexCost } from '../rules/forexCost';
 import type { RewardCard } from '../rules/rewardTerms';
 import { getRewardCard, listCardsWithRules } from './listRewardCards';
-import { loadRewardHistories, loadRewardHistory, type RewardHistory } from './loadRewardHistory';
+import { loadCapTotals, loadRewardHistory, type RewardHistory } from './loadRewardHistory';
 
 export interface CardValue {
   cardName: string;
   range: DateRange;
   spend: Paise;
+  firstSpendDate: IsoDate;
   rewardValue: Paise;
   bonusValue: Paise;
   forexCost: Paise;
@@ -43,7 +44,7 @@ function calculateFee(card: RewardCard, waiver: WaiverProgress | null): Paise | 
 
 async function listAlternatives(reader: Reader, history: RewardHistory, range: DateRange) {
   const otherCards = (await listCardsWithRules(reader)).filter(({ id }) => id !== history.card.id);
-  const moved = simulateWithoutCard(history, await loadRewardHistories(reader, otherCards, range));
+  const moved = simulateWithoutCard(history, await loadCapTotals(reader, otherCards, range));
   const alternatives = otherCards.map((card) => ({
     cardId: card.id,
     cardName: getCardLabel(card),
@@ -61,7 +62,8 @@ export async function getCardValue(
   const card = await getRewardCard(reader, cardId);
   const range = getValueRange(card, date);
   const history = await loadRewardHistory(reader, card, range);
-  const waiver = await getWaiverProgress(reader, card, date);
+  const anniversary = card.anniversary ?? range.start;
+  const waiver = await getWaiverProgress(reader, { ...card, anniversary }, date);
   const alternatives = await listAlternatives(reader, history, range);
 
   const rewardValue = sumPaise(history.entries.map(({ reward }) => reward.value));
@@ -74,6 +76,7 @@ export async function getCardValue(
     cardName: getCardLabel(card),
     range,
     spend: sumSpend(transactions),
+    firstSpendDate: transactions[0]?.date ?? range.end,
     rewardValue,
     bonusValue,
     forexCost,

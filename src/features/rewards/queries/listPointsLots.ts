@@ -1,20 +1,16 @@
 import type { Reader } from '../../../db/reader';
-import {
-  addDays,
-  addMonths,
-  getMonth,
-  getMonthRange,
-  toLedgerDate,
-  type DateRange,
-  type IsoDate,
-} from '../../../model/dates';
+import { isInRange, toLedgerDate, type DateRange, type IsoDate } from '../../../model/dates';
+import { getEarningsRange, getExpiringEarningsRange } from '../rules/earningsRange';
 import type { Lot } from '../rules/pointsLots';
 import { replayPoints, type PointsEarning, type PointsNotice } from '../rules/replayPoints';
 import { earnsPoints, type RewardCard } from '../rules/rewardTerms';
 import { loadRewardHistory } from './loadRewardHistory';
 
-/** How far back the earnings of points that never expire are estimated. */
-const MAX_ESTIMATE_MONTHS = 36;
+interface ReplayOptions {
+  today: IsoDate;
+  earningsRange: DateRange | null;
+  notices: readonly PointsNotice[];
+}
 
 async function listNotices(reader: Reader, card: RewardCard): Promise<PointsNotice[]> {
   const notices = await reader.selectRecords(
@@ -31,14 +27,11 @@ async function listNotices(reader: Reader, card: RewardCard): Promise<PointsNoti
 async function listEarnings(
   reader: Reader,
   card: RewardCard,
-  range: DateRange,
+  range: DateRange | null,
 ): Promise<PointsEarning[]> {
+  if (!range || range.start > range.end || !earnsPoints(card)) return [];
+  const { entries, bonuses } = await loadRewardHistory(reader, card, range);
   const snapshotAt = card.rewardProgram.pointsSnapshotAt ?? 0;
-  const snapshotDate = toLedgerDate(snapshotAt);
-  const start = snapshotDate > range.start ? snapshotDate : range.start;
-  if (!earnsPoints(card) || start > range.end) return [];
-
-  const { entries, bonuses } = await loadRewardHistory(reader, card, { start, end: range.end });
   return [...entries, ...bonuses]
     .filter(({ transaction }) => transaction.occurredAt > snapshotAt)
     .map(({ transaction: { date, occurredAt }, reward }) => ({
@@ -48,18 +41,14 @@ async function listEarnings(
     }));
 }
 
-/** Replays the card's points with only the earnings up to `lastEarningDate`. */
 async function loadLots(
   reader: Reader,
   card: RewardCard,
-  options: { today: IsoDate; lastEarningDate: IsoDate; notices: readonly PointsNotice[] },
+  { today, earningsRange, notices }: ReplayOptions,
 ): Promise<Lot[]> {
-  const { today, lastEarningDate, notices } = options;
   const validityMonths = card.rewardProgram.pointValidityMonths;
-  const firstMonth = addMonths(getMonth(today), -(validityMonths ?? MAX_ESTIMATE_MONTHS));
-  const range = { start: getMonthRange(firstMonth).start, end: lastEarningDate };
   const storedLots = await reader.findRecords('pointsLots', { selector: { cardId: card.id } });
-  const earnings = await listEarnings(reader, card, range);
+  const earnings = await listEarnings(reader, card, earningsRange);
   return replayPoints({ storedLots, earnings, notices, validityMonths }, today);
 }
 
@@ -70,29 +59,31 @@ export async function listPointsLots(
   today: IsoDate,
 ): Promise<Lot[]> {
   const notices = await listNotices(reader, card);
-  return loadLots(reader, card, { today, lastEarningDate: today, notices });
+  const earningsRange = getEarningsRange(card.rewardProgram, notices, today);
+  return loadLots(reader, card, { today, earningsRange, notices });
 }
 
 /**
- * The lots of `listPointsLots` that expire within `range`, which starts today. It reads only the
- * months in which those lots were earned, unless a balance from the bank may have reduced them.
+ * The lots of `listPointsLots` that expire within `range`, which starts today. It first reads only
+ * the months in which those lots were earned, and the rest if a notice may have reduced them.
  */
 export async function listExpiringLots(
   reader: Reader,
   card: RewardCard,
   range: DateRange,
 ): Promise<Lot[]> {
-  const isExpiring = ({ expiresOn }: Lot) => expiresOn !== null && expiresOn <= range.end;
-  const validityMonths = card.rewardProgram.pointValidityMonths ?? MAX_ESTIMATE_MONTHS;
-  const firstUnaffectedMonth = addMonths(getMonth(addDays(range.end, 1)), -validityMonths);
-  const lastEarningDate = addDays(getMonthRange(firstUnaffectedMonth).start, -1);
-
+  const today = range.start;
+  const isExpiring = ({ expiresOn }: Pick<Lot, 'expiresOn'>) =>
+    expiresOn !== null && isInRange(expiresOn, range);
+  const earningsRange = getExpiringEarningsRange(card.rewardProgram, range);
   const allNotices = await listNotices(reader, card);
-  const notices = allNotices.filter(
-    ({ event, observedAt }) => event !== 'balance' || toLedgerDate(observedAt) <= lastEarningDate,
+  const notices = allNotices.filter((notice) =>
+    notice.event === 'expiry'
+      ? isExpiring(notice)
+      : earningsRange !== null && isInRange(toLedgerDate(notice.observedAt), earningsRange),
   );
-  const lots = await loadLots(reader, card, { today: range.start, lastEarningDate, notices });
-  const candidates = lots.filter(isExpiring);
-  if (candidates.length === 0 || notices.length === allNotices.length) return candidates;
-  return (await listPointsLots(reader, card, range.start)).filter(isExpiring);
+
+  const lots = (await loadLots(reader, card, { today, earningsRange, notices })).filter(isExpiring);
+  if (lots.length === 0 || allNotices.length === 0) return lots;
+  return (await listPointsLots(reader, card, today)).filter(isExpiring);
 }

@@ -1,12 +1,11 @@
 import type { Reader } from '../../../db/reader';
 import { isInRange, type DateRange, type IsoDate } from '../../../model/dates';
-import type { Channel } from '../../../model/records/transaction';
-import { inferChannel } from '../rules/inferChannel';
 import { trackMilestones, type MilestoneBonus, type MilestoneProgress } from '../rules/milestones';
 import type { CardTransaction } from '../rules/purchase';
 import { createRewardEngine, type RewardEngine } from '../rules/rewardEngine';
 import { recordTransactions, type RewardedTransaction } from '../rules/rewardHistory';
-import { getLookbackStart, type RewardCard } from '../rules/rewardTerms';
+import { getLookbackStart, listCaps, type RewardCard } from '../rules/rewardTerms';
+import { listCardTransactions } from './listCardTransactions';
 
 export interface RewardHistory {
   card: RewardCard;
@@ -17,34 +16,6 @@ export interface RewardHistory {
   milestones: MilestoneProgress[];
 }
 
-type TransactionRow = Omit<CardTransaction, 'channel' | 'isAbroad'> & {
-  channel: Channel | null;
-  isAbroad: 0 | 1;
-};
-
-/** The purchases of a day come before its refunds, since a statement row has no time of day. */
-async function listCardTransactions(
-  reader: Reader,
-  cardId: string,
-  range: DateRange,
-): Promise<CardTransaction[]> {
-  const rows = await reader.selectRows<TransactionRow>(
-    `SELECT id, kind, date, occurredAt, category, merchant, channel, linkedId,
-       amount - COALESCE(includedSurcharge, 0) AS amount,
-       json_type(data, '$.foreign') = 'object' AS isAbroad
-     FROM transactions
-     WHERE accountId = ? AND date BETWEEN ? AND ? AND +kind IN ('purchase', 'refund')
-       AND status != 'discarded' AND chargeType IS NULL AND amount IS NOT NULL
-     ORDER BY date, kind, occurredAt, id`,
-    [cardId, range.start, range.end],
-  );
-  return rows.map((row) => ({
-    ...row,
-    channel: inferChannel(row.channel, row.merchant, row.category),
-    isAbroad: row.isAbroad === 1,
-  }));
-}
-
 /** The start of `range`, or the date of an earlier purchase that was refunded within it. */
 async function findEarliestDate(
   reader: Reader,
@@ -52,10 +23,11 @@ async function findEarliestDate(
   range: DateRange,
 ): Promise<IsoDate> {
   const [row] = await reader.selectRows<{ date: IsoDate | null }>(
-    `SELECT MIN(purchase.date) AS date
-     FROM transactions AS refund CROSS JOIN transactions AS purchase ON purchase.id = refund.linkedId
-     WHERE refund.kind = 'refund' AND refund.date BETWEEN ? AND ? AND +refund.accountId = ?`,
-    [range.start, range.end, cardId],
+    `SELECT min(purchase.date) AS date
+     FROM transactions AS refund INDEXED BY transactions_byAccount
+     JOIN transactions AS purchase ON purchase.id = refund.linkedId
+     WHERE refund.accountId = ? AND refund.date BETWEEN ? AND ? AND refund.kind = 'refund'`,
+    [cardId, range.start, range.end],
   );
   return row?.date && row.date < range.start ? row.date : range.start;
 }
@@ -69,7 +41,9 @@ export async function loadRewardHistory(
   card: RewardCard,
   range: DateRange,
 ): Promise<RewardHistory> {
-  const start = getLookbackStart(card, await findEarliestDate(reader, card.id, range));
+  const earliestDate = await findEarliestDate(reader, card.id, range);
+  const capsAndMilestones = [...listCaps(card), ...card.rewardProgram.milestones];
+  const start = getLookbackStart(capsAndMilestones, earliestDate, card);
   const transactions = await listCardTransactions(reader, card.id, { start, end: range.end });
   const engine = createRewardEngine(card);
   const entries = recordTransactions(engine, transactions);
@@ -91,4 +65,26 @@ export function loadRewardHistories(
   range: DateRange,
 ): Promise<RewardHistory[]> {
   return Promise.all(cards.map((card) => loadRewardHistory(reader, card, range)));
+}
+
+/** Each card with only the cap totals of `range`, which need fewer rows than its history does. */
+export function loadCapTotals(
+  reader: Reader,
+  cards: readonly RewardCard[],
+  range: DateRange,
+): Promise<Pick<RewardHistory, 'card' | 'engine'>[]> {
+  return Promise.all(
+    cards.map(async (card) => {
+      const engine = createRewardEngine(card);
+      const caps = listCaps(card);
+      if (caps.length > 0) {
+        const start = getLookbackStart(caps, range.start, card);
+        recordTransactions(
+          engine,
+          await listCardTransactions(reader, card.id, { ...range, start }),
+        );
+      }
+      return { card, engine };
+    }),
+  );
 }

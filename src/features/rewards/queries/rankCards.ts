@@ -8,9 +8,7 @@ import {
   type RankedCard,
 } from '../rules/rankCandidates';
 import { listRewardCards } from './listRewardCards';
-import { loadRewardHistories } from './loadRewardHistory';
-
-export type { PlannedPurchase, RankedCard };
+import { loadCapTotals } from './loadRewardHistory';
 
 /** One ranking for each of `purchases`, best card first, as if it were the next purchase. */
 export async function rankCards(
@@ -20,9 +18,9 @@ export async function rankCards(
 ): Promise<RankedCard[][]> {
   if (purchases.length === 0) return [];
   const cards = await listRewardCards(reader);
-  const histories = await loadRewardHistories(reader, cards, { start: today, end: today });
+  const candidates = await loadCapTotals(reader, cards, { start: today, end: today });
   const categories = await listCategories(reader);
   return purchases.map((purchase) =>
-    rankCandidates(histories, resolvePurchase(purchase, today), categories),
+    rankCandidates(candidates, resolvePurchase(purchase, today), categories),
   );
 }

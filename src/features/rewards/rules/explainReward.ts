@@ -15,11 +15,21 @@ function describeMatchedScope(rule: RuleDefinition, purchase: Purchase, category
   return rule.channel ? CHANNEL_PHRASES[rule.channel] : 'base rate';
 }
 
-/** The cap that leaves the least to earn under the matched rule. */
-function findTightestCap({ rule, capBalances }: RuleMatch): CapBalance | undefined {
-  return minBy(
-    capBalances.filter(({ cap }) => cap.unit === 'spend' || cap.unit === rule.kind),
-    ({ cap, remaining }) => (cap.unit === 'spend' ? calculateQuantity(rule, remaining) : remaining),
+/**
+ * The cap that leaves the least to earn. A cap that is not the rule's own is usually far from its
+ * limit, and counts only once the purchase takes it past half.
+ */
+function findTightestCap(
+  { rule, capBalances }: RuleMatch,
+  capUsages: readonly number[],
+): CapBalance | undefined {
+  const notableBalances = capBalances.filter(
+    ({ cap, remaining }, index) =>
+      (cap.unit === 'spend' || cap.unit === rule.kind) &&
+      (cap.id === rule.cap?.id || remaining - (capUsages[index] ?? 0) < cap.limit / 2),
+  );
+  return minBy(notableBalances, ({ cap, remaining }) =>
+    cap.unit === 'spend' ? calculateQuantity(rule, remaining) : remaining,
   );
 }
 
@@ -38,8 +48,8 @@ export function explainRate(
 }
 
 /** "₹320 left under the cap", as it was before the purchase. Null when no cap applies. */
-export function explainCap({ match }: Reward): string | null {
-  const balance = match ? findTightestCap(match) : undefined;
+export function explainCap({ match, capUsages }: Reward): string | null {
+  const balance = match ? findTightestCap(match, capUsages) : undefined;
   if (!balance) return null;
   const { cap, remaining } = balance;
   if (remaining > 0) return `${formatRewardQuantity(cap.unit, remaining)} left under the cap`;

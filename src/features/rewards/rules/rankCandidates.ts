@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy, uniq } from 'es-toolkit';
 
 import type { Category } from '../../../model/categories';
 import type { IsoDate } from '../../../model/dates';
@@ -6,7 +6,7 @@ import { toPaise, type Paise } from '../../../model/money';
 import { getCardLabel } from './catalogue';
 import { explainCap, explainRate } from './explainReward';
 import { calculateForexCost, explainForexCost } from './forexCost';
-import { inferChannel } from './inferChannel';
+import { findMerchantCategory, inferChannel } from './merchantDefaults';
 import type { Purchase } from './purchase';
 import type { RewardEngine } from './rewardEngine';
 import { canPayWith, type RewardCard } from './rewardTerms';
@@ -31,13 +31,23 @@ export interface RankedCard {
   value: Paise | null;
   /** For example "5% online; ₹320 left under the cap". */
   reason: string;
-  progressLines: string[];
+  /** What the purchase does for a fee waiver, lounge unlock or milestone. */
+  progress: string | null;
 }
 
 export function resolvePurchase(planned: PlannedPurchase, date: IsoDate): Purchase {
   const { amount, category, merchant = '', isAbroad = false } = planned;
   const channel = inferChannel(planned.channel ?? null, merchant, category);
   return { date, amount, category, merchant, channel, isAbroad };
+}
+
+/** "more at Swiggy, Zomato", for a purchase that names only their category. */
+function explainBetterMerchants({ card, engine }: CandidateCard, purchase: Purchase, value: Paise) {
+  if (purchase.merchant !== '' || purchase.isAbroad) return null;
+  const merchants = uniq(card.rules.flatMap((rule) => rule.merchants))
+    .filter((merchant) => findMerchantCategory(merchant) === purchase.category)
+    .filter((merchant) => engine.quotePurchase({ ...purchase, merchant }).value > value);
+  return merchants.length > 0 ? `more at ${merchants.sort().join(', ')}` : null;
 }
 
 function quoteCandidate(
@@ -50,7 +60,7 @@ function quoteCandidate(
     cardName: getCardLabel(card),
     hasRules: card.rules.length > 0,
     value: null,
-    progressLines: [],
+    progress: null,
   };
   if (!unranked.hasRules) return { ...unranked, reason: 'Rewards not set up yet' };
   if (!canPayWith(card, purchase)) return { ...unranked, reason: 'Does not work on UPI' };
@@ -60,13 +70,14 @@ function quoteCandidate(
   const phrases = [
     explainRate(reward, purchase, categories),
     explainCap(reward),
+    explainBetterMerchants({ card, engine }, purchase, reward.value),
     purchase.isAbroad ? explainForexCost(card, forexCost) : null,
   ];
   return {
     ...unranked,
     value: toPaise(reward.value - forexCost),
     reason: phrases.filter((phrase) => phrase !== null).join('; '),
-    progressLines: describeGoalProgress(goals, purchase),
+    progress: describeGoalProgress(goals, purchase),
   };
 }
 

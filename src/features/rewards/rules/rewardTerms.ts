@@ -1,4 +1,6 @@
+import type { CardPeriod } from '../../../model/cardPeriod';
 import type { IsoDate } from '../../../model/dates';
+import type { RewardCap } from '../../../model/records/rewardCap';
 import type { RewardProgram } from '../../../model/records/rewardProgram';
 import type { RewardRule, RuleDefinition } from '../../../model/records/rewardRule';
 import { getPeriodRange, type CardCalendar } from '../../cards/rules/periods';
@@ -27,10 +29,17 @@ export function earnsPoints({ rules, rewardProgram }: RewardTerms): boolean {
   return [...rules, ...rewardProgram.milestones].some(({ kind }) => kind === 'points');
 }
 
-/** The earliest date whose purchases count towards a cap or a milestone that is open on `date`. */
-export function getLookbackStart(terms: RewardTerms, date: IsoDate): IsoDate {
-  const { caps, milestones } = terms.rewardProgram;
-  return [...terms.rules.flatMap(({ cap }) => cap ?? []), ...caps, ...milestones]
-    .map(({ period }) => getPeriodRange(period, date, terms).start)
+export function listCaps({ rules, rewardProgram }: RewardTerms): RewardCap[] {
+  return [...rules.flatMap(({ cap }) => cap ?? []), ...rewardProgram.caps];
+}
+
+/** The earliest start among the periods of these caps or milestones that contain `date`. */
+export function getLookbackStart(
+  items: readonly { period: CardPeriod }[],
+  date: IsoDate,
+  calendar: CardCalendar,
+): IsoDate {
+  return items
+    .map(({ period }) => getPeriodRange(period, date, calendar).start)
     .reduce((earliest, start) => (start < earliest ? start : earliest), date);
 }

@@ -1,6 +1,9 @@
+import { minBy } from 'es-toolkit';
+
 import { formatDayAndMonth } from '../../../model/dateFormats';
 import type { IsoDate } from '../../../model/dates';
-import { formatWholeRupees, toPaise, type Paise } from '../../../model/money';
+import { toPaise, type Paise } from '../../../model/money';
+import { formatRequiredSpend } from '../../cards/rules/cardText';
 import type { Purchase } from './purchase';
 
 /** A fee waiver, lounge unlock or milestone that more spend on a card would reach. */
@@ -12,14 +15,20 @@ export interface SpendGoal {
   countsPurchase: (purchase: Purchase) => boolean;
 }
 
-/** One line for each open goal that `purchase` counts towards, as it would stand afterwards. */
-export function describeGoalProgress(goals: readonly SpendGoal[], purchase: Purchase): string[] {
-  return goals
-    .filter((goal) => goal.remainingSpend > 0 && goal.countsPurchase(purchase))
-    .map(({ outcome, remainingSpend, endsOn }) => {
-      if (purchase.amount >= remainingSpend) return `This purchase ${outcome}`;
-      // Rounded up, since spending the rounded-down figure would miss the goal.
-      const rest = toPaise(Math.ceil((remainingSpend - purchase.amount) / 100) * 100);
-      return `Another ${formatWholeRupees(rest)} by ${formatDayAndMonth(endsOn)} ${outcome}`;
-    });
+/** The open goals that `purchase` reaches, else the nearest one that it counts towards. */
+export function describeGoalProgress(
+  goals: readonly SpendGoal[],
+  purchase: Purchase,
+): string | null {
+  const openGoals = goals.filter(
+    (goal) => goal.remainingSpend > 0 && goal.countsPurchase(purchase),
+  );
+  const reachedGoals = openGoals.filter(({ remainingSpend }) => remainingSpend <= purchase.amount);
+  if (reachedGoals.length > 0) {
+    return `This purchase ${reachedGoals.map(({ outcome }) => outcome).join(' and ')}`;
+  }
+  const nearest = minBy(openGoals, ({ remainingSpend }) => remainingSpend);
+  if (!nearest) return null;
+  const requiredSpend = formatRequiredSpend(toPaise(nearest.remainingSpend - purchase.amount));
+  return `Another ${requiredSpend} by ${formatDayAndMonth(nearest.endsOn)} ${nearest.outcome}`;
 }

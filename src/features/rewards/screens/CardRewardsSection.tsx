@@ -5,6 +5,7 @@ import { formatWholeRupees } from '../../../model/money';
 import { QueryResult } from '../../../ui/QueryResult';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
+import { needsProduct } from '../../cards/rules/resolveCard';
 import { getCardRewards, type CardRewards } from '../queries/getCardRewards';
 import { ChooseProductRow } from './catalogue/ChooseProductRow';
 import { PointsRow } from './points/PointsRow';
@@ -20,14 +21,17 @@ function RewardsSection({ rewards }: { rewards: CardRewards }) {
     <Section
       title="Rewards"
       description={
-        hasRules ? `An estimated ${formatWholeRupees(rewards.monthValue)} this month` : undefined
+        hasRules
+          ? `An estimated ${formatWholeRupees(rewards.monthValue)} this month`
+          : 'Not set up yet'
       }
       action={{
         label: 'Edit rules',
         onPress: () => navigation.navigate('RewardRules', { cardId }),
       }}
     >
-      {hasRules ? null : <ChooseProductRow card={rewards.card} />}
+      {/* While the product is unknown, the top of the card's screen asks for it. */}
+      {hasRules || needsProduct(rewards.card) ? null : <ChooseProductRow card={rewards.card} />}
       <PointsRow cardId={cardId} />
       {hasRules ? (
         <Row

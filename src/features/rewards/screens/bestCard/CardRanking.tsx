@@ -4,13 +4,14 @@ import { useAppNavigation } from '../../../../hooks/navigation';
 import { formatRupees, type Paise } from '../../../../model/money';
 import { Amount } from '../../../../ui/Amount';
 import { Headline } from '../../../../ui/Headline';
+import { Divider } from '../../../../ui/layout';
 import { Row } from '../../../../ui/Row';
 import { Text } from '../../../../ui/Text';
 import type { RankedCard } from '../../rules/rankCandidates';
 
 function RankedCardRow({ rankedCard, isBest }: { rankedCard: RankedCard; isBest: boolean }) {
   const navigation = useAppNavigation();
-  const { cardId, cardName, value, reason, progressLines } = rankedCard;
+  const { cardId, cardName, value, reason, progress } = rankedCard;
   return (
     <Row
       title={cardName}
@@ -24,15 +25,7 @@ function RankedCardRow({ rankedCard, isBest }: { rankedCard: RankedCard; isBest:
         navigation.navigate(rankedCard.hasRules ? 'CardDetail' : 'CardCatalogue', { cardId })
       }
     >
-      {progressLines.length > 0 ? (
-        <View>
-          {progressLines.map((line) => (
-            <Text key={line} variant="detail" tone="accent">
-              {line}
-            </Text>
-          ))}
-        </View>
-      ) : null}
+      {progress ? <Text variant="caption">{progress}</Text> : null}
     </Row>
   );
 }
@@ -45,17 +38,22 @@ export function CardRanking({
   amount: Paise;
 }) {
   const [best] = ranking;
+  const hasAnyValue = ranking.some(({ value }) => value !== null && value !== 0);
   return (
     <>
       {best && best.value !== null ? (
         <View aria-live="polite">
           <Headline
-            label={best.value === 0 ? 'No card gains on this purchase' : `Use ${best.cardName}`}
+            label={`Estimated ${best.value < 0 ? 'cost' : 'reward'} on ${formatRupees(amount)}`}
             value={best.value}
             isRounded={false}
             tone={best.value > 0 ? 'moneyIn' : 'ink'}
-            caption={`Estimated ${best.value < 0 ? 'cost' : 'reward'} on ${formatRupees(amount)}`}
-          />
+          >
+            <Text variant="heading">
+              {hasAnyValue ? `Use ${best.cardName}` : 'None of these cards earns on this'}
+            </Text>
+          </Headline>
+          <Divider />
         </View>
       ) : null}
       <View role="list" aria-label="Cards, best first">

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useDatabaseQuery } from '../../../../hooks/useDatabaseQuery';
 import { useToday } from '../../../../hooks/useToday';
-import { formatRupees, type Paise } from '../../../../model/money';
+import { formatRupees } from '../../../../model/money';
 import { FieldFrame } from '../../../../ui/fields/FieldFrame';
 import { SelectButton } from '../../../../ui/fields/SelectButton';
 import type { Option } from '../../../../ui/option';

@@ -14,7 +14,10 @@ const anniversarySchema = type({ anniversary: dateInput });
 
 export function AnniversaryStep({ cardId, onDone }: { cardId: string; onDone: () => void }) {
   const form = useSchemaForm(anniversarySchema, { anniversary: '' });
-  const save = useAction(setAnniversary, { onSuccess: onDone });
+  const save = useAction(setAnniversary, {
+    onSuccess: onDone,
+    onError: (message) => form.setError('anniversary', { message }),
+  });
   return (
     <Screen
       title="Card anniversary"
@@ -39,7 +42,7 @@ export function AnniversaryStep({ cardId, onDone }: { cardId: string; onDone: ()
           control={form.control}
           name="anniversary"
           label="Issued on"
-          hint="See the welcome email, or the month printed on the card as “valid from”."
+          hint="If unsure, use the 1st of the card’s “Valid from” month."
         />
       </Block>
     </Screen>

@@ -13,7 +13,7 @@ export function ChooseProductRow({ card }: { card: Card }) {
       title={entry?.name ?? 'Which card is this?'}
       subtitle={
         entry
-          ? 'Choose another card, or restore its terms'
+          ? 'Change it, or restore its terms'
           : 'Pick it to fill in its rewards, fee, waiver and lounges'
       }
       onPress={() => navigation.navigate('CardCatalogue', { cardId: card.id })}

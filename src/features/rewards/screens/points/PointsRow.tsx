@@ -19,7 +19,7 @@ export function PointsRow({ cardId }: { cardId: string }) {
       icon="star-four-points-outline"
       title={
         points.balance > 0
-          ? `${formatPoints(points.balance)}, worth about ${formatWholeRupees(points.value)}`
+          ? `${formatPoints(points.balance)} · ${formatWholeRupees(points.value)}`
           : 'No points recorded'
       }
       subtitle={

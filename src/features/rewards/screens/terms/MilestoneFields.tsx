@@ -8,8 +8,9 @@ import { NumberField } from '../../../../ui/fields/NumberField';
 import { SelectField } from '../../../../ui/fields/SelectField';
 import { Block } from '../../../../ui/layout';
 import { Section } from '../../../../ui/Section';
+import { PERIOD_OPTIONS } from '../../../cards/screens/forms/cardFields';
 import type { ProgramFormOutput, ProgramFormValues } from '../../rules/programForm';
-import { KIND_OPTIONS, PERIOD_OPTIONS } from './formOptions';
+import { KIND_OPTIONS } from './formOptions';
 
 export function MilestoneFields({
   control,

@@ -9,8 +9,9 @@ import { SelectField } from '../../../../ui/fields/SelectField';
 import { Block } from '../../../../ui/layout';
 import type { Option } from '../../../../ui/option';
 import { Section } from '../../../../ui/Section';
+import { PERIOD_OPTIONS } from '../../../cards/screens/forms/cardFields';
 import type { ProgramFormOutput, ProgramFormValues } from '../../rules/programForm';
-import { KIND_OPTIONS, PERIOD_OPTIONS } from './formOptions';
+import { KIND_OPTIONS } from './formOptions';
 
 const UNIT_OPTIONS = [...KIND_OPTIONS, { value: 'spend', label: 'Spend' }];
 

@@ -23,11 +23,16 @@ function CardRules({ rewards }: { rewards: CardRewards }) {
   return (
     <>
       <ChooseProductRow card={card} />
+      <Row
+        icon="tune-variant"
+        title="Point value and exclusions"
+        subtitle={`A point is worth ₹${formatPointValue(card.rewardProgram.pointValue)}`}
+        onPress={() => navigation.navigate('RewardProgramForm', { cardId })}
+      />
       <Section
         title={`What ${card.account.name} earns`}
-        description="Estimates: your bank decides by each shop’s category code."
+        description="Estimates. Your bank has the last word."
       >
-        <RewardTermRows rewards={rewards} />
         {card.rules.some(isBaseRule) ? null : (
           <Row
             icon="percent-outline"
@@ -38,12 +43,7 @@ function CardRules({ rewards }: { rewards: CardRewards }) {
           />
         )}
         <AddRuleRow cardId={cardId} />
-        <Row
-          icon="tune-variant"
-          title="Point value and exclusions"
-          subtitle={`A point is worth ₹${formatPointValue(card.rewardProgram.pointValue)}`}
-          onPress={() => navigation.navigate('RewardProgramForm', { cardId })}
-        />
+        <RewardTermRows rewards={rewards} />
       </Section>
       {entry ? (
         <Section title="About these terms">

@@ -4,9 +4,9 @@ import type { RewardRule } from '../../../../model/records/rewardRule';
 import { ChoiceField } from '../../../../ui/fields/ChoiceField';
 import { SelectField } from '../../../../ui/fields/SelectField';
 import type { Option } from '../../../../ui/option';
+import { PERIOD_OPTIONS } from '../../../cards/screens/forms/cardFields';
 import { describeCap, describeRule } from '../../rules/rewardText';
 import { toRuleFormValues, type RuleFormValues } from '../../rules/ruleForm';
-import { PERIOD_OPTIONS } from './formOptions';
 import type { RuleFieldsProps } from './RuleBasicFields';
 
 const BASIS_OPTIONS: Option<RuleFormValues['capBasis']>[] = [

@@ -1,19 +1,11 @@
-import { upperFirst } from 'es-toolkit';
-
 import type { Category } from '../../../../model/categories';
 import type { RewardKind } from '../../../../model/records/rewardRule';
 import type { Option } from '../../../../ui/option';
-import { PERIOD_PHRASES } from '../../rules/rewardText';
 
 export const KIND_OPTIONS: Option<RewardKind>[] = [
   { value: 'cashback', label: 'Cashback' },
   { value: 'points', label: 'Points' },
 ];
-
-export const PERIOD_OPTIONS: Option[] = Object.entries(PERIOD_PHRASES).map(([value, phrase]) => ({
-  value,
-  label: upperFirst(phrase),
-}));
 
 export function toCategoryOptions(categories: readonly Category[]): Option[] {
   return categories.map(({ id, name, icon }) => ({ value: id, label: name, icon }));

@@ -50,7 +50,7 @@ function MissedRewardList({ cardCount, earnedValue, missedValue, items }: Missed
           subtitle={`${formatWholeRupees(item.spend)} on ${item.usedCardName}`}
           trailing={<Amount value={item.missedValue} />}
         >
-          <Text variant="detail" tone="accent">{`Use ${item.betterCardName}`}</Text>
+          <Text variant="label">{`Use ${item.betterCardName}`}</Text>
         </Row>
       )}
     />

@@ -7,9 +7,13 @@ import type { PurchaseChannel } from './purchase';
 
 const ONLINE_CATEGORIES: readonly CategoryId[] = ['online', 'utilities', 'insurance', 'wallet'];
 
-const getChannelsByMerchant = once(
-  () => new Map(listKnownMerchants().map(({ name, channel }) => [name, channel])),
+const getMerchantsByName = once(
+  () => new Map(listKnownMerchants().map((merchant) => [merchant.name, merchant])),
 );
+
+export function findMerchantCategory(merchant: string): CategoryId | null {
+  return getMerchantsByName().get(merchant)?.category ?? null;
+}
 
 /** Few card alerts state how the card was used, so the merchant or the category decides. */
 export function inferChannel(
@@ -17,7 +21,7 @@ export function inferChannel(
   merchant: string,
   category: CategoryId,
 ): PurchaseChannel {
-  const channel = statedChannel ?? getChannelsByMerchant().get(merchant);
+  const channel = statedChannel ?? getMerchantsByName().get(merchant)?.channel;
   if (channel === 'online' || channel === 'inPerson' || channel === 'upi') return channel;
   return ONLINE_CATEGORIES.includes(category) ? 'online' : 'inPerson';
 }
