@@ -3,18 +3,25 @@ import { sortBy } from 'es-toolkit';
 import type { Reader } from '../../../db/reader';
 import { addDays, type IsoDate } from '../../../model/dates';
 import type { Paise } from '../../../model/money';
+import { listEntries, type AgendaEntry } from '../rules/agenda';
 import type { Payment } from '../rules/billFacts';
+import { getBillsState } from './getBillsState';
 import { selectPayments } from './selectPayments';
 
 const LINK_WINDOW_DAYS = 45;
 const CLOSEST_PAYMENT_COUNT = 40;
 
-/** The utility payments around `dueDate`, and the purchases nearest to `amount`. Closest first. */
+interface LinkablePayment extends Payment {
+  /** The period that the payment settles now, and would leave. */
+  currentEntry: AgendaEntry | null;
+}
+
+/** The utility payments near `dueDate` and the purchases closest to `amount`, unmatched ones first. */
 export async function listLinkablePayments(
   reader: Reader,
-  dueDate: IsoDate,
-  amount: Paise,
-): Promise<Payment[]> {
+  { dueDate, amount }: { dueDate: IsoDate; amount: Paise },
+  today: IsoDate,
+): Promise<LinkablePayment[]> {
   const sql = `SELECT rowid FROM transactions INDEXED BY transactions_byDate
     WHERE date BETWEEN ? AND ? AND direction = 'debit'`;
   const range = [addDays(dueDate, -LINK_WINDOW_DAYS), addDays(dueDate, LINK_WINDOW_DAYS)];
@@ -25,5 +32,13 @@ export async function listLinkablePayments(
       params: [...range, amount, CLOSEST_PAYMENT_COUNT],
     },
   ]);
-  return sortBy(payments, [(payment) => Math.abs((payment.amount ?? amount) - amount)]);
+  const entries = listEntries((await getBillsState(reader, today)).bills);
+  const linkablePayments = payments.map((payment) => ({
+    ...payment,
+    currentEntry: entries.find(({ period }) => period.payment?.id === payment.id) ?? null,
+  }));
+  return sortBy(linkablePayments, [
+    ({ currentEntry }) => currentEntry !== null,
+    (payment) => Math.abs((payment.amount ?? amount) - amount),
+  ]);
 }

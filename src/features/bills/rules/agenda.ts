@@ -27,7 +27,7 @@ export function isDueSoon(dueDate: IsoDate, today: IsoDate): boolean {
   return dueDate <= addDays(today, DUE_SOON_DAYS);
 }
 
-function listEntries(bills: readonly ResolvedBill[]): AgendaEntry[] {
+export function listEntries(bills: readonly ResolvedBill[]): AgendaEntry[] {
   const entries = bills
     .filter(({ bill }) => bill.active)
     .flatMap(({ bill, periods }) => periods.map((period) => ({ bill, period })));

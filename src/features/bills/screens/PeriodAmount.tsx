@@ -12,7 +12,7 @@ export function PeriodAmount({ period }: { period: ResolvedPeriod }) {
   return (
     <>
       {period.isEstimate ? (
-        <Text variant="heading">{`~${formatWholeRupees(period.amount)}`}</Text>
+        <Text variant="heading">{`≈\u00a0${formatWholeRupees(period.amount)}`}</Text>
       ) : (
         <Amount value={period.amount} />
       )}

@@ -3,8 +3,18 @@ import { Banner } from '../../../ui/Banner';
 import { linkPayment, unlinkPayment } from '../actions/periodActions';
 import { formatBillName, formatPeriodName } from '../rules/labels';
 import type { PaymentQuestion } from '../rules/questions';
+import { isBillerHidden } from '../rules/receipts';
 import { describePayment } from './describePeriod';
 import { useBillAction } from './useBillAction';
+
+function explainDoubt({ bill, payment, period, earlierPeriod }: PaymentQuestion): string {
+  const name = formatBillName(bill);
+  if (earlierPeriod) return `${name} is still unpaid for ${formatPeriodName(bill, earlierPeriod)}.`;
+  const reason = isBillerHidden(payment)
+    ? 'It names no biller, but the amount fits'
+    : 'That is an unusual amount for';
+  return `${reason} ${name}, due on ${formatDayAndMonth(period.dueDate)}.`;
+}
 
 /** Asks the first of `questions`. Its answer may settle the others. */
 export function QuestionBanner({
@@ -21,14 +31,11 @@ export function QuestionBanner({
     label: earlierPeriod ? formatPeriodName(bill, answer) : 'Yes, it is',
     onPress: () => link.run(answer, payment.id),
   }));
-  const context = earlierPeriod
-    ? `${formatBillName(bill)} is still open for ${formatPeriodName(bill, earlierPeriod)}.`
-    : `It may be for ${formatBillName(bill)}, due on ${formatDayAndMonth(period.dueDate)}.`;
   return (
     <Banner
       tone="dueSoon"
       title={earlierPeriod ? 'Which bill was this payment for?' : 'Payment seen: is it this bill?'}
-      message={`${describePayment(payment)}. ${context}`}
+      message={`${describePayment(payment)}. ${explainDoubt(question)}`}
       actions={[
         { label: earlierPeriod ? 'Neither' : 'No', onPress: () => unlink.run(period) },
         ...answers,

@@ -3,6 +3,7 @@ import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useToday } from '../../../hooks/useToday';
 import { formatDate, formatDayAndMonth } from '../../../model/dateFormats';
 import { formatRupees, sumPaise } from '../../../model/money';
+import { formatQuantity } from '../../../model/text';
 import { Amount } from '../../../ui/Amount';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -80,9 +81,9 @@ function RecurringList({ payments }: { payments: readonly RecurringPayment[] | n
   return (
     <>
       <Headline
-        label="A month, outside your bills"
+        label="Monthly cost"
         value={sumPaise(payments.map(({ monthlyCost }) => monthlyCost))}
-        caption={`${payments.length} found in the last two years`}
+        caption={`${formatQuantity(payments.length, 'recurring payment')} not in your bills yet`}
       />
       {payments.map((payment) => (
         <RecurringRow key={payment.id} payment={payment} />

@@ -39,7 +39,7 @@ export function describePeriod(period: ResolvedPeriod, today: IsoDate): PeriodDe
       return {
         statusLabel: 'Overdue',
         tone: 'late',
-        detail: `Was due on ${formatDayAndMonth(dueDate)}`,
+        detail: `Unpaid since ${formatDayAndMonth(dueDate)}`,
       };
     case 'confirm':
       return { statusLabel: 'Confirm', tone: 'dueSoon', detail: `Payment seen on ${paidDateText}` };

@@ -1,4 +1,5 @@
 import { useDatabaseQuery } from '../../../../hooks/useDatabaseQuery';
+import { useToday } from '../../../../hooks/useToday';
 import { formatDate } from '../../../../model/dateFormats';
 import { Amount } from '../../../../ui/Amount';
 import { EmptyState } from '../../../../ui/EmptyState';
@@ -7,6 +8,7 @@ import { Row } from '../../../../ui/Row';
 import { Sheet } from '../../../../ui/Sheet';
 import { linkPayment } from '../../actions/periodActions';
 import { listLinkablePayments } from '../../queries/listLinkablePayments';
+import { formatBillName } from '../../rules/labels';
 import type { ResolvedPeriod } from '../../rules/resolveBill';
 import { useBillAction } from '../useBillAction';
 
@@ -17,7 +19,11 @@ export function LinkPaymentSheet({
   period: ResolvedPeriod;
   onClose: () => void;
 }) {
-  const query = useDatabaseQuery(listLinkablePayments, period.dueDate, period.amount);
+  const query = useDatabaseQuery(
+    listLinkablePayments,
+    { dueDate: period.dueDate, amount: period.amount },
+    useToday(),
+  );
   const link = useBillAction(linkPayment, 'Payment linked', onClose);
   return (
     <Sheet isOpen title="Which payment was it?" onClose={onClose}>
@@ -29,11 +35,14 @@ export function LinkPaymentSheet({
               message="There is no payment near this due date. Add or import it first, or choose Paid elsewhere."
             />
           ) : (
-            payments.map(({ id, merchant, date, amount }) => (
+            payments.map(({ id, merchant, date, amount, currentEntry }) => (
               <Row
                 key={id}
                 title={merchant || 'Unnamed payee'}
-                subtitle={formatDate(date)}
+                subtitle={
+                  formatDate(date) +
+                  (currentEntry ? ` · now pays ${formatBillName(currentEntry.bill)}` : '')
+                }
                 trailing={amount === null ? null : <Amount value={amount} />}
                 onPress={() => link.run(period, id)}
               />

@@ -1,16 +1,15 @@
 import { useToday } from '../../../../hooks/useToday';
 import { Button } from '../../../../ui/Button';
 import { Headline } from '../../../../ui/Headline';
-import { Block, Inline } from '../../../../ui/layout';
+import { Block } from '../../../../ui/layout';
 import { StatusLabel } from '../../../../ui/StatusLabel';
-import { Text } from '../../../../ui/Text';
 import type { AgendaEntry } from '../../rules/agenda';
 import { formatPeriodName } from '../../rules/labels';
 import { isUnpaid } from '../../rules/resolveBill';
 import { describePeriod } from '../describePeriod';
 
 export function PeriodHeadline({ bill, period, onUpdate }: AgendaEntry & { onUpdate: () => void }) {
-  const { statusLabel, tone, detail } = describePeriod(period, useToday());
+  const { tone, detail } = describePeriod(period, useToday());
   const periodName = formatPeriodName(bill, period);
   return (
     <>
@@ -19,12 +18,7 @@ export function PeriodHeadline({ bill, period, onUpdate }: AgendaEntry & { onUpd
         value={period.amount}
         isRounded={period.isEstimate}
       >
-        <Inline>
-          <StatusLabel label={statusLabel} tone={tone} />
-          <Text variant="detail" tone="muted">
-            {detail}
-          </Text>
-        </Inline>
+        <StatusLabel label={detail} tone={tone} />
       </Headline>
       {isUnpaid(period) ? (
         <Block>
