@@ -1,4 +1,5 @@
 import type { RouteTable } from '../../../hooks/navigation';
+import { UpgradeScreen } from './UpgradeScreen';
 
 declare module '../../../hooks/navigation' {
   interface RouteParams {
@@ -6,4 +7,4 @@ declare module '../../../hooks/navigation' {
   }
 }
 
-export const PRO_ROUTES: RouteTable = {};
+export const PRO_ROUTES: RouteTable = { Upgrade: UpgradeScreen };
