@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { SqlConnection } from '../device/sqlite';
-import type { CollectionName } from './collections';
+import { COLLECTION_NAMES, type CollectionName } from './collections';
 import { checkFormatVersion } from './formatVersion';
 import { createReader, type Reader } from './reader';
 import { openRxDatabase, type AppRxDatabase } from './rxDatabase';
@@ -16,8 +16,12 @@ type CommitListener = (changedCollections: ReadonlySet<CollectionName>) => void;
  */
 export interface Database {
   read: <Result>(query: (reader: Reader) => Promise<Result>) => Promise<Result>;
+  /** Like `read`, for output too large to hold in memory. Other work waits until iteration ends. */
+  readChunks: <Chunk>(query: (reader: Reader) => AsyncIterable<Chunk>) => AsyncIterable<Chunk>;
   /** Commits all that `action` writes, or nothing when it rejects. */
   write: <Result>(action: (writer: Writer) => Promise<Result>) => Promise<Result>;
+  /** Like `write`, but every collection is emptied first, in the same SQL transaction. */
+  overwrite: (action: (writer: Writer) => Promise<void>) => Promise<void>;
   /** Calls `listener` after each commit that wrote a record. Returns the unsubscribe function. */
   subscribeToCommits: (listener: CommitListener) => () => void;
   /** Waits for queued work, then closes the connection. */
@@ -58,16 +62,39 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     }
   }
 
+  function notifyListeners(changedCollections: ReadonlySet<CollectionName>): void {
+    if (changedCollections.size === 0) return;
+    for (const listener of listeners) listener(changedCollections);
+  }
+
   return {
     read: (query) =>
       queue.runExclusive(async () => query(createReader(await getRxDatabase(), connection))),
+    async *readChunks(query) {
+      const releaseQueue = await queue.acquire();
+      try {
+        yield* query(createReader(await getRxDatabase(), connection));
+      } finally {
+        releaseQueue();
+      }
+    },
     async write(action) {
       const changedCollections = new Set<CollectionName>();
       const result = await queue.runExclusive(() => commit(action, changedCollections));
-      if (changedCollections.size > 0) {
-        for (const listener of listeners) listener(changedCollections);
-      }
+      notifyListeners(changedCollections);
       return result;
+    },
+    async overwrite(action) {
+      const changedCollections = new Set(COLLECTION_NAMES);
+      await queue.runExclusive(async () => {
+        // Deleting through RxDB would load every record. A new instance has no cache to go stale.
+        await closeRxDatabase();
+        await commit(async (writer) => {
+          for (const name of COLLECTION_NAMES) await connection.run(`DELETE FROM ${name}`);
+          await action(writer);
+        }, changedCollections);
+      });
+      notifyListeners(changedCollections);
     },
     subscribeToCommits(listener) {
       listeners.add(listener);

@@ -4,10 +4,10 @@ import type { Device } from '../device/device';
 import { CaptureFile } from './captureFile';
 import type { Database } from './database';
 import {
-  archiveLedgerFile,
   deleteLedgerFiles,
   LEDGER_FILE_NAME,
   openLedgerFile,
+  replaceLedgerFile,
   verifyLedgerSecret,
 } from './ledgerFile';
 import {
@@ -37,8 +37,8 @@ export interface Session {
   unlockLedger: () => Promise<Database | null>;
   /** Opens the ledger with `secret` and disables the lock. Rejects when `secret` is wrong. */
   recoverLedger: (secret: string) => Promise<void>;
-  /** Archives a ledger that cannot be opened, then opens an empty one. */
-  replaceLedger: () => Promise<Database | null>;
+  /** Archives a ledger that cannot be opened, and opens a new one once `fillDatabase` has run. */
+  replaceLedger: (fillDatabase?: (database: Database) => Promise<void>) => Promise<void>;
   /** Deletes every file and key, then opens an empty ledger. */
   deleteFilesAndKeys: () => Promise<void>;
   withCaptureFile: CaptureFile['withConnection'];
@@ -103,11 +103,11 @@ export function createSession(device: Device): Session {
         await closeLedger();
         await ensureOpen({ canPrompt: false });
       }),
-    replaceLedger: () =>
+    replaceLedger: (fillDatabase) =>
       mutex.runExclusive(async () => {
         if (state.status === 'open') throw new Error('the ledger is open and needs no recovery');
-        await archiveLedgerFile(device.sqlite);
-        return ensureOpen({ canPrompt: true });
+        await replaceLedgerFile(device, fillDatabase);
+        await ensureOpen({ canPrompt: false });
       }),
     deleteFilesAndKeys: () =>
       mutex.runExclusive(async () => {

@@ -1,4 +1,6 @@
 import type { RouteTable } from '../../../hooks/navigation';
+import { BackupScreen } from './BackupScreen';
+import { LedgerExportScreen } from './LedgerExportScreen';
 
 declare module '../../../hooks/navigation' {
   interface RouteParams {
@@ -7,4 +9,4 @@ declare module '../../../hooks/navigation' {
   }
 }
 
-export const BACKUP_ROUTES: RouteTable = {};
+export const BACKUP_ROUTES: RouteTable = { Backup: BackupScreen, LedgerExport: LedgerExportScreen };

@@ -7,6 +7,8 @@ import { getUserMessage } from '../../../ui/feedback/getUserMessage';
 import { useFeedback } from '../../../ui/feedback/useFeedback';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
+import { RestoreSheet } from '../../backup/screens/RestoreSheet';
+import { useRestore } from '../../backup/screens/useRestore';
 import { RecoveryCodeEntrySheet } from './RecoveryCodeEntrySheet';
 
 function describeProblem(state: LedgerState): string {
@@ -20,6 +22,7 @@ function describeProblem(state: LedgerState): string {
 export function RecoveryScreen({ session, state }: { session: Session; state: LedgerState }) {
   const { requestConfirmation, showSnackbar } = useFeedback();
   const [isCodeSheetOpen, setIsCodeSheetOpen] = useState(false);
+  const restore = useRestore(session);
 
   function confirmNewLedger(): void {
     requestConfirmation({
@@ -43,6 +46,13 @@ export function RecoveryScreen({ session, state }: { session: Session; state: Le
         subtitle="Opens everything as you left it"
         onPress={() => setIsCodeSheetOpen(true)}
       />
+      <Row
+        icon="backup-restore"
+        iconTone="accent"
+        title="Restore a backup"
+        subtitle="Brings back what the backup file holds"
+        onPress={restore.pickBackup}
+      />
       <Row icon="refresh" title="Try again" onPress={session.unlockLedger} />
       <Row icon="file-outline" title="Start with an empty ledger" onPress={confirmNewLedger} />
       <RecoveryCodeEntrySheet
@@ -50,6 +60,7 @@ export function RecoveryScreen({ session, state }: { session: Session; state: Le
         isOpen={isCodeSheetOpen}
         onClose={() => setIsCodeSheetOpen(false)}
       />
+      <RestoreSheet restore={restore} />
     </Screen>
   );
 }

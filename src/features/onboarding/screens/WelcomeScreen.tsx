@@ -3,11 +3,13 @@ import { Image, StyleSheet, View } from 'react-native';
 import appIcon from '../../../../assets/icon.png';
 import { useAppContext } from '../../../hooks/useAppContext';
 import { Button } from '../../../ui/Button';
-import { Stack } from '../../../ui/layout';
+import { Inline, Stack } from '../../../ui/layout';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { RADIUS, SPACING } from '../../../ui/theme/tokens';
+import { RestoreSheet } from '../../backup/screens/RestoreSheet';
+import { useRestore } from '../../backup/screens/useRestore';
 import { SmsDisclosure } from '../../sms/screens/SmsDisclosure';
 
 interface WelcomeScreenProps {
@@ -16,7 +18,9 @@ interface WelcomeScreenProps {
 }
 
 export function WelcomeScreen({ onAccept, onDecline }: WelcomeScreenProps) {
-  const { sms } = useAppContext().device;
+  const { session, device } = useAppContext();
+  const { sms } = device;
+  const restore = useRestore(session);
   return (
     <Screen
       footer={
@@ -25,7 +29,15 @@ export function WelcomeScreen({ onAccept, onDecline }: WelcomeScreenProps) {
             label={sms.isSupported ? 'Agree and allow SMS' : 'Allow reminders'}
             onPress={onAccept}
           />
-          <Button label="Not now" variant="text" onPress={onDecline} />
+          <Inline>
+            <Button label="Not now" variant="text" isExpanded onPress={onDecline} />
+            <Button
+              label="Restore a backup"
+              variant="text"
+              isExpanded
+              onPress={restore.pickBackup}
+            />
+          </Inline>
         </Stack>
       }
     >
@@ -46,6 +58,7 @@ export function WelcomeScreen({ onAccept, onDecline }: WelcomeScreenProps) {
           subtitle="An iPhone lets no app read SMS. What you add is read on this phone and never leaves it."
         />
       )}
+      <RestoreSheet restore={restore} />
     </Screen>
   );
 }

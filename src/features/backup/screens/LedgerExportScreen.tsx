@@ -1,0 +1,76 @@
+import { type } from 'arktype';
+import { isEqual, mapValues } from 'es-toolkit';
+import { useWatch } from 'react-hook-form';
+
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useToday } from '../../../hooks/useToday';
+import { dateInput } from '../../../model/inputs';
+import { formatDateInput } from '../../../model/typedDates';
+import { Button } from '../../../ui/Button';
+import { ChipChoice } from '../../../ui/ChipChoice';
+import { useFeedback } from '../../../ui/feedback/useFeedback';
+import { DateField } from '../../../ui/fields/DateField';
+import { Block, Inline } from '../../../ui/layout';
+import { ProgressView } from '../../../ui/ProgressView';
+import { Screen } from '../../../ui/Screen';
+import { Text } from '../../../ui/Text';
+import type { FileDestination } from '../deliverFile';
+import { exportLedger } from '../exportLedger';
+import { listExportPresets } from '../rules/exportPresets';
+import { useExport } from './useExport';
+
+const rangeSchema = type({ start: dateInput, end: dateInput }).narrow(
+  ({ start, end }, context) =>
+    start <= end || context.reject({ path: ['end'], message: 'Enter a date after the start' }),
+);
+
+export function LedgerExportScreen() {
+  const { showSnackbar } = useFeedback();
+  const presetOptions = listExportPresets(useToday()).map(({ label, range }) => ({
+    label,
+    value: label,
+    range: mapValues(range, formatDateInput),
+  }));
+  const form = useSchemaForm(rangeSchema, presetOptions[0]?.range ?? {});
+  const typedRange = useWatch({ control: form.control });
+  const { fraction, startExport, cancelExport } = useExport(exportLedger, (result) => {
+    if (result === 'saved') showSnackbar('Ledger saved');
+  });
+  const submitTo = (destination: FileDestination) =>
+    form.handleSubmit((range) => startExport({ range, destination }));
+
+  if (fraction !== null) {
+    return (
+      <Screen title="Export ledger">
+        <ProgressView title="Writing the ledger" fraction={fraction} onCancel={cancelExport} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title="Export ledger"
+      footer={
+        <Inline>
+          <Button label="Share" variant="secondary" isExpanded onPress={submitTo('shareSheet')} />
+          <Button label="Save CSV" isExpanded onPress={submitTo('directory')} />
+        </Inline>
+      }
+    >
+      <Block>
+        <Text tone="muted">
+          One row for each transaction, for a spreadsheet or your tax return.
+        </Text>
+        <ChipChoice
+          label="Period"
+          options={presetOptions}
+          value={presetOptions.find(({ range }) => isEqual(range, typedRange))?.value ?? null}
+          onChange={(label) =>
+            form.reset(presetOptions.find(({ value }) => value === label)?.range)
+          }
+        />
+        <DateField control={form.control} name="start" label="From" />
+        <DateField control={form.control} name="end" label="To" />
+      </Block>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+
+import type { Database } from '../../../db/database';
+import type { Session } from '../../../db/session';
+
+import { getUserMessage } from '../../../ui/feedback/getUserMessage';
+import { useFeedback } from '../../../ui/feedback/useFeedback';
+import { readBackup, type Backup } from '../readBackup';
+import { restoreBackup } from '../restoreBackup';
+
+type RestoreState =
+  | { step: 'idle' }
+  | { step: 'checking' | 'restoring'; fraction: number }
+  | { step: 'confirming'; backup: Backup }
+  | { step: 'failed'; message: string };
+
+export interface Restore {
+  state: RestoreState;
+  pickBackup: () => Promise<void>;
+  applyBackup: (backup: Backup) => Promise<void>;
+  close: () => void;
+}
+
+/** Takes a session and no app context, since the recovery screen has no open ledger. */
+export function useRestore(session: Session): Restore {
+  const { showSnackbar } = useFeedback();
+  const [state, setState] = useState<RestoreState>({ step: 'idle' });
+  const close = () => setState({ step: 'idle' });
+  const showFailure = (error: unknown) =>
+    setState({ step: 'failed', message: getUserMessage(error) });
+
+  async function pickBackup(): Promise<void> {
+    const file = await session.device.files.pickFile();
+    if (!file) return;
+    const onProgress = (fraction: number) => setState({ step: 'checking', fraction });
+    onProgress(0);
+    setState({ step: 'confirming', backup: await readBackup(file, { onProgress }) });
+  }
+
+  async function applyBackup(backup: Backup): Promise<void> {
+    const onProgress = (fraction: number) => setState({ step: 'restoring', fraction });
+    onProgress(0);
+    const fillDatabase = (database: Database) =>
+      restoreBackup({ database }, backup, { onProgress });
+    const ledgerState = session.getLedgerState();
+    if (ledgerState.status === 'open') await fillDatabase(ledgerState.database);
+    else await session.replaceLedger(fillDatabase);
+    close();
+    showSnackbar('Backup restored');
+  }
+
+  return {
+    state,
+    pickBackup: () => pickBackup().catch(showFailure),
+    applyBackup: (backup) => applyBackup(backup).catch(showFailure),
+    close,
+  };
+}
