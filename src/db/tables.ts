@@ -67,7 +67,14 @@ export const TABLES: Record<CollectionName, TableDefinition> = {
       },
       byCategory: { columns: ['category', ...ORDER_COLUMNS, ...SPEND_COLUMNS, 'accountId'] },
       byMerchant: {
-        columns: ['merchant', ...ORDER_COLUMNS, ...SPEND_COLUMNS, 'accountId', 'direction'],
+        columns: [
+          'merchant',
+          ...ORDER_COLUMNS,
+          ...SPEND_COLUMNS,
+          'accountId',
+          'direction',
+          'category',
+        ],
       },
       byKind: { columns: ['kind', ...ORDER_COLUMNS, 'status', 'amount', 'accountId'] },
       byStatus: {

@@ -29,9 +29,10 @@ export function isValidDate(text: string): boolean {
   return new Date(instant).getUTCDate() === getDayOfMonth(text);
 }
 
-export const isoDateSchema = type('string').narrow(
-  (text, context) => isValidDate(text) || context.mustBe('a date in the form YYYY-MM-DD'),
-);
+// A predicate that takes arktype's context would put every record on its slow validation path.
+export const isoDateSchema = type('string')
+  .narrow(isValidDate)
+  .configure({ expected: 'a date in the form YYYY-MM-DD' }, 'predicate');
 export const instantSchema = type('0 <= number.integer < 253402300800000');
 
 /** Returns null when the parts name no real date. `month` is 1 to 12. */

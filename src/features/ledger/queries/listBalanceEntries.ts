@@ -4,6 +4,9 @@ import type { Account } from '../../../model/records/account';
 import type { BalanceEntry } from '../rules/balance';
 import { listAccounts } from './listAccounts';
 
+const CHANGE = "iif(direction = 'debit', -1, 1) * coalesce(amount, 0)";
+const ACCOUNT_TRANSACTIONS = `FROM transactions INDEXED BY transactions_byAccount
+  WHERE accountId = ? AND status != 'discarded'`;
 const BALANCE_NOTICES = "FROM notices WHERE kind = 'balance' AND accountId = ?";
 
 function getFigureExpression(account: Account): string {
@@ -42,8 +45,7 @@ async function listWithdrawals(
   if (accounts.find(({ type, isArchived }) => type === 'cash' && !isArchived)?.id !== account.id)
     return [];
   return reader.selectRows(
-    `SELECT date, occurredAt, NULL AS reportedBalance,
-            iif(direction = 'debit', 1, -1) * coalesce(amount, 0) AS change
+    `SELECT date, occurredAt, NULL AS reportedBalance, -${CHANGE} AS change
      FROM transactions INDEXED BY transactions_byCategory
      WHERE category = 'cash' AND date >= ? AND kind = 'transfer' AND accountId != ?
        AND status != 'discarded'`,
@@ -51,7 +53,10 @@ async function listWithdrawals(
   );
 }
 
-/** The account's entries from `lookbackDays` before its latest reported figure. */
+/**
+ * The account's entries from `lookbackDays` before its latest reported figure. The transactions of
+ * later dates, which may span years, come as one summed entry.
+ */
 export async function listBalanceEntries(
   reader: Reader,
   account: Account,
@@ -61,11 +66,12 @@ export async function listBalanceEntries(
   if (latestDate === undefined) return [];
   const startDate = addDays(latestDate, -lookbackDays);
   const transactions = await reader.selectRows<BalanceEntry>(
-    `SELECT date, occurredAt, reportedBalance,
-            iif(direction = 'debit', -1, 1) * coalesce(amount, 0) AS change
-     FROM transactions INDEXED BY transactions_byAccount
-     WHERE accountId = ? AND date >= ? AND status != 'discarded'`,
-    [account.id, startDate],
+    `SELECT date, occurredAt, reportedBalance, ${CHANGE} AS change
+     ${ACCOUNT_TRANSACTIONS} AND date BETWEEN ? AND ?
+     UNION ALL
+     SELECT max(date), max(occurredAt), NULL, sum(${CHANGE})
+     ${ACCOUNT_TRANSACTIONS} AND date > ? GROUP BY accountId`,
+    [account.id, startDate, latestDate, account.id, latestDate],
   );
   const notices = await reader.selectRows<Omit<BalanceEntry, 'date'>>(
     `SELECT observedAt AS occurredAt, ${getFigureExpression(account)} AS reportedBalance, 0 AS change

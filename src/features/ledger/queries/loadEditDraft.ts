@@ -1,3 +1,5 @@
+import { omit } from 'es-toolkit';
+
 import type { Reader } from '../../../db/reader';
 import type { Transaction } from '../../../model/records/transaction';
 import type { LedgerDraft } from '../rules/reconcile/ledgerDraft';
@@ -26,8 +28,9 @@ export async function loadEditDraft(
   transactions: readonly Transaction[],
   toReconcile: readonly Transaction[] = [],
 ): Promise<LedgerDraft> {
+  // Without `accountIds` the window covers every account, which a transaction may move to.
   const probes = toReconcile.flatMap(({ sources, direction }) =>
-    sources.map((source) => ({ source, direction })),
+    sources.map((source) => ({ source: omit(source, ['accountIds']), direction })),
   );
   const draft = await loadLedgerDraft(reader, probes);
   draft.addStored([...transactions, ...(await listRelated(reader, transactions))]);

@@ -1,4 +1,4 @@
-import { groupBy, sortBy, sumBy } from 'es-toolkit';
+import { groupBy, sortBy, sumBy, takeRightWhile } from 'es-toolkit';
 
 import { countDaysBetween, type DateRange, type Instant, type IsoDate } from '../../../model/dates';
 import { toPaise, type Paise } from '../../../model/money';
@@ -46,18 +46,15 @@ function getOpeningBalance(report: Report): number {
 
 /** Alerts of one date can arrive out of order, but each opens with the balance of the one before. */
 function findClosingReport(reports: readonly Report[]): Report | undefined {
-  const remaining = [...reports];
-  let closing = remaining.pop();
+  // A figure without a transaction supersedes every report before it.
+  const remaining = takeRightWhile(reports, ({ change }) => change !== 0);
+  let closing = remaining.pop() ?? reports.at(-1);
   let earliest = closing;
   while (earliest && remaining.at(-1)?.reportedBalance === getOpeningBalance(earliest)) {
     earliest = remaining.pop();
   }
 
-  const byOpeningBalance = new Map(
-    remaining
-      .filter(({ change }) => change !== 0)
-      .map((report) => [getOpeningBalance(report), report]),
-  );
+  const byOpeningBalance = new Map(remaining.map((report) => [getOpeningBalance(report), report]));
   while (closing && byOpeningBalance.has(closing.reportedBalance)) {
     const { reportedBalance } = closing;
     closing = byOpeningBalance.get(reportedBalance);

@@ -63,6 +63,9 @@ export function deriveTransaction(
   );
   // The running balance of a row that was posted later does not hold on `date`.
   const sourcesOfDate = sources.filter((source) => source.date === date);
+  const { amount, foreign, includedSurcharge } = deriveAmounts(sources);
+  const { merchant, description, kind, channel, category, chargeType, providerId } =
+    classifySources(sources, { direction, isCard, hasCashAccount, learnedCategories });
   return {
     id: first.id,
     accountId,
@@ -82,8 +85,16 @@ export function deriveTransaction(
     status,
     sources,
     editedFields: [],
-    ...deriveAmounts(sources),
-    ...classifySources(sources, { direction, isCard, hasCashAccount, learnedCategories }),
+    amount,
+    foreign,
+    includedSurcharge,
+    merchant,
+    description,
+    kind,
+    channel,
+    category,
+    chargeType,
+    providerId,
   };
 }
 

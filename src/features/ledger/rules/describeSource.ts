@@ -1,12 +1,15 @@
 import type { BuiltInCategoryId } from '../../../model/categories';
+import type { Account } from '../../../model/records/account';
 import type {
   Channel,
   ChargeType,
   Direction,
+  Transaction,
   TransactionKind,
 } from '../../../model/records/transaction';
 import { identifyMerchant } from '../../merchants/rules/identifyMerchant';
 import { ATM_WORDING, CHARGE_LABELS, CHARGE_WORDINGS, KIND_WORDINGS } from '../data/wordings';
+import { isSpendKind } from './spend';
 
 interface StatedWording {
   description: string;
@@ -32,6 +35,7 @@ export interface SourceDescription {
 }
 
 function findChargeType({ description, chargeType, kind }: StatedWording): ChargeType | null {
+  if (kind !== null && !isSpendKind(kind)) return null;
   if (chargeType) return chargeType;
   const wording = CHARGE_WORDINGS.find(([, pattern]) => pattern.test(description));
   return wording?.[0] ?? (kind === 'fee' ? 'other' : null);
@@ -75,4 +79,13 @@ export function describeSource(source: StatedWording, side: Side): SourceDescrip
     channel: channel ?? merchant.channel,
     providerId: merchant.providerId,
   };
+}
+
+/** False when the transaction's kind is only the default for its direction. */
+export function hasStatedKind(
+  { sources, direction }: Transaction,
+  account: Account | undefined,
+): boolean {
+  const side = { direction, isCard: account?.type === 'card' };
+  return sources.some((source) => describeSource(source, side).kind !== null);
 }

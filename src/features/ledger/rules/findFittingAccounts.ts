@@ -1,6 +1,9 @@
 import type { AccountHint } from '../../../model/alert';
 import type { Account } from '../../../model/records/account';
 
+/** The `issuerId` of a pasted message that names no issuer. */
+const UNKNOWN_ISSUER_ID = 'unknown';
+
 /** A statement file may name no issuer. */
 type Hint = Omit<AccountHint, 'issuerId'> & { issuerId: string | null };
 
@@ -19,16 +22,28 @@ function preferAccounts(accounts: Account[], isPreferred: (account: Account) => 
   return preferred.length > 0 ? preferred : accounts;
 }
 
+/** Null when neither the sender nor the text names the issuer. */
+export function getKnownIssuerId({ issuerId }: Hint): string | null {
+  return issuerId === UNKNOWN_ISSUER_ID ? null : issuerId;
+}
+
+function isActive(account: Account): boolean {
+  return !account.isArchived;
+}
+
 function findByDigits(accounts: readonly Account[], hint: Hint, digits: string): Account[] {
+  const issuerId = getKnownIssuerId(hint);
   const matches = accounts.filter(
     (account) =>
-      (account.issuerId === hint.issuerId || account.issuerId === null || hint.issuerId === null) &&
+      (account.issuerId === issuerId || account.issuerId === null || issuerId === null) &&
       (account.type === hint.type || hint.type === null || account.isTypeAssumed) &&
       hasDigits(account, digits),
   );
   if (matches.length <= 1) return matches;
-  const ofIssuer = preferAccounts(matches, ({ issuerId }) => issuerId === hint.issuerId);
-  return preferAccounts(ofIssuer, ({ isArchived }) => !isArchived);
+  return preferAccounts(
+    preferAccounts(matches, (account) => account.issuerId === issuerId),
+    isActive,
+  );
 }
 
 /** The accounts that `hint` can name. None means a new account; several, an ambiguous one. */
@@ -36,13 +51,19 @@ export function findFittingAccounts(accounts: readonly Account[], hint: Hint): A
   const byDigits = hint.digits === null ? [] : findByDigits(accounts, hint, hint.digits);
   if (byDigits.length > 0 || hint.issuerId === null) return byDigits;
 
+  const ofType = accounts.filter(({ type }) => type !== 'cash' && (hint.type ?? type) === type);
+  if (hint.issuerId === UNKNOWN_ISSUER_ID)
+    return hint.digits === null ? preferAccounts(ofType, isActive) : [];
+
   const ofIssuer = preferAccounts(
-    accounts.filter(
-      ({ issuerId, type }) => issuerId === hint.issuerId && (hint.type ?? type) === type,
-    ),
-    ({ isArchived }) => !isArchived,
+    ofType.filter(({ issuerId }) => issuerId === hint.issuerId),
+    isActive,
   );
-  if (hint.digits === null || hint.isDebitCard) return ofIssuer;
+  if (hint.digits === null || hint.isDebitCard) {
+    return preferAccounts(ofIssuer, ({ isTypeAssumed }) => hint.type === null || !isTypeAssumed);
+  }
   // New digits belong to an account that only a debit card or a digit-less alert has shown so far.
-  return ofIssuer.filter((account) => !hasOwnDigits(account));
+  return ofIssuer.filter((account) =>
+    hint.type === 'bank' ? !hasOwnDigits(account) : account.digits.length === 0,
+  );
 }

@@ -1,5 +1,3 @@
-import { sortBy } from 'es-toolkit';
-
 import { countDaysBetween, type IsoDate } from '../../../../model/dates';
 import type { Transaction, TransactionSource } from '../../../../model/records/transaction';
 
@@ -22,10 +20,21 @@ export function hasSharedAccount(transaction: Transaction, source: TransactionSo
   );
 }
 
-/** Ties go by id, so that the result does not depend on the order of loading. */
+/** Orders by distance in time from `target`. Ties go by id, not by the order of loading. */
+export function compareProximity(
+  first: Transaction,
+  second: Transaction,
+  target: Transaction,
+): number {
+  const difference =
+    Math.abs(first.occurredAt - target.occurredAt) -
+    Math.abs(second.occurredAt - target.occurredAt);
+  return difference || (first.id < second.id ? -1 : 1);
+}
+
 export function sortByProximity(
   transactions: readonly Transaction[],
   target: Transaction,
 ): Transaction[] {
-  return sortBy(transactions, [({ occurredAt }) => Math.abs(occurredAt - target.occurredAt), 'id']);
+  return [...transactions].sort((first, second) => compareProximity(first, second, target));
 }

@@ -2,7 +2,7 @@ import type { Transaction } from '../../../../model/records/transaction';
 import { isDifferentMerchant } from '../../../merchants/rules/isSameMerchant';
 import { rankAlertMatch } from './compareAlerts';
 import { rankRowMatch } from './compareRow';
-import { hasSharedAccount, sortByProximity } from './comparisons';
+import { compareProximity, hasSharedAccount } from './comparisons';
 import type { LedgerDraft } from './ledgerDraft';
 import { listMatchingAmounts } from './postedAmounts';
 
@@ -43,13 +43,18 @@ function rankDuplicate(candidate: Transaction, existing: Transaction): number | 
 export function findDuplicates(draft: LedgerDraft, candidate: Transaction): DuplicateMatch[] {
   const [source] = candidate.sources;
   if (!source) return [];
-  const nearby = draft
-    .listNearby(candidate.direction, listMatchingAmounts(source), source.date)
-    .filter((existing) => hasSharedAccount(existing, source));
-  return sortByProximity(nearby, candidate).flatMap((existing) => {
-    const rank = rankDuplicate(candidate, existing);
-    return rank === null ? [] : { candidate, existing, rank };
-  });
+  const matches: DuplicateMatch[] = [];
+  for (const existing of draft.listNearby(
+    candidate.direction,
+    listMatchingAmounts(source),
+    source.date,
+  )) {
+    const rank = hasSharedAccount(existing, source) ? rankDuplicate(candidate, existing) : null;
+    if (rank !== null) matches.push({ candidate, existing, rank });
+  }
+  return matches.sort((first, second) =>
+    compareProximity(first.existing, second.existing, candidate),
+  );
 }
 
 /** Pairs candidates with transactions one to one, best rank first. Keyed by candidate id. */

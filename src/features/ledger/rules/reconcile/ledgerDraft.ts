@@ -1,14 +1,10 @@
 import type { CategoryId } from '../../../../model/categories';
-import { DAY_MS, getStartOfDay, type IsoDate } from '../../../../model/dates';
+import type { IsoDate } from '../../../../model/dates';
 import type { Account } from '../../../../model/records/account';
 import type { Direction, Transaction } from '../../../../model/records/transaction';
 import type { DerivationContext } from '../deriveTransaction';
-
-/** No duplicate and no other leg of a transaction is further away than this. */
-export const NEARBY_DAYS = 10;
-
-/** `foreign` stands for any amount in a foreign currency. */
-export type AmountKey = number | 'foreign';
+import { sortAccounts } from '../sortAccounts';
+import { TransactionIndex, type AmountKey } from './transactionIndex';
 
 export interface LedgerChanges {
   accounts: Account[];
@@ -17,25 +13,6 @@ export interface LedgerChanges {
   inserted: Transaction[];
   updated: Transaction[];
   removedIds: string[];
-}
-
-/** Buckets are wide enough that the dates near any date fall in at most two of them. */
-function getDateBucket(date: IsoDate, offsetDays = 0): number {
-  return Math.floor((getStartOfDay(date) / DAY_MS + offsetDays) / (2 * NEARBY_DAYS));
-}
-
-function listIndexKeys(transaction: Transaction): string[] {
-  const { direction, sources, date, sourceDate } = transaction;
-  const keys = [`${direction} ${transaction.amount ?? 'foreign'} ${getDateBucket(date)}`];
-  if (direction === 'debit') keys.push(`merchant ${transaction.merchant}`);
-  if (transaction.linkedId !== null) keys.push(`link ${transaction.linkedId}`);
-  for (const { id, ref, amount, foreign } of sources) {
-    if (id !== transaction.id) keys.push(`source ${id}`);
-    if (ref !== null && direction === 'debit') keys.push(`ref ${ref}`);
-    if (foreign) keys.push(`${direction} foreign ${getDateBucket(sourceDate ?? date)}`);
-    if (sourceDate && amount) keys.push(`${direction} ${amount} ${getDateBucket(sourceDate)}`);
-  }
-  return keys;
 }
 
 /**
@@ -47,7 +24,7 @@ export class LedgerDraft implements DerivationContext {
   private readonly accountHistory: (readonly Account[])[] = [];
   private readonly stored = new Map<string, Transaction>();
   private readonly current = new Map<string, Transaction>();
-  private readonly idsByKey = new Map<string, Set<string>>();
+  private readonly index = new TransactionIndex();
 
   constructor(
     private readonly storedAccounts: readonly Account[],
@@ -66,9 +43,7 @@ export class LedgerDraft implements DerivationContext {
 
   putTransaction(transaction: Transaction): void {
     this.current.set(transaction.id, transaction);
-    for (const key of listIndexKeys(transaction)) {
-      this.idsByKey.set(key, (this.idsByKey.get(key) ?? new Set<string>()).add(transaction.id));
-    }
+    this.index.addTransaction(transaction);
   }
 
   removeTransaction(id: string): void {
@@ -76,9 +51,7 @@ export class LedgerDraft implements DerivationContext {
   }
 
   putAccount(account: Account): void {
-    this.accounts = this.findAccount(account.id)
-      ? this.accounts.map((other) => (other.id === account.id ? account : other))
-      : [...this.accounts, account];
+    this.accounts = sortAccounts([...this.accounts.filter(({ id }) => id !== account.id), account]);
     this.accountHistory.push(this.accounts);
   }
 
@@ -106,25 +79,21 @@ export class LedgerDraft implements DerivationContext {
   }
 
   findBySource(sourceId: string): Transaction | undefined {
-    return this.current.get(sourceId) ?? this.listByKeys([`source ${sourceId}`])[0];
+    return this.current.get(sourceId) ?? this.listByIds(this.index.bySource.get(sourceId))[0];
   }
 
   listNearby(direction: Direction, amounts: readonly AmountKey[], date: IsoDate): Transaction[] {
-    const bucket = getDateBucket(date, -NEARBY_DAYS);
-    return this.listByKeys(
-      amounts.flatMap((amount) => [
-        `${direction} ${amount} ${bucket}`,
-        `${direction} ${amount} ${bucket + 1}`,
-      ]),
-    );
+    return this.listByIds(this.index.findNearbyIds(direction, amounts, date));
   }
 
   listDebits(field: 'ref' | 'merchant', value: string): Transaction[] {
-    return this.listByKeys([`${field} ${value}`]);
+    return this.listByIds(this.index.debitsBy[field].get(value)).filter(
+      (debit) => debit[field] === value,
+    );
   }
 
   listLinkedTo(id: string): Transaction[] {
-    return this.listByKeys([`link ${id}`]).filter(({ linkedId }) => linkedId === id);
+    return this.listByIds(this.index.byLink.get(id)).filter(({ linkedId }) => linkedId === id);
   }
 
   getChanges(): LedgerChanges {
@@ -140,14 +109,12 @@ export class LedgerDraft implements DerivationContext {
     };
   }
 
-  private listByKeys(keys: readonly string[]): Transaction[] {
-    const transactions = new Set<Transaction>();
-    for (const key of keys) {
-      this.idsByKey.get(key)?.forEach((id) => {
-        const transaction = this.current.get(id);
-        if (transaction) transactions.add(transaction);
-      });
-    }
-    return [...transactions];
+  private listByIds(ids: ReadonlySet<string> | undefined): Transaction[] {
+    const transactions: Transaction[] = [];
+    ids?.forEach((id) => {
+      const transaction = this.current.get(id);
+      if (transaction) transactions.push(transaction);
+    });
+    return transactions;
   }
 }

@@ -1,64 +1,11 @@
 import type { Account } from '../../../../model/records/account';
-import type { Transaction, TransactionKind } from '../../../../model/records/transaction';
-import { identifyMerchant } from '../../../merchants/rules/identifyMerchant';
+import type { Transaction } from '../../../../model/records/transaction';
 import { applyUnlessEdited } from '../applyEdits';
-import { hasDigits } from '../findFittingAccounts';
 import { hasSharedReference, isWithinDays, sortByProximity } from './comparisons';
 import type { LedgerDraft } from './ledgerDraft';
+import { isOpenLeg, listCounterpartyDigits, rateLegs, type Leg } from './rateLegs';
 
 const LEG_WINDOW_DAYS = 4;
-const SUGGESTED_TRANSFER_WINDOW_DAYS = 1;
-const LEG_KINDS: readonly TransactionKind[] = ['purchase', 'income', 'transfer', 'cardPayment'];
-
-interface Leg {
-  transaction: Transaction;
-  account: Account;
-}
-
-function listCounterpartyDigits({ sources }: Transaction): string[] {
-  return sources.flatMap((source) =>
-    source.type === 'alert' ? (source.counterpartyDigits ?? []) : [],
-  );
-}
-
-function namesAccount({ transaction }: Leg, { account }: Leg): boolean {
-  return listCounterpartyDigits(transaction).some((digits) => hasDigits(account, digits));
-}
-
-function isOpenLeg({ linkedId, status, kind, channel, editedFields }: Transaction): boolean {
-  const isDecided =
-    editedFields.includes('linkedId') ||
-    (editedFields.includes('kind') && (kind === 'purchase' || kind === 'income'));
-  return (
-    linkedId === null &&
-    status !== 'discarded' &&
-    channel !== 'atm' &&
-    LEG_KINDS.includes(kind) &&
-    !isDecided
-  );
-}
-
-function canPayCard({ kind, description }: Transaction): boolean {
-  if (kind === 'cardPayment') return true;
-  const { name, role } = identifyMerchant(description);
-  return name === '' || role === 'cardIssuer' || role === 'billPaymentApp';
-}
-
-function rateLegs(debit: Leg, credit: Leg): 'certain' | 'possible' | null {
-  const isCardPayment = credit.account.type === 'card';
-  if (debit.account.id === credit.account.id) return null;
-  if (isCardPayment && credit.transaction.kind !== 'cardPayment') return null;
-  if (hasSharedReference(debit.transaction, credit.transaction)) return 'certain';
-  if (namesAccount(debit, credit) || namesAccount(credit, debit)) return 'certain';
-  if (debit.account.type === 'card') return null;
-  if (isCardPayment) return canPayCard(debit.transaction) ? 'certain' : 'possible';
-  const isClose = isWithinDays(
-    debit.transaction.date,
-    credit.transaction.date,
-    SUGGESTED_TRANSFER_WINDOW_DAYS,
-  );
-  return isClose && debit.transaction.kind !== 'cardPayment' ? 'possible' : null;
-}
 
 function isReversed(draft: LedgerDraft, { id, amount, date }: Transaction): boolean {
   return draft

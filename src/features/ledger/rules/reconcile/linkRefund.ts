@@ -6,10 +6,11 @@ import { identifyMerchant } from '../../../merchants/rules/identifyMerchant';
 import { isSameMerchant } from '../../../merchants/rules/isSameMerchant';
 import { isKnownMerchant } from '../../../merchants/rules/knownMerchants';
 import { applyUnlessEdited } from '../applyEdits';
-import { describeSource } from '../describeSource';
+import { hasStatedKind } from '../describeSource';
 import { isSpendKind } from '../spend';
 import { hasSharedReference, isWithinDays, sortByProximity } from './comparisons';
-import { NEARBY_DAYS, type LedgerDraft } from './ledgerDraft';
+import type { LedgerDraft } from './ledgerDraft';
+import { NEARBY_DAYS } from './transactionIndex';
 
 export const REFUND_WINDOW_DAYS = 120;
 
@@ -24,16 +25,8 @@ export function inheritFromDebit(refund: Transaction, debit: Transaction): Trans
   });
 }
 
-function hasStatedKind(
-  draft: LedgerDraft,
-  { sources, direction, accountId }: Transaction,
-): boolean {
-  const isCard = draft.findAccount(accountId)?.type === 'card';
-  return sources.some((source) => describeSource(source, { direction, isCard }).kind !== null);
-}
-
 function canBeReversal(draft: LedgerDraft, credit: Transaction): boolean {
-  return credit.kind === 'refund' || !hasStatedKind(draft, credit);
+  return credit.kind === 'refund' || !hasStatedKind(credit, draft.findAccount(credit.accountId));
 }
 
 function isFromKnownShop({ description }: Transaction): boolean {
@@ -86,6 +79,7 @@ function findRefundedDebit(draft: LedgerDraft, credit: Transaction): Transaction
 }
 
 function linkCredit(draft: LedgerDraft, credit: Transaction): void {
+  if (credit.kind !== 'refund' && credit.editedFields.includes('kind')) return;
   const debit = findRefundedDebit(draft, credit);
   if (debit) draft.putTransaction(inheritFromDebit(credit, debit));
 }

@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit';
 import type { ForeignMoney } from '../../../../model/money';
 import type { TransactionSource } from '../../../../model/records/transaction';
 import { APPROXIMATE_RATES } from '../../data/approximateRates';
-import type { AmountKey } from './ledgerDraft';
+import type { AmountKey } from './transactionIndex';
 
 /** A fuel surcharge is 1% or ₹10, with or without 18% GST. */
 const SURCHARGES = [
@@ -14,11 +14,6 @@ const SURCHARGES = [
 ];
 /** How far, as a fraction, a posted exchange rate may be from the approximate one. */
 const MAX_RATE_DEVIATION = 0.35;
-
-/** Issuers round the surcharge and its GST in either direction. */
-function listRoundings(amount: number): number[] {
-  return Number.isInteger(amount) ? [amount] : [Math.floor(amount), Math.ceil(amount)];
-}
 
 /** The surcharge that turns the `announced` amount into the `posted` one. */
 export function findSurcharge(announced: number, posted: number) {
@@ -43,8 +38,12 @@ export function listMatchingAmounts({
   foreign,
 }: Pick<TransactionSource, 'type' | 'amount' | 'foreign'>): AmountKey[] {
   if (amount === null) return ['foreign'];
-  const adjusted = SURCHARGES.flatMap(({ factor, flatAmount }) =>
-    listRoundings(type === 'row' ? (amount - flatAmount) / factor : amount * factor + flatAmount),
-  );
-  return type === 'row' || foreign ? [amount, ...adjusted, 'foreign'] : [amount, ...adjusted];
+  const amounts: AmountKey[] = type === 'row' || foreign ? [amount, 'foreign'] : [amount];
+  for (const { factor, flatAmount } of SURCHARGES) {
+    const adjusted = type === 'row' ? (amount - flatAmount) / factor : amount * factor + flatAmount;
+    // Issuers round the surcharge and its GST in either direction.
+    amounts.push(Math.floor(adjusted));
+    if (!Number.isInteger(adjusted)) amounts.push(Math.ceil(adjusted));
+  }
+  return amounts;
 }

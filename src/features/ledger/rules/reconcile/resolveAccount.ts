@@ -1,11 +1,11 @@
-import { isEqual, union } from 'es-toolkit';
+import { union } from 'es-toolkit';
 
 import type { AccountHint } from '../../../../model/alert';
 import type { Instant } from '../../../../model/dates';
 import { getIssuer } from '../../../../model/issuers';
 import type { Account } from '../../../../model/records/account';
 import { createAccount, formatAccountName } from '../createAccount';
-import { findFittingAccounts } from '../findFittingAccounts';
+import { findFittingAccounts, getKnownIssuerId } from '../findFittingAccounts';
 import type { LedgerDraft } from './ledgerDraft';
 
 function getDefaultName({ type, issuerId, digits }: Account): string {
@@ -28,13 +28,15 @@ export function addDigits(
 }
 
 function learnFromHint(account: Account, hint: AccountHint): Account {
-  const learned = {
-    ...addDigits(account, hint),
-    issuerId: account.issuerId ?? hint.issuerId,
-    type: hint.type ?? account.type,
-    isTypeAssumed: account.isTypeAssumed && hint.type === null,
-  };
-  if (isEqual(learned, account)) return account;
+  const withDigits = addDigits(account, hint);
+  const isTypeAssumed = account.isTypeAssumed && hint.type === null;
+  const issuerId = account.issuerId ?? getKnownIssuerId(hint);
+  const isUnchanged =
+    withDigits === account &&
+    issuerId === account.issuerId &&
+    isTypeAssumed === account.isTypeAssumed;
+  if (isUnchanged) return account;
+  const learned = { ...withDigits, issuerId, type: hint.type ?? account.type, isTypeAssumed };
   return account.name === getDefaultName(account)
     ? { ...learned, name: getDefaultName(learned) }
     : learned;
@@ -49,9 +51,9 @@ export function resolveAccount(
   const [first, ...others] = findFittingAccounts(draft.accounts, hint);
   if (first && others.length > 0) return [first.id, ...others.map(({ id }) => id)];
 
-  const { issuerId } = hint;
+  const issuerId = getKnownIssuerId(hint);
   const known = first ?? {
-    ...createAccount({ type: getIssuer(issuerId)?.kind ?? 'bank', issuerId }, seenAt),
+    ...createAccount({ type: getIssuer(hint.issuerId)?.kind ?? 'bank', issuerId }, seenAt),
     isTypeAssumed: true,
   };
   const account = learnFromHint(known, hint);
