@@ -41,6 +41,14 @@ export function formatRelativeDate(date: IsoDate, today: IsoDate): string {
   return dayCount > 0 ? `in ${dayCount} days` : `${-dayCount} days ago`;
 }
 
+/** "Today", "Yesterday", "Fri, 8 Jan" or, in another year, "Thu, 31 Dec 2026" */
+export function formatDayHeading(date: IsoDate, today: IsoDate): string {
+  if (date === today) return 'Today';
+  if (countDaysBetween(date, today) === 1) return 'Yesterday';
+  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+  return format(parseISO(date), isCurrentYear ? 'EEE, d MMM' : 'EEE, d MMM yyyy');
+}
+
 /** "8:05 pm", in Indian time. */
 export function formatTime(instant: Instant): string {
   const elapsedMs = instant - getStartOfDay(toLedgerDate(instant));

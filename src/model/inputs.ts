@@ -64,6 +64,15 @@ export const optionalAmountInput = fieldText.pipe((text, context) =>
   isBlank(text) ? null : parseAmount(text, context),
 );
 
+/** From zero to ₹1 crore. */
+export const balanceInput = fieldText.pipe(parseAmount);
+
+/** The last digits of an account number. */
+export const optionalDigitsInput = fieldText.pipe((text, context) => {
+  if (isBlank(text)) return null;
+  return /^\d{2,4}$/.test(text.trim()) ? text.trim() : rejectInput(context, 'Enter 2 to 4 digits');
+});
+
 export const dateInput = fieldText.pipe(parseDate);
 
 export const optionalDateInput = fieldText.pipe((text, context) =>

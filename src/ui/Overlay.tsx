@@ -1,9 +1,12 @@
 import { use, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 
 import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { ContentVisibilityContext, PrivacyCover } from './PrivacyCover';
 import { BACKDROP_COLOR } from './theme/tokens';
+
+// iOS cannot present a modal while another one is animating out.
+const ANIMATION_TYPE = Platform.OS === 'ios' ? 'none' : 'fade';
 
 interface OverlayProps {
   label: string;
@@ -18,16 +21,16 @@ interface OverlayProps {
  */
 export function Overlay({ label, onClose, children }: OverlayProps) {
   const contentVisibility = use(ContentVisibilityContext);
-  const isScreenFocused = useIsScreenFocused();
+  // A Modal is a window of its own, and would show above the lock screen or a screen that a
+  // notification opens.
+  const isVisible = useIsScreenFocused() && contentVisibility !== 'hidden';
   return (
     <Modal
-      // A Modal is a window of its own, and would show above the lock screen or a screen
-      // that a notification opens.
-      visible={contentVisibility !== 'hidden' && isScreenFocused}
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={ANIMATION_TYPE}
       aria-label={label}
       onRequestClose={onClose}
     >

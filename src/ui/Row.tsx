@@ -21,6 +21,8 @@ interface RowProps extends AccessibilityProps {
   trailing?: ReactNode;
   /** A button beside the row, outside its press target. */
   action?: ReactNode;
+  /** Buttons below the row, outside its press target. */
+  footer?: ReactNode;
   isSelected?: boolean;
   onPress?: () => unknown;
   onLongPress?: () => void;
@@ -37,6 +39,7 @@ export function Row({
   leading,
   trailing,
   action,
+  footer,
   isSelected,
   onPress,
   onLongPress,
@@ -83,6 +86,7 @@ export function Row({
         )}
         {action ? <View style={styles.action}>{action}</View> : null}
       </View>
+      {footer}
       <Divider />
     </View>
   );

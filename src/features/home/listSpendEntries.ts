@@ -3,7 +3,7 @@ import { getMonthRange, type IsoMonth } from '../../model/dates';
 import { getSpendBreakdown } from '../ledger/queries/getSpendBreakdown';
 import { listAccounts } from '../ledger/queries/listAccounts';
 import { listCategories } from '../ledger/queries/listCategories';
-import { ACCOUNT_ICONS } from './rules/accountIcons';
+import { ACCOUNT_ICONS } from '../ledger/rules/accountLabels';
 import type { SpendDimension } from './rules/createSpendFilter';
 import type { SpendEntry } from './rules/spendShares';
 

@@ -10,7 +10,7 @@ import { QueryResult } from '../../../ui/QueryResult';
 import { Section } from '../../../ui/Section';
 import { getAccountBalances, type AccountBalance } from '../../ledger/queries/getAccountBalances';
 import { addShares } from '../rules/spendShares';
-import { BalanceRow } from './BalanceRow';
+import { BalanceRow } from '../../ledger/screens/accounts/BalanceRow';
 import { ShareBar } from './ShareBar';
 
 export function BalanceBreakdown() {

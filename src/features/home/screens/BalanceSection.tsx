@@ -3,7 +3,7 @@ import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { QueryResult } from '../../../ui/QueryResult';
 import { Section } from '../../../ui/Section';
 import { getAccountBalances } from '../../ledger/queries/getAccountBalances';
-import { BalanceRow } from './BalanceRow';
+import { BalanceRow } from '../../ledger/screens/accounts/BalanceRow';
 
 /** Leaves out cards, whose reported figure is an available limit and not the user's money. */
 export function BalanceSection() {

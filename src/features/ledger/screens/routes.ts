@@ -1,11 +1,20 @@
 import type { RouteTable } from '../../../hooks/navigation';
 import type { TransactionFilter } from '../rules/transactionFilter';
+import { AccountDetailScreen } from './accounts/AccountDetailScreen';
+import { AccountsScreen } from './accounts/AccountsScreen';
+import { CategoriesScreen } from './categories/CategoriesScreen';
+import { TransactionDetailScreen } from './detail/TransactionDetailScreen';
+import { AddTransactionScreen } from './form/AddTransactionScreen';
+import { EditTransactionScreen } from './form/EditTransactionScreen';
+import { TransactionListScreen } from './list/TransactionListScreen';
+import { ReviewScreen } from './review/ReviewScreen';
 
 declare module '../../../hooks/navigation' {
   interface RouteParams {
     TransactionList: { title: string; filter: TransactionFilter };
     TransactionDetail: { transactionId: string };
     AddTransaction: { unreadNoticeId?: string; date?: string } | undefined;
+    EditTransaction: { transactionId: string };
     Review: undefined;
     Accounts: undefined;
     AccountDetail: { accountId: string };
@@ -13,4 +22,13 @@ declare module '../../../hooks/navigation' {
   }
 }
 
-export const LEDGER_ROUTES: RouteTable = {};
+export const LEDGER_ROUTES: RouteTable = {
+  AccountDetail: AccountDetailScreen,
+  Accounts: AccountsScreen,
+  Categories: CategoriesScreen,
+  TransactionDetail: TransactionDetailScreen,
+  AddTransaction: AddTransactionScreen,
+  EditTransaction: EditTransactionScreen,
+  TransactionList: TransactionListScreen,
+  Review: ReviewScreen,
+};

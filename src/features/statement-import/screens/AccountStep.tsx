@@ -10,7 +10,7 @@ import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
-import { ACCOUNT_ICONS } from '../../home/rules/accountIcons';
+import { ACCOUNT_ICONS } from '../../ledger/rules/accountLabels';
 import { listAccounts } from '../../ledger/queries/listAccounts';
 import type { ImportDraft } from '../prepareImport';
 import { NewAccountForm } from './NewAccountForm';

@@ -9,7 +9,7 @@ import { Block } from '../../../ui/layout';
 import { Row } from '../../../ui/Row';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { Text } from '../../../ui/Text';
-import { ACCOUNT_ICONS } from '../../home/rules/accountIcons';
+import { ACCOUNT_ICONS } from '../../ledger/rules/accountLabels';
 import { listAccounts } from '../../ledger/queries/listAccounts';
 import type { ImportChoices, ImportDraft } from '../prepareImport';
 import { listWarnings } from '../rules/listWarnings';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { formatDate } from '../../../model/dateFormats';
-import { toLedgerDate } from '../../../model/dates';
-import { Amount } from '../../../ui/Amount';
-import { Row } from '../../../ui/Row';
-import { Text } from '../../../ui/Text';
-import type { AccountBalance } from '../../ledger/queries/getAccountBalances';
-import { ACCOUNT_ICONS } from '../rules/accountIcons';
+import { formatDate } from '../../../../model/dateFormats';
+import { toLedgerDate } from '../../../../model/dates';
+import { Amount } from '../../../../ui/Amount';
+import { Row } from '../../../../ui/Row';
+import { Text } from '../../../../ui/Text';
+import type { AccountBalance } from '../../queries/getAccountBalances';
+import { ACCOUNT_ICONS } from '../../rules/accountLabels';
 
 interface BalanceRowProps extends AccountBalance {
   onPress: () => void;

@@ -1,0 +1,26 @@
+import type { ScreenProps } from '../../../../hooks/navigation';
+import { EmptyState } from '../../../../ui/EmptyState';
+import { FilterTotal } from './FilterTotal';
+import { TransactionBrowser } from './TransactionBrowser';
+
+export function TransactionListScreen({ route, navigation }: ScreenProps<'TransactionList'>) {
+  const { title, filter } = route.params;
+  return (
+    <TransactionBrowser
+      title={title}
+      filter={filter}
+      emptyState={
+        <EmptyState
+          icon="text-box-outline"
+          message="There are no transactions here."
+          action={{
+            label: 'Add a transaction',
+            onPress: () => navigation.navigate('AddTransaction'),
+          }}
+        />
+      }
+    >
+      <FilterTotal filter={filter} />
+    </TransactionBrowser>
+  );
+}
