@@ -71,6 +71,13 @@ describe("a biller's receipt", () => {
     expect(await app.getPeriod('2026-05')).toMatchObject({ status: 'paid', amount: 3480_00 });
   });
 
+  it('asks about a usual amount under another consumer number', async () => {
+    const app = await createAppWithBill();
+    await app.addNotice('2026-05-15', { ...RECEIPT, consumerNo: '8800123', amount: 2050_00 });
+
+    expect(await app.getPeriod('2026-05')).toMatchObject({ status: 'confirm' });
+  });
+
   it('is one payment with the debit that hid the biller', async () => {
     const app = await createAppWithBill();
     const { id } = await app.addPayment('2026-05-14', 3480_00, { description: 'bbpsbp@ybl' });

@@ -68,6 +68,22 @@ it("lists a second meter's payment", async () => {
   expect((await app.getOverview()).radar).toMatchObject([{ payments: [{ amount: 640_00 }] }]);
 });
 
+it("keeps a meter's summer peak when the other meter's summer is nearer to its winter amount", async () => {
+  const app = await createAppWithPayments('TNEB', {
+    '2026-05-10': 5400,
+    '2026-05-11': 1500,
+    '2026-06-10': 4600,
+    '2026-06-11': 1250,
+    '2026-12-10': 1800,
+    '2026-12-11': 500,
+  });
+  app.setToday('2026-12-15');
+
+  await app.addBill({ expectedAmount: 1800_00 });
+
+  expect(await app.getPeriod('2026-05')).toMatchObject({ amount: 5400_00 });
+});
+
 it.each(['BBPS CC PAYMENT', 'gpay-creditcard@okpayaxis', 'JIOMART'])(
   'leaves out %s',
   async (description) => {

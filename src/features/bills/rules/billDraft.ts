@@ -4,7 +4,7 @@ import type { Bill, BillType, Schedule } from '../../../model/records/bill';
 import { identifyMerchant } from '../../merchants/rules/identifyMerchant';
 import { findProvider } from '../../merchants/rules/providers';
 import { BILL_TYPES } from '../data/billTypes';
-import type { BillNotice } from './billFacts';
+import type { BillNotice, DatedAmount } from './billFacts';
 import { getNoticeDueDate } from './dueNotices';
 import { DEFAULT_TOLERANCE_PCT } from './expectedAmount';
 import {
@@ -16,7 +16,7 @@ import {
   MONTHLY,
   type Cadence,
 } from './schedule';
-import type { DatedAmount, Series } from './series';
+import type { Series } from './series';
 
 const DUE_DAY_SAMPLE_SIZE = 6;
 /** A later day than this is the end of the month before, not a later payment. */

@@ -22,6 +22,17 @@ export interface Payment {
   receipt: { consumerNo: string | null } | null;
 }
 
+export interface DatedAmount {
+  date: IsoDate;
+  amount: Paise;
+}
+
+export type RupeePayment = Payment & DatedAmount;
+
+export function hasRupeeAmount(payment: Payment): payment is RupeePayment {
+  return payment.amount !== null;
+}
+
 /** A biller's bill or receipt, or a bank's notice of a coming autopay. */
 export interface BillNotice {
   id: string;

@@ -40,7 +40,8 @@ export function calibrateAmount(
   const periodCount = BILL_TYPES[bill.type].pricing === 'fixed' ? 1 : CALIBRATION_PERIOD_COUNT;
   const amounts = periods
     .filter((period) => isSettled(period) && (getPaidDate(period) ?? '') > restartDate)
-    .flatMap((period) => getKnownAmount(period) ?? [])
+    .map(getKnownAmount)
+    .filter((amount) => amount !== null)
     .slice(-periodCount);
   return amounts.length > 0 ? toPaise(mean(amounts)) : null;
 }

@@ -1,38 +1,17 @@
 import type { Payment } from './billFacts';
+import { EVIDENCE_ORDER, findEvidence } from './evidence';
 import { isPlausibleAmount, isWithinTolerance } from './expectedAmount';
 import { findCurrentPeriod } from './findCurrentPeriod';
-import { isSameConsumerNo } from './payee';
 import type { Period } from './period';
-import { isBillerHidden } from './receipts';
 import { listReferenceAmounts, listTrendAmounts } from './referenceAmounts';
 import { countDaysApart } from './schedule';
 import type { Timeline } from './timeline';
-
-/** What ties a payment to a bill, strongest first. */
-const EVIDENCE_ORDER = ['consumerNo', 'provider', 'linkedMerchant', 'hiddenBiller'] as const;
-type Evidence = (typeof EVIDENCE_ORDER)[number];
 
 export interface Match {
   period: Period;
   needsConfirmation: boolean;
   /** Compared element by element. The lower rank is the better match. */
   rank: number[];
-}
-
-function findEvidence(
-  payment: Payment,
-  { bill, payee, linkedPayments }: Timeline,
-): Evidence | null {
-  const isOwnReceipt =
-    payment.receipt && isSameConsumerNo(payment.receipt.consumerNo, bill.consumerNo);
-  if (isOwnReceipt === false) return null;
-  if (isOwnReceipt ?? payee.hasConsumerNoIn(payment.text)) return 'consumerNo';
-  if (payee.isNamedBy(payment)) return 'provider';
-  if (isBillerHidden(payment)) return 'hiddenBiller';
-  const wasLinkedBefore = linkedPayments.some(
-    ({ merchantKey }) => merchantKey === payment.merchantKey,
-  );
-  return wasLinkedBefore && payment.merchantKey !== '' ? 'linkedMerchant' : null;
 }
 
 /** Null when `payment` cannot be for the bill of `timeline`. */
@@ -52,12 +31,15 @@ export function proposeMatch(payment: Payment, timeline: Timeline): Match | null
   const isNamed = evidence === 'consumerNo' || evidence === 'provider';
   if (!isNamed && !isExpectedAmount) return null;
 
+  // A receipt that differs from the biller's own notice may be for a part payment.
   const isAcknowledged = evidence === 'consumerNo' && payment.receipt !== null && !period.notice;
   const isAdopted = !period.isTracked && isPlausibleAmount(bill, amount);
-  const needsConfirmation =
-    evidence === 'hiddenBiller' || !(isExpectedAmount || isAcknowledged || isAdopted);
+  const isWeakEvidence = evidence === 'hiddenBiller' || evidence === 'otherConsumerNo';
+  const needsConfirmation = isWeakEvidence || !(isExpectedAmount || isAcknowledged || isAdopted);
   if (needsConfirmation && !period.isTracked) return null;
 
+  const isOwnMeter =
+    (period.isTracked && isExpectedAmount) || timeline.meterPaymentIds.includes(payment.id);
   const comparedAmounts = isExpectedAmount
     ? references
     : [...references, ...listTrendAmounts(timeline, period)];
@@ -66,6 +48,7 @@ export function proposeMatch(payment: Payment, timeline: Timeline): Match | null
     Number(!bill.active),
     Number(needsConfirmation),
     EVIDENCE_ORDER.indexOf(evidence),
+    Number(!isOwnMeter),
     Math.min(...comparedAmounts.map((other) => Math.abs(amount - other))),
     countDaysApart(payment.date, period.dueDate),
     Number(payment.accountId !== bill.accountId),

@@ -1,10 +1,9 @@
 import { groupBy, orderBy } from 'es-toolkit';
 
 import { addDays, type IsoDate } from '../../../model/dates';
-import type { Paise } from '../../../model/money';
 import { findProvider } from '../../merchants/rules/providers';
 import { draftBillFromSeries, type BillDraft } from './billDraft';
-import type { Payment } from './billFacts';
+import { hasRupeeAmount, type Payment, type RupeePayment } from './billFacts';
 import { isBillerHidden } from './receipts';
 import { MONTHLY } from './schedule';
 import { findSeries } from './series';
@@ -12,23 +11,19 @@ import { findSeries } from './series';
 /** Long enough to hold the last payment of a quarterly bill. */
 const RADAR_DAYS = 100;
 
-export type RadarPayment = Payment & { amount: Paise };
-
 /** One provider's recent payments that match no bill. */
 export interface RadarEntry {
-  latest: RadarPayment;
+  latest: RupeePayment;
   /** Oldest first. */
-  payments: RadarPayment[];
+  payments: RupeePayment[];
   draft: BillDraft;
 }
 
-function isUtilityPayment(payment: Payment): payment is RadarPayment {
-  const isUtility =
-    payment.category === 'utilities' || findProvider(payment.merchantKey) !== undefined;
-  return isUtility && payment.amount !== null;
+function isUtilityPayment({ category, merchantKey }: Payment): boolean {
+  return category === 'utilities' || findProvider(merchantKey) !== undefined;
 }
 
-function draftBill(latest: RadarPayment, history: RadarPayment[], today: IsoDate): BillDraft {
+function draftBill(latest: RupeePayment, history: RupeePayment[], today: IsoDate): BillDraft {
   const series = findSeries(history).find(({ payments }) => payments.at(-1) === latest);
   return {
     ...draftBillFromSeries(latest, series ?? { cadence: MONTHLY, payments: [latest] }, today),
@@ -45,7 +40,7 @@ export function buildRadar(
 ): RadarEntry[] {
   const start = addDays(today, -RADAR_DAYS);
   const histories = groupBy(
-    unmatchedPayments.filter(isUtilityPayment),
+    unmatchedPayments.filter(isUtilityPayment).filter(hasRupeeAmount),
     ({ merchantKey }) => merchantKey,
   );
   const entries = Object.values(histories).flatMap((history) => {

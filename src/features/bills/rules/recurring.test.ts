@@ -57,6 +57,19 @@ it('finds a utility whose amount varies, and calls that no price rise', () => {
   expect(detect(purchases)).toMatchObject([{ priceRise: null }]);
 });
 
+it('separates two meters whose amounts overlap across seasons', () => {
+  const payments = detect(
+    buildPurchases([1700, 2100, 2700, 3500], {
+      months: 1,
+      category: 'utilities',
+      lastDate: '2026-06-03',
+    }),
+    buildPurchases([900, 1100, 1400, 1800], { months: 1, category: 'utilities' }),
+  );
+
+  expect(payments.map(({ latest }) => latest.amount)).toEqual([3500_00, 1800_00]);
+});
+
 it('separates two plans at one merchant', () => {
   const payments = detect(
     buildPurchases([130, 130, 130], { months: 1, lastDate: '2026-06-03' }),

@@ -72,19 +72,27 @@ function findPriceRise(payments: readonly Purchase[], today: IsoDate): PriceRise
   return ratio > 1 && date > addMonthsToDate(today, -12) ? { date, previousAmount } : null;
 }
 
-function getMinPaymentCount({ cadence }: Series<Purchase>, category: CategoryId): number {
+function getMinPaymentCount({ cadence }: Series<Purchase>, history: readonly Purchase[]): number {
+  const category = history.at(-1)?.category ?? 'other';
   if (EVERYDAY_CATEGORIES.includes(category)) return MIN_EVERYDAY_PAYMENT_COUNT;
-  // Two years of history hold no more than two yearly payments.
-  return cadence.unit === 'month' && cadence.interval === 12 ? 2 : MIN_PAYMENT_COUNT;
+  // History holds only two yearly payments, and two among many can be a year apart by chance.
+  const isYearly = cadence.unit === 'month' && cadence.interval === 12;
+  return isYearly && (history.length === 2 || category === 'insurance') ? 2 : MIN_PAYMENT_COUNT;
 }
 
-function toRecurringPayment(series: Series<Purchase>, today: IsoDate): RecurringPayment | null {
+/** `history` holds all purchases at the merchant of `series`. */
+function toRecurringPayment(
+  series: Series<Purchase>,
+  history: readonly Purchase[],
+  today: IsoDate,
+): RecurringPayment | null {
   const { payments, cadence } = series;
   const latest = payments.at(-1);
-  if (!latest || payments.length < getMinPaymentCount(series, latest.category)) return null;
+  if (!latest || payments.length < getMinPaymentCount(series, history)) return null;
   if (countDaysBetween(latest.date, today) > getIntervalDays(cadence) * MAX_IDLE_INTERVAL_COUNT)
     return null;
-  if (!hasSteadyPrice(payments) && !VARIABLE_BILL_CATEGORIES.includes(latest.category)) return null;
+  const canPriceVary = VARIABLE_BILL_CATEGORIES.includes(latest.category);
+  if (!canPriceVary && !hasSteadyPrice(payments)) return null;
 
   const draft = draftBillFromSeries(latest, series, today);
   const { schedule } = draft;
@@ -94,7 +102,7 @@ function toRecurringPayment(series: Series<Purchase>, today: IsoDate): Recurring
     nextDate: addIntervals(createSchedule(schedule, latest.date), latest.date, 1),
     monthlyCost: toPaise((latest.amount * getIntervalDays(MONTHLY)) / getIntervalDays(schedule)),
     priceRise: findPriceRise(payments, today),
-    draft,
+    draft: canPriceVary || draft.type !== 'other' ? draft : { ...draft, type: 'subscription' },
   };
 }
 
@@ -107,7 +115,7 @@ export function detectRecurringPayments(
   const recurringPayments = Object.values(groupBy(candidates, ({ merchant }) => merchant)).flatMap(
     (history) =>
       findSeries(history)
-        .flatMap((series) => toRecurringPayment(series, today) ?? [])
+        .flatMap((series) => toRecurringPayment(series, history, today) ?? [])
         .map((payment, index) => ({ ...payment, id: `${payment.id}:${index}` })),
   );
   return sortBy(recurringPayments, ['nextDate']);

@@ -6,6 +6,7 @@ import type { BillFacts, BillNotice, Payment } from './billFacts';
 import { findNoticeBill, listPendingNotices } from './dueNotices';
 import { getHistoryStart, getTrackingStart } from './lookback';
 import { matchPayments } from './matchPayments';
+import { listMeterPaymentIds } from './meters';
 import { createPayee } from './payee';
 import { applyReceipts } from './receipts';
 import { resolveBill, type ResolvedBill } from './resolveBill';
@@ -44,6 +45,7 @@ export function resolveBills(facts: BillFacts, today: IsoDate): BillsState {
       payee,
       decisions,
       linkedPayments: listLinkedPaymentIds(decisions).flatMap((id) => paymentsById.get(id) ?? []),
+      meterPaymentIds: listMeterPaymentIds(bill, payee, payments),
       notices: noticesByBillId[bill.id] ?? [],
       historyStart: getHistoryStart(bill, today),
       trackingStart: getTrackingStart(today),

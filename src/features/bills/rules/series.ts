@@ -1,7 +1,9 @@
 import { minBy, sortBy, sum, zipWith } from 'es-toolkit';
 
-import { countDaysBetween, type IsoDate } from '../../../model/dates';
-import type { Paise } from '../../../model/money';
+import type { CategoryId } from '../../../model/categories';
+import { countDaysBetween } from '../../../model/dates';
+import type { DatedAmount } from './billFacts';
+import { splitByMeter } from './meters';
 import { getIntervalDays, type Cadence } from './schedule';
 
 const CADENCES: readonly Cadence[] = [
@@ -13,11 +15,6 @@ const MAX_GAP_ERROR_DAYS = { month: 8, day: 3 };
 const MIN_REGULAR_GAP_SHARE = 0.75;
 /** Sorted amounts that are further apart than this ratio belong to different series. */
 const MAX_NEIGHBOUR_AMOUNT_RATIO = 1.35;
-
-export interface DatedAmount {
-  date: IsoDate;
-  amount: Paise;
-}
 
 export interface Series<Item extends DatedAmount> {
   cadence: Cadence;
@@ -32,21 +29,24 @@ export function mapConsecutive<Item, Result>(
   return zipWith(items.slice(0, -1), items.slice(1), mapPair);
 }
 
+function listGapErrors(gaps: readonly number[], cadence: Cadence): number[] {
+  const intervalDays = getIntervalDays(cadence);
+  return gaps.map((gap) => Math.abs(gap - intervalDays));
+}
+
+function isRegular(gaps: readonly number[], cadence: Cadence): boolean {
+  const maxError = MAX_GAP_ERROR_DAYS[cadence.unit];
+  const regularGaps = listGapErrors(gaps, cadence).filter((error) => error <= maxError);
+  return regularGaps.length >= gaps.length * MIN_REGULAR_GAP_SHARE;
+}
+
 function findCadence(payments: readonly DatedAmount[]): Cadence | undefined {
+  if (payments.length < 2) return undefined;
   const gaps = mapConsecutive(payments, (previous, next) =>
     countDaysBetween(previous.date, next.date),
   );
-  if (gaps.length === 0) return undefined;
-  const fits = CADENCES.map((cadence) => {
-    const intervalDays = getIntervalDays(cadence);
-    return { cadence, errors: gaps.map((gap) => Math.abs(gap - intervalDays)) };
-  }).filter(({ cadence, errors }) => {
-    const regularGapCount = errors.filter(
-      (error) => error <= MAX_GAP_ERROR_DAYS[cadence.unit],
-    ).length;
-    return regularGapCount >= gaps.length * MIN_REGULAR_GAP_SHARE;
-  });
-  return minBy(fits, ({ errors }) => sum(errors))?.cadence;
+  const fittingCadences = CADENCES.filter((cadence) => isRegular(gaps, cadence));
+  return minBy(fittingCadences, (cadence) => sum(listGapErrors(gaps, cadence)));
 }
 
 function splitByAmount<Item extends DatedAmount>(payments: readonly Item[]): Item[][] {
@@ -60,15 +60,21 @@ function splitByAmount<Item extends DatedAmount>(payments: readonly Item[]): Ite
   return clusters.map((cluster) => sortBy(cluster, ['date']));
 }
 
+function toSeries<Item extends DatedAmount>(payments: Item[]): Series<Item>[] {
+  const cadence = findCadence(payments);
+  return cadence ? [{ cadence, payments }] : [];
+}
+
 /**
  * Finds the regular series in one merchant's `payments`, which are in date order: all of them,
- * else each group of similar amounts, as with two meters or two plans.
+ * else each meter of a utility, else each group of similar amounts, as with two plans.
  */
-export function findSeries<Item extends DatedAmount>(payments: Item[]): Series<Item>[] {
-  const toSeries = (candidates: Item[]) => {
-    const cadence = findCadence(candidates);
-    return cadence ? [{ cadence, payments: candidates }] : [];
-  };
+export function findSeries<Item extends DatedAmount & { category: CategoryId }>(
+  payments: Item[],
+): Series<Item>[] {
   const wholeSeries = toSeries(payments);
-  return wholeSeries.length > 0 ? wholeSeries : splitByAmount(payments).flatMap(toSeries);
+  if (wholeSeries.length > 0) return wholeSeries;
+  const meters = payments.at(-1)?.category === 'utilities' ? splitByMeter(payments) : [];
+  const meterSeries = meters.flatMap(toSeries);
+  return meterSeries.length > 1 ? meterSeries : splitByAmount(payments).flatMap(toSeries);
 }

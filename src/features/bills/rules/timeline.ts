@@ -14,6 +14,8 @@ export interface Timeline {
   decisions: readonly BillPeriod[];
   /** The payments that `decisions` link, unless discarded or reversed. */
   linkedPayments: readonly Payment[];
+  /** The payments that history attributes to this bill's meter. */
+  meterPaymentIds: readonly string[];
   notices: readonly BillNotice[];
   historyStart: IsoDate;
   trackingStart: IsoDate;

@@ -2,6 +2,7 @@ import { formatDayAndMonth } from '../../../model/dateFormats';
 import { Banner } from '../../../ui/Banner';
 import { linkPayment, unlinkPayment } from '../actions/periodActions';
 import { formatBillName, formatPeriodName } from '../rules/labels';
+import { isSameConsumerNo } from '../rules/payee';
 import type { PaymentQuestion } from '../rules/questions';
 import { isBillerHidden } from '../rules/receipts';
 import { describePayment } from './describePeriod';
@@ -10,10 +11,12 @@ import { useBillAction } from './useBillAction';
 function explainDoubt({ bill, payment, period, earlierPeriod }: PaymentQuestion): string {
   const name = formatBillName(bill);
   if (earlierPeriod) return `${name} is still unpaid for ${formatPeriodName(bill, earlierPeriod)}.`;
-  const reason = isBillerHidden(payment)
-    ? 'It names no biller, but the amount fits'
-    : 'That is an unusual amount for';
-  return `${reason} ${name}, due on ${formatDayAndMonth(period.dueDate)}.`;
+  const billText = `${name}, due on ${formatDayAndMonth(period.dueDate)}`;
+  if (isBillerHidden(payment)) return `It names no biller, but the amount fits ${billText}.`;
+  if (payment.receipt && isSameConsumerNo(payment.receipt.consumerNo, bill.consumerNo) === false) {
+    return `Its receipt has another consumer number, but the amount fits ${billText}.`;
+  }
+  return `That is an unusual amount for ${billText}.`;
 }
 
 /** Asks the first of `questions`. Its answer may settle the others. */

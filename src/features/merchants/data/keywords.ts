@@ -93,7 +93,6 @@ export const KEYWORD_GROUPS: readonly KeywordGroup[] = [
       recurring deposit, securities, stock brokers, sukanya samriddhi`,
   },
   { role: 'cardIssuer', keywords: 'cc payment, credit card, credit cards' },
-  { role: 'investment', isGeneric: true, keywords: 'sip' },
   { category: 'dining', isGeneric: true, keywords: 'bhavan, hospitality, hotel' },
   { category: 'grocery', isGeneric: true, keywords: 'bazaar, bazar, mart, stores' },
   { category: 'shopping', isGeneric: true, keywords: 'mall, retail, store' },

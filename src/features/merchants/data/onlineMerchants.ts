@@ -48,7 +48,15 @@ export const ONLINE_MERCHANTS: readonly MerchantGroup[] = [
     merchants: {
       Ajio: ['reliance ajio'],
       AliExpress: [],
-      Amazon: ['amzn', 'amazon seller', 'amazon seller services', 'amazon retail', 'amazon india'],
+      Amazon: [
+        'amzn',
+        'amazon pay in e',
+        'amazon pay in e commerce',
+        'amazon seller',
+        'amazon seller services',
+        'amazon retail',
+        'amazon india',
+      ],
       Bewakoof: [],
       boAt: ['imagine marketing'],
       Cashify: [],

@@ -12,6 +12,7 @@ describe('known merchants', () => {
     ['GOOGLE *YouTubePremium', 'YouTube', 'entertainment'],
     ['APPLE.COM/BILL', 'Apple Services', 'entertainment'],
     ['WWW.NYKAA.COM', 'Nykaa', 'online'],
+    ['AMAZON PAY IN E', 'Amazon', 'online'],
     ['GOOGLEPLAY', 'Google Play', 'entertainment'],
     ['MC DONALDS', "McDonald's", 'dining'],
     ['H&M', 'H&M', 'shopping'],
@@ -134,7 +135,7 @@ it.each([
   ['cred.club@axisb', 'billPaymentApp'],
   ['UPI-PHONEPE-BBPSBP@YBL-YESB0YBLUPI-701234567890-PAYMENT', 'billPaymentApp'],
   ['HDFC BANK HOME LOAN', null],
-  ['SIP N BITE CAFE', null],
+  ['SIP N BITE', null],
 ])('gives %s the role %s', (description, role) => {
   expect(identifyMerchant(description).role).toBe(role);
 });

@@ -24,6 +24,11 @@ export const listProviders = once((): readonly Provider[] =>
   ),
 );
 
+const getProvidersById = once(
+  () =>
+    new Map<string | null, Provider>(listProviders().map((provider) => [provider.id, provider])),
+);
+
 export function findProvider(providerId: string | null): Provider | undefined {
-  return listProviders().find(({ id }) => id === providerId);
+  return getProvidersById().get(providerId);
 }

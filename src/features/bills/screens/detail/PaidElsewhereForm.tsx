@@ -8,48 +8,39 @@ import { Button } from '../../../../ui/Button';
 import { AmountField } from '../../../../ui/fields/AmountField';
 import { DateField } from '../../../../ui/fields/DateField';
 import { Block } from '../../../../ui/layout';
-import { Sheet } from '../../../../ui/Sheet';
 import { decidePeriod } from '../../actions/periodActions';
 import type { ResolvedPeriod } from '../../rules/resolveBill';
 import { useBillAction } from '../useBillAction';
 
 const paymentFormSchema = type({ amount: amountInput, paidOn: dateInput });
 
-export function PaidElsewhereSheet({
+export function PaidElsewhereForm({
   period,
-  onClose,
+  onDone,
 }: {
   period: ResolvedPeriod;
-  onClose: () => void;
+  onDone: () => void;
 }) {
   const today = useToday();
   const { control, handleSubmit } = useSchemaForm(paymentFormSchema, {
     amount: formatAmountInput(period.amount),
     paidOn: formatDateInput(period.dueDate < today ? period.dueDate : today),
   });
-  const save = useBillAction(decidePeriod, 'Marked as paid', onClose);
+  const save = useBillAction(decidePeriod, 'Marked as paid', onDone);
   return (
-    <Sheet
-      isOpen
-      title="Paid elsewhere"
-      onClose={onClose}
-      footer={
-        <Button
-          label="Mark as paid"
-          isPending={save.isPending}
-          onPress={handleSubmit((values) => save.run(period, { kind: 'paidElsewhere', ...values }))}
-        />
-      }
-    >
-      <Block>
-        <AmountField
-          control={control}
-          name="amount"
-          label="Amount paid"
-          hint="It is not added to your spending."
-        />
-        <DateField control={control} name="paidOn" label="Paid on" />
-      </Block>
-    </Sheet>
+    <Block>
+      <AmountField
+        control={control}
+        name="amount"
+        label="Amount paid"
+        hint="It is not added to your spending."
+      />
+      <DateField control={control} name="paidOn" label="Paid on" />
+      <Button
+        label="Mark as paid"
+        isPending={save.isPending}
+        onPress={handleSubmit((values) => save.run(period, { kind: 'paidElsewhere', ...values }))}
+      />
+    </Block>
   );
 }
