@@ -31,6 +31,7 @@ describe('the account of a transaction alert', () => {
       [{ ...CARD, digits: null }, CARD],
       { digits: ['4821'], name: 'Axis 4821' },
     ],
+    ['no issuer', [CARD, { ...CARD, issuerId: 'unknown' }], { issuerId: 'axis' }],
     ['no type', [CARD, { ...CARD, type: null }], { type: 'card' }],
     ['the first stated type', [{ ...CARD, type: null }, CARD], { type: 'card' }],
     ['a debit card', [BANK, DEBIT_CARD], { digits: ['7305', '5566'] }],

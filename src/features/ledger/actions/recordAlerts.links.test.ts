@@ -50,6 +50,23 @@ describe('a card payment', () => {
     ]);
   });
 
+  it('pairs with a credit in an unknown wording that shares its reference', async () => {
+    const credit = buildCredit({ merchant: 'IRA MENON', ref: REF });
+
+    expect(await listKinds(buildBankDebit({ ref: REF }), credit)).toEqual([
+      'cardPayment',
+      'cardPayment',
+    ]);
+  });
+
+  it('does not pair with a debit that was reversed', async () => {
+    const reversal = buildCredit({ account: BANK, ref: REF, at: '2026-06-15 10:05' });
+
+    expect(
+      await listKinds(buildBankDebit({ merchant: 'CRED', ref: REF }), reversal, CARD_CREDIT),
+    ).toEqual(['purchase', 'refund', 'cardPayment']);
+  });
+
   it('does not pair across more than 4 days', async () => {
     expect(
       await listKinds(buildBankDebit({ merchant: 'CRED', at: '2026-06-11 10:00' }), CARD_CREDIT),

@@ -5,7 +5,7 @@ import { UserError } from '../../../model/userError';
 import { getRequiredTransaction } from '../queries/getRequiredRecords';
 import { loadEditDraft } from '../queries/loadEditDraft';
 import { deriveTransaction, replaceSources } from '../rules/deriveTransaction';
-import { reconcileCandidate } from '../rules/reconcile/reconcile';
+import { putAndLink, reconcileCandidate } from '../rules/reconcile/reconcile';
 import { applyWithUndo, type LedgerUndo } from './undoChange';
 
 /** "These were two payments": separates one source from the other sources of a transaction. */
@@ -22,7 +22,7 @@ export function splitTransaction(
     const [kept, moved] = sourceId === transactionId ? [chosen, others] : [others, chosen];
 
     const draft = await loadEditDraft(writer, [transaction], [transaction]);
-    draft.putTransaction(replaceSources(transaction, kept, draft));
+    putAndLink(draft, replaceSources(transaction, kept, draft));
     reconcileCandidate(
       draft,
       deriveTransaction({ ...transaction, sources: moved, status: 'saved' }, draft),

@@ -58,7 +58,8 @@ export const CHARGE_WORDINGS: readonly (readonly [ChargeType, RegExp])[] = [
   [
     'other',
     matchLeading(
-      '(?:(?:sms|alerts?|instaalert|imps|neft|rtgs|n?ach|ecs|chq|cheque|book|return|rtn|bounce|atm|wdl|' +
+      'fee on \\w+ (?:transactions?|txns?)|' +
+        '(?:(?:sms|alerts?|instaalert|imps|neft|rtgs|n?ach|ecs|chq|cheque|book|return|rtn|bounce|atm|wdl|' +
         'cash|advance|over ?limit|processing|procng|emi|service|maintenance|annual|consolidated|dcard|' +
         'redemption|rewards?|replacement|rent(?:al)?|transaction|txn|non|min|bal(?:ance)?|[aqm]{2}b|card)\\W*){1,4}' +
         CHARGE,
@@ -105,7 +106,7 @@ export const KIND_WORDINGS: readonly Wording[] = [
     label: 'Converted to EMI',
   },
   {
-    pattern: /\bcash ?back\b|\b(?:rewards?|points?) redemption/i,
+    pattern: /\bcash ?back\b|\b(?:rewards?|points?) redemption|\bpay with points/i,
     kind: 'cashback',
     direction: 'credit',
     label: 'Cashback',

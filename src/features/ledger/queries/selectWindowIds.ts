@@ -3,7 +3,7 @@ import { uniq } from 'es-toolkit';
 import type { Reader } from '../../../db/reader';
 import { addDays, type IsoDate } from '../../../model/dates';
 import type { Direction, Transaction, TransactionSource } from '../../../model/records/transaction';
-import { REFUND_WINDOW_DAYS } from '../rules/reconcile/linkRefund';
+import { REFUND_WINDOW_DAYS } from '../rules/reconcile/findRefundedDebit';
 import { listMatchingAmounts } from '../rules/reconcile/postedAmounts';
 import { NEARBY_DAYS } from '../rules/reconcile/transactionIndex';
 

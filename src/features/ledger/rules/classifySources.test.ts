@@ -29,6 +29,7 @@ describe('a card debit', () => {
     ['Interest Amount Amortization - <2/9>CROMA', 'emiInterest'],
     ['Cash Advance Fee', 'other'],
     ['Overlimit Fee', 'other'],
+    ['Fee on Utility Transaction', 'other'],
   ])('%s is a fee of type %s', (description, chargeType) => {
     expect(classifyRow(description, 'debit', true)).toMatchObject({ kind: 'fee', chargeType });
   });
@@ -55,6 +56,8 @@ it.each([
   ['NETBANKING TRANSFER (Ref# 0000000111222333)', { kind: 'cardPayment' }],
   ['10% Swiggy Cashback', { kind: 'cashback' }],
   ['AGGREGATOR-EMI-OFFUSCREDIT', { kind: 'emiPrincipal' }],
+  ['Pay with Points Credit', { kind: 'cashback' }],
+  ['NETFLIX AUTOPAY', { kind: 'refund', merchant: 'Netflix' }],
   ['MYNTRA BANGALORE', { kind: 'refund', merchant: 'Myntra' }],
   ['REFUND MYNTRA', { kind: 'refund', merchant: 'Myntra' }],
 ])('classifies the card credit %s', (description, expected) => {

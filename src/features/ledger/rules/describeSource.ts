@@ -8,6 +8,8 @@ import type {
   TransactionKind,
 } from '../../../model/records/transaction';
 import { identifyMerchant } from '../../merchants/rules/identifyMerchant';
+import { isKnownMerchant } from '../../merchants/rules/knownMerchants';
+import type { Merchant } from '../../merchants/rules/merchant';
 import { ATM_WORDING, CHARGE_LABELS, CHARGE_WORDINGS, KIND_WORDINGS } from '../data/wordings';
 import { isSpendKind } from './spend';
 
@@ -41,11 +43,19 @@ function findChargeType({ description, chargeType, kind }: StatedWording): Charg
   return wording?.[0] ?? (kind === 'fee' ? 'other' : null);
 }
 
-function findKindWording(description: string, side: Side) {
-  return KIND_WORDINGS.find(
+export function isKnownShop({ key, category }: Merchant): boolean {
+  return category !== null && isKnownMerchant(key);
+}
+
+function findKindWording(description: string, side: Side, merchant: Merchant) {
+  const wording = KIND_WORDINGS.find(
     ({ pattern, direction = side.direction, isCard = side.isCard }) =>
       direction === side.direction && isCard === side.isCard && pattern.test(description),
   );
+  // A credit from "NETFLIX AUTOPAY" is the shop's refund.
+  const isShopWording =
+    wording?.kind === 'cardPayment' && merchant.role === null && isKnownShop(merchant);
+  return isShopWording ? undefined : wording;
 }
 
 /** Reads the kind, the charge and the other party from the wording of a source. */
@@ -64,12 +74,11 @@ export function describeSource(source: StatedWording, side: Side): SourceDescrip
     return { ...unnamed, merchant: 'ATM withdrawal', kind: null, category: 'cash', channel: 'atm' };
   }
 
-  const wording = findKindWording(description, side);
+  const merchant = identifyMerchant(description);
+  const wording = findKindWording(description, side, merchant);
   // An alert words a SIP like any other debit, so its `purchase` establishes nothing.
   const kind = (source.kind === 'purchase' ? null : source.kind) ?? wording?.kind ?? null;
   if (wording?.label && wording.kind === kind) return { ...unnamed, merchant: wording.label, kind };
-
-  const merchant = identifyMerchant(description);
   return {
     description,
     merchant: merchant.name,

@@ -7,10 +7,10 @@ import { isOpenLeg, listCounterpartyDigits, rateLegs, type Leg } from './rateLeg
 
 const LEG_WINDOW_DAYS = 4;
 
-function isReversed(draft: LedgerDraft, { id, amount, date }: Transaction): boolean {
+function isReversed(draft: LedgerDraft, { id, amount }: Transaction): boolean {
   return draft
-    .listNearby('credit', [amount ?? 'foreign'], date)
-    .some(({ linkedId }) => linkedId === id);
+    .listLinkedTo(id)
+    .some((reversal) => reversal.amount === amount && reversal.direction === 'credit');
 }
 
 function listOtherLegs(draft: LedgerDraft, leg: Leg) {
@@ -20,6 +20,7 @@ function listOtherLegs(draft: LedgerDraft, leg: Leg) {
     .filter(
       (other) =>
         other.amount === amount &&
+        other.accountId !== leg.account.id &&
         isOpenLeg(other) &&
         isWithinDays(other.date, date, LEG_WINDOW_DAYS),
     );
@@ -43,7 +44,7 @@ function markNamedTransfer(draft: LedgerDraft, { transaction, account }: Leg): v
   const named = draft.accounts.find(
     (other) => other !== account && digits?.length === 4 && other.digits.includes(digits),
   );
-  if (!named) return;
+  if (!named || transaction.kind === 'refund') return;
   const kind = getTransferKind(transaction.direction === 'debit' ? named : account);
   draft.putTransaction(applyUnlessEdited(transaction, { kind }));
 }
@@ -64,7 +65,9 @@ export function linkLegs(draft: LedgerDraft, transaction: Transaction): void {
 
   const certain = otherLegs.filter(({ rating }) => rating === 'certain');
   const match =
-    certain.find((other) => hasSharedReference(other.transaction, transaction)) ?? certain[0];
+    certain.find((other) => hasSharedReference(other.transaction, transaction)) ??
+    certain.find((other) => other.transaction.kind === other.kind) ??
+    certain[0];
   if (match) {
     for (const { suggestedLinkId } of [transaction, match.transaction]) {
       const suggested = draft.findTransaction(suggestedLinkId);

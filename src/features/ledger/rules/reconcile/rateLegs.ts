@@ -54,7 +54,6 @@ function isUnrecognizedPayment(
 
 /** Whether a debit and a credit of one amount are one movement between the user's accounts. */
 export function rateLegs(debit: Leg, credit: Leg): 'certain' | 'possible' | null {
-  if (debit.account.id === credit.account.id) return null;
   if (credit.transaction.kind === 'refund')
     return isUnrecognizedPayment(debit, credit) ? 'certain' : null;
   if (hasSharedReference(debit.transaction, credit.transaction)) return 'certain';
