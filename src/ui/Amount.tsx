@@ -4,9 +4,6 @@ import { formatRupees, formatWholeRupees, type Paise } from '../model/money';
 import { Text } from './Text';
 import type { TextVariant, Tone } from './theme/tokens';
 
-// At this scale ₹99,99,99,999 in the figure variant still fits one line of a 360-point screen.
-const MAX_FIGURE_FONT_SCALE = 1.2;
-
 interface AmountProps {
   value: Paise;
   variant?: TextVariant;
@@ -21,12 +18,7 @@ interface AmountProps {
 export function Amount({ value, variant = 'heading', tone, isRounded, isCredit }: AmountProps) {
   const text = isRounded ? formatWholeRupees(value) : formatRupees(value);
   return (
-    <Text
-      variant={variant}
-      tone={tone ?? (isCredit ? 'moneyIn' : 'ink')}
-      maxFontSizeMultiplier={variant === 'figure' ? MAX_FIGURE_FONT_SCALE : undefined}
-      style={styles.amount}
-    >
+    <Text variant={variant} tone={tone ?? (isCredit ? 'moneyIn' : 'ink')} style={styles.amount}>
       {isCredit && value > 0 ? `+${text}` : text}
     </Text>
   );

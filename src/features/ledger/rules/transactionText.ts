@@ -30,10 +30,10 @@ export const STATUS_LABELS: Record<Transaction['status'], string> = {
 
 /** Spend is classified by its category, and everything else by its kind. */
 export function describeTransaction(transaction: Transaction, { accounts, categories }: Lookups) {
-  const { kind, merchant } = transaction;
+  const { kind, merchant, direction } = transaction;
   const category = categories.find(({ id }) => id === transaction.category);
   return {
-    title: merchant || KIND_LABELS[kind].name,
+    title: merchant || (direction === 'credit' ? 'Money received' : 'Payment'),
     classification: category && isSpendKind(kind) ? category : KIND_LABELS[kind],
     accountName: accounts.find(({ id }) => id === transaction.accountId)?.name ?? '',
   };

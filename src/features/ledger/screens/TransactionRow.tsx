@@ -41,6 +41,8 @@ export function TransactionRow({
 }: TransactionRowProps) {
   const { title, classification, accountName } = describeTransaction(transaction, lookups);
   const { status } = transaction;
+  const defaultCaption =
+    transaction.kind === 'refund' ? `${classification.name} refund` : classification.name;
   const isSelectable = isChecked !== undefined;
   const checkboxIcon = isChecked ? 'checkbox-marked' : 'checkbox-blank-outline';
   return (
@@ -52,7 +54,7 @@ export function TransactionRow({
       icon={isSelectable ? checkboxIcon : classification.icon}
       iconTone={isChecked ? 'accent' : 'ink'}
       title={title}
-      subtitle={`${caption ?? classification.name} · ${accountName}`}
+      subtitle={`${caption ?? defaultCaption} · ${accountName}`}
       trailing={
         <>
           <Text variant="heading" tone={getAmountTone(transaction)} style={styles.amount}>

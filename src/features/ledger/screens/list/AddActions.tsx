@@ -21,7 +21,7 @@ export function AddActions() {
   return (
     <>
       <IconButton
-        icon="tray-arrow-down"
+        icon="file-import-outline"
         label="Paste or import"
         onPress={() => setIsSheetOpen(true)}
       />

@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit';
 import { useDatabaseQuery } from '../../../../hooks/useDatabaseQuery';
 import { formatDate, formatMonth } from '../../../../model/dateFormats';
 import { getMonth, getMonthRange, type DateRange } from '../../../../model/dates';
-import { formatRupees } from '../../../../model/money';
+import { formatWholeRupees } from '../../../../model/money';
 import { formatQuantity } from '../../../../model/text';
 import { Block, Inline } from '../../../../ui/layout';
 import { Text } from '../../../../ui/Text';
@@ -21,6 +21,7 @@ function describePeriod(range: DateRange): string {
 export function FilterTotal({ filter }: { filter: TransactionFilter }) {
   const { data: total } = useDatabaseQuery(getTransactionTotal, filter);
   if (!total?.count) return null;
+  const hasSpend = total.spend !== 0 && filter.status !== 'discarded';
   const countText = formatQuantity(total.count, 'transaction');
   const unconvertedText = describeUnconverted(total.unconverted);
   return (
@@ -29,7 +30,7 @@ export function FilterTotal({ filter }: { filter: TransactionFilter }) {
         <Text variant="detail" tone="muted">
           {filter.dateRange ? `${countText} ${describePeriod(filter.dateRange)}` : countText}
         </Text>
-        <Text variant="label">{formatRupees(total.spend)} spent</Text>
+        {hasSpend ? <Text variant="label">{formatWholeRupees(total.spend)} spent</Text> : null}
       </Inline>
       {unconvertedText ? (
         <Text variant="detail" tone="muted">

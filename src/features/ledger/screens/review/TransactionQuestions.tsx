@@ -50,9 +50,9 @@ export function TransactionQuestions({ transactionId, lookups }: TransactionQues
       title={
         suggestion.kind === 'cardPayment'
           ? 'Was this a card payment?'
-          : 'Was this a transfer between your accounts?'
+          : 'Was this your own transfer?'
       }
-      message={`${formatKnownAmount(otherLeg)} ${movement} ${accountName} on ${formatDayAndMonth(otherLeg.date)}. If it is the same money, it will not count as spend.`}
+      message={`${formatKnownAmount(otherLeg)} ${movement} ${accountName} on ${formatDayAndMonth(otherLeg.date)}. If so, it is not spend.`}
       actions={[
         { label: 'No', onPress: () => answer.run({ transactionId, isAccepted: false }) },
         { label: 'Yes', onPress: () => answer.run({ transactionId, isAccepted: true }) },
