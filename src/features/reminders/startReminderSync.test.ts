@@ -9,8 +9,9 @@ import { startReminderSync, SYNC_DELAY_MS } from './startReminderSync';
 async function startSyncedApp() {
   const app = await createTestApp();
   const source = vi.fn(async () => []);
+  const onError = vi.fn();
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
-  const stopSync = startReminderSync(app.context, [source]);
+  const stopSync = startReminderSync(app.context, [source], onError);
   onTestFinished(() => {
     stopSync();
     vi.useRealTimers();
@@ -21,7 +22,7 @@ async function startSyncedApp() {
       writer.insertRecords('transactions', [buildTransaction()]),
     );
   }
-  return { app, source, commitTransaction };
+  return { app, source, onError, commitTransaction };
 }
 
 it('syncs once for a run of commits', async () => {
@@ -45,4 +46,12 @@ it('runs a pending sync when the app goes to the background', async () => {
   app.phone.sendAppToBackground();
   await vi.advanceTimersByTimeAsync(0);
   expect(source).toHaveBeenCalledTimes(2);
+});
+
+it('reports a sync that fails', async () => {
+  const { source, onError, commitTransaction } = await startSyncedApp();
+  source.mockRejectedValue(new Error('query failed'));
+  await commitTransaction();
+  await vi.advanceTimersByTimeAsync(SYNC_DELAY_MS);
+  expect(onError).toHaveBeenCalledOnce();
 });

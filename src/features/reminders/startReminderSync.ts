@@ -1,4 +1,4 @@
-import { debounce, noop } from 'es-toolkit';
+import { debounce } from 'es-toolkit';
 
 import type { AppContext } from '../../db/appContext';
 import type { CollectionName } from '../../db/collections';
@@ -13,10 +13,14 @@ const IRRELEVANT_COLLECTIONS: readonly CollectionName[] = ['settings', 'merchant
 export function startReminderSync(
   context: AppContext,
   sources: readonly ReminderSource[],
+  onError: () => void,
 ): () => void {
-  // A sync fails when the database closes during it. The next commit or launch repeats it.
+  let isStopped = false;
   const requestSync = debounce(() => {
-    syncReminders(context, sources).catch(noop);
+    syncReminders(context, sources).catch(() => {
+      // After a stop, the cause is the database closing during the sync.
+      if (!isStopped) onError();
+    });
   }, SYNC_DELAY_MS);
   const unsubscribeFromCommits = context.database.subscribeToCommits((collections) => {
     if ([...collections].some((name) => !IRRELEVANT_COLLECTIONS.includes(name))) requestSync();
@@ -28,6 +32,7 @@ export function startReminderSync(
   });
   requestSync();
   return () => {
+    isStopped = true;
     requestSync.cancel();
     unsubscribeFromCommits();
     unsubscribeFromVisibility();

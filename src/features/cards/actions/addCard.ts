@@ -10,6 +10,7 @@ import { createAccount } from '../../ledger/rules/createAccount';
 import type { NewCard } from '../rules/cardInputs';
 import { createUserStatement } from '../rules/createUserStatement';
 import { getPreviousStatementDate } from '../rules/statementDates';
+import { writeStatementMark } from './markStatement';
 import { updateCard } from './updateCard';
 
 /** Adding a deleted card again restores its account, and with it its transactions. */
@@ -35,8 +36,8 @@ export function addCard({ database, device }: AppContext, newCard: NewCard): Pro
     const draft = await loadLedgerDraft(writer, []);
     draft.putAccount(account);
     await applyChanges(writer, draft.getChanges());
-    const paidStatementDates = isLastBillPaid ? [statementDate] : [];
-    await updateCard(writer, account.id, { ...terms, paidStatementDates });
+    await updateCard(writer, account.id, terms);
+    await writeStatementMark(writer, { cardId: account.id, statementDate, isPaid: isLastBillPaid });
     if (!isLastBillPaid) {
       const notice = createUserStatement({
         cardId: account.id,

@@ -14,6 +14,8 @@ import {
 export const UNLISTED_ISSUER = 'unlisted';
 const STATEMENT_DAY_RANGE = { min: 1, max: 31 };
 
+export const statementDayInput = createIntegerInput(STATEMENT_DAY_RANGE);
+
 const limitInput = optionalAmountInput.narrow(
   (limit, context) => limit !== 0 || context.reject({ message: 'Enter a limit above ₹0' }),
 );
@@ -31,7 +33,7 @@ export const newCardInput = type({
   digits: createTextInput().narrow(
     (text, context) => /^\d{4}$/.test(text) || context.reject({ message: 'Enter four digits' }),
   ),
-  statementDay: createIntegerInput(STATEMENT_DAY_RANGE),
+  statementDay: statementDayInput,
   ...billingFields,
   lastBillStatus: createTextInput({ requiredMessage: 'Choose one' }).to("'paid' | 'unpaid'"),
   lastBillTotal: optionalAmountInput,

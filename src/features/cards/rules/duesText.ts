@@ -49,6 +49,6 @@ export function explainDues(dues: CardDues, graceDays: number): string {
   const graceEnd = formatDayAndMonth(addDays(dueStatement.dueDate, graceDays));
   return compact([
     explainAmount(dueStatement, payableStatement),
-    status === 'pastDue' && `Pay by ${graceEnd} to avoid a late fee.`,
+    status === 'pastDue' && `Interest may apply now. Pay by ${graceEnd} to avoid a late fee.`,
   ]).join(' ');
 }

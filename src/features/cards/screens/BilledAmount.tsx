@@ -1,5 +1,4 @@
 import { Amount } from '../../../ui/Amount';
-import { Inline } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import type { CardDues } from '../rules/dues';
 
@@ -16,13 +15,13 @@ export function BilledAmount({ dues }: { dues: CardDues }) {
     );
   }
   return (
-    <Inline gap="xs">
+    <>
       {isEstimate ? (
         <Text variant="detail" tone="muted">
           about
         </Text>
       ) : null}
       <Amount value={remainingAmount} isRounded={isEstimate} />
-    </Inline>
+    </>
   );
 }

@@ -2,10 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppNavigation } from '../../../hooks/navigation';
 import { Button } from '../../../ui/Button';
-import { Divider } from '../../../ui/layout';
+import { Divider, Inline } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
 import { Touchable } from '../../../ui/Touchable';
+import { findCatalogueEntry } from '../../rewards/rules/catalogue';
 import type { CardSummary } from '../queries/listCardSummaries';
 import { needsProduct } from '../rules/resolveCard';
 import { BilledAmount } from './BilledAmount';
@@ -15,6 +16,7 @@ import { DueStatusLine } from './DueStatusLine';
 export function CardRow({ card }: { card: CardSummary }) {
   const navigation = useAppNavigation();
   const { name } = card.account;
+  const productName = findCatalogueEntry(card.catalogueId)?.name;
   const openDetail = () => navigation.navigate('CardDetail', { cardId: card.id });
   const openCatalogue = () => navigation.navigate('CardCatalogue', { cardId: card.id });
   return (
@@ -22,10 +24,19 @@ export function CardRow({ card }: { card: CardSummary }) {
       <Divider />
       <Touchable onPress={openDetail} style={styles.body}>
         <View style={styles.heading}>
-          <Text variant="heading" numberOfLines={2} style={styles.name}>
-            {name}
-          </Text>
-          <BilledAmount dues={card.dues} />
+          <View style={styles.name}>
+            <Text variant="heading" numberOfLines={2}>
+              {name}
+            </Text>
+            {productName ? (
+              <Text variant="detail" tone="muted">
+                {productName}
+              </Text>
+            ) : null}
+          </View>
+          <Inline gap="xs">
+            <BilledAmount dues={card.dues} />
+          </Inline>
         </View>
         <DueStatusLine card={card} />
         <CardMeters card={card} />
@@ -47,7 +58,7 @@ export function CardRow({ card }: { card: CardSummary }) {
 
 const styles = StyleSheet.create({
   body: { gap: SPACING.sm, padding: SPACING.lg },
-  heading: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   name: { flex: 1 },
   setup: { alignItems: 'flex-start', marginTop: -SPACING.md, paddingHorizontal: SPACING.xs },
 });

@@ -38,7 +38,7 @@ function CardList({ cards }: { cards: readonly CardSummary[] }) {
           <Button
             isExpanded
             variant="secondary"
-            icon="star-outline"
+            icon="credit-card-check-outline"
             label="Best card"
             onPress={() => navigation.navigate('BestCard')}
           />

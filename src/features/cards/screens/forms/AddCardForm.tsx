@@ -1,5 +1,3 @@
-import { useWatch } from 'react-hook-form';
-
 import { useAppNavigation } from '../../../../hooks/navigation';
 import { useAction } from '../../../../hooks/useAction';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
@@ -7,7 +5,6 @@ import { useUnsavedChangesGuard } from '../../../../hooks/useUnsavedChangesGuard
 import { listIssuers } from '../../../../model/issuers';
 import { Button } from '../../../../ui/Button';
 import { AmountField } from '../../../../ui/fields/AmountField';
-import { ChoiceField } from '../../../../ui/fields/ChoiceField';
 import { NumberField } from '../../../../ui/fields/NumberField';
 import { SelectField } from '../../../../ui/fields/SelectField';
 import { Block } from '../../../../ui/layout';
@@ -18,6 +15,7 @@ import { newCardInput, UNLISTED_ISSUER } from '../../rules/cardInputs';
 import { DEFAULT_DUE_OFFSET_DAYS } from '../../rules/inferCycle';
 import { DEFAULT_GRACE_DAYS } from '../../rules/resolveCard';
 import { FIELDS } from './cardFields';
+import { LastBillFields } from './LastBillFields';
 
 // Their cards come from SBI Card and BOBCARD, whose alerts would not match the bank's id.
 const BANKS_WITH_CARD_SUBSIDIARY = ['sbi', 'bob'];
@@ -27,11 +25,6 @@ const ISSUER_OPTIONS = [
     .filter(({ id, kind }) => kind !== 'wallet' && !BANKS_WITH_CARD_SUBSIDIARY.includes(id))
     .map(({ id, name }) => ({ value: id, label: name })),
   { value: UNLISTED_ISSUER, label: 'Another bank' },
-];
-
-const LAST_BILL_OPTIONS = [
-  { value: 'paid', label: 'Paid' },
-  { value: 'unpaid', label: 'Not yet' },
 ];
 
 export function AddCardForm() {
@@ -46,7 +39,6 @@ export function AddCardForm() {
     lastBillStatus: '',
     lastBillTotal: '',
   });
-  const isLastBillUnpaid = useWatch({ control, name: 'lastBillStatus' }) === 'unpaid';
   const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
   const save = useAction(addCard, {
     onSuccess(cardId) {
@@ -67,20 +59,7 @@ export function AddCardForm() {
         <SelectField control={control} name="issuerId" label="Bank" options={ISSUER_OPTIONS} />
         <NumberField control={control} name="digits" label="Last four digits" maxLength={4} />
         <NumberField control={control} {...FIELDS.statementDay} />
-        <ChoiceField
-          control={control}
-          name="lastBillStatus"
-          label="Is the last bill paid?"
-          options={LAST_BILL_OPTIONS}
-        />
-        {isLastBillUnpaid || formState.errors.lastBillTotal ? (
-          <AmountField
-            control={control}
-            name="lastBillTotal"
-            label="Amount of that bill"
-            hint="Optional"
-          />
-        ) : null}
+        <LastBillFields control={control} />
         <NumberField control={control} {...FIELDS.dueOffsetDays} />
         <NumberField control={control} {...FIELDS.graceDays} />
         <AmountField control={control} {...FIELDS.limit} />
