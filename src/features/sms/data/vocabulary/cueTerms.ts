@@ -26,6 +26,7 @@ export const CUE_TERMS: readonly Term[] = [
       'for|under|in processing|process|progress|clearing|collection|approval',
       'being processed',
       'did you',
+      'valid for',
       'to|please|pls|kindly confirm|verify',
     ],
   },
@@ -117,7 +118,7 @@ export const CUE_TERMS: readonly Term[] = [
     // Each opens a warning or an instruction, which says nothing about what happened.
     tag: 'advice',
     phrases: [
-      'if|incase|ignore|never|beware|helpline|tollfree|fwd',
+      'if|incase|ignore|never|beware|helpline|tollfree|fwd|fraud',
       'in case',
       'do not share|disclose',
       "don't|dont share|disclose",
@@ -133,7 +134,8 @@ export const CUE_TERMS: readonly Term[] = [
     tag: 'advice',
     purpose: 'dispute',
     phrases: [
-      'to|for? dispute|disputes|fraud',
+      'to|for? dispute|disputes',
+      'report fraud',
       "if? not|wasn't you|u|yours",
       'if|txn|trxn|transaction? not done|made|initiated|authorised|authorized|performed by',
       'not your txn|trxn|transaction|spend',

@@ -1,6 +1,16 @@
-import { TagSet, type Token } from './tokens/token';
+import { BREAKS, PREPOSITIONS, TagSet, type Token } from './tokens/token';
 
 const CODE_FILLERS = new TagSet('comma', 'lineBreak', 'filler', 'numberLabel');
+const CODE_NAME_MODIFIERS = new TagSet(
+  'your',
+  'filler',
+  'word',
+  'issuer',
+  'account',
+  'channel',
+  'noun',
+  'topic',
+);
 const LABEL_FILLERS = new TagSet('auxiliary', 'numberLabel');
 /** A number after one of these is an account, a figure, a reference or a phone number. */
 const NUMBER_LABELS = new TagSet(
@@ -14,7 +24,6 @@ const NUMBER_LABELS = new TagSet(
 );
 const MIN_CODE_LENGTH = 4;
 const MAX_CODE_LENGTH = 8;
-const MAX_CODE_NAME_TOKENS = 8;
 
 function hasCodeShape({ tag, text, next }: Token): boolean {
   if (tag !== 'number' && tag !== 'identifier') return false;
@@ -23,36 +32,26 @@ function hasCodeShape({ tag, text, next }: Token): boolean {
   return text.length <= MAX_CODE_LENGTH && !/[.,]/.test(text);
 }
 
-/** The first code word, warning or completed verb. It shows what the text is about. */
-function findTopic(start: Token, maxTokenCount: number): Token {
-  let token = start;
-  for (let count = 0; count < maxTokenCount && !token.isBoundary; count++) {
-    const { tag } = token;
-    if (tag === 'code' || tag === 'advice' || tag === 'verb' || tag === 'success') break;
-    token = token.next;
-  }
-  return token;
-}
-
 /** "123456 is your Acme Bank OTP" */
-function precedesCodeName({ next, sentence }: Token): boolean {
-  const name =
-    next.text === 'is' || next.text === 'as' ? findTopic(next, MAX_CODE_NAME_TOKENS) : next;
-  return name.tag === 'code' && name.sentence === sentence;
+function precedesCodeName({ next }: Token): boolean {
+  const isSubject = next.text === 'is' || next.text === 'as';
+  return (isSubject ? CODE_NAME_MODIFIERS.skipAfter(next) : next).tag === 'code';
 }
 
-interface CodeContext {
-  isMessageAboutCode: boolean;
-  /** The number of the last sentence so far that names a code. */
-  codeSentence: number;
+/** "Code" and "PIN" alone may be an approval code or a postal code. */
+function isSpecificCodeName({ tag, text, previous }: Token): boolean {
+  const isPayee = previous.tag === 'at' || previous.tag === 'to';
+  return tag === 'code' && text !== 'code' && text !== 'pin' && !isPayee;
 }
 
-function isCode(token: Token, { isMessageAboutCode, codeSentence }: CodeContext): boolean {
+/** `codeName` is the latest code word before `token` that is not part of a warning. */
+function isCode(token: Token, codeName: Token | null): boolean {
   const previous = CODE_FILLERS.skipBefore(token);
   const isLabelled = NUMBER_LABELS.has(LABEL_FILLERS.skipBefore(token));
+  const followsSpecificName = codeName !== null && isSpecificCodeName(codeName);
   // In "OTP for your card is 123456", the number is not the card's.
-  if (previous.text === 'is' && token.sentence === codeSentence)
-    return isMessageAboutCode || !isLabelled;
+  if (previous.text === 'is' && token.sentence === codeName?.sentence)
+    return followsSpecificName || !isLabelled;
   if (isLabelled) return false;
   // "CODE:AB1234" is the approval code of a real payment.
   if (previous.tag === 'code') return token.tag === 'number' || previous.text !== 'code';
@@ -60,18 +59,24 @@ function isCode(token: Token, { isMessageAboutCode, codeSentence }: CodeContext)
 
   // A code need not be called one: "Enter 123456 to pay", "123456 is for your payment".
   const isInstruction = previous.text === 'use' || previous.text === 'enter';
-  const opensMessage = previous.isBoundary && ['is', 'use', 'enter'].includes(token.next.text);
-  return token.tag === 'number' && (isInstruction || opensMessage || isMessageAboutCode);
+  const opensClause =
+    BREAKS.has(token.previous) && ['is', 'use', 'enter'].includes(token.next.text);
+  // A number after a preposition is a phone number: "Keep your OTP safe. SMS STOP to 56767".
+  const isFreeNumber = followsSpecificName && !PREPOSITIONS.has(previous);
+  return token.tag === 'number' && (isFreeNumber || isInstruction || opensClause);
 }
 
 /** Whether the message carries a one-time code. One that only mentions codes does not. */
 export function deliversCode(first: Token): boolean {
-  const topic = findTopic(first, Infinity);
-  const isMessageAboutCode = topic.tag === 'code' && topic.text !== 'code' && topic.text !== 'pin';
-  const context = { isMessageAboutCode, codeSentence: -1 };
+  let codeName: Token | null = null;
+  let isWarning = false;
   for (let token = first; !token.isBoundary; token = token.next) {
-    if (token.tag === 'code') context.codeSentence = token.sentence;
-    else if (hasCodeShape(token) && isCode(token, context)) return true;
+    const { tag } = token;
+    if (tag === 'advice') isWarning = true;
+    else if (tag === 'stop' || tag === 'lineBreak') isWarning = false;
+    // "Never share it, your OTP is 123456"
+    else if (tag === 'code' && (!isWarning || token.next.text === 'is')) codeName = token;
+    else if (hasCodeShape(token) && isCode(token, codeName)) return true;
   }
   return false;
 }

@@ -32,6 +32,15 @@ const KEYWORDS = new TagSet(
   'not',
 );
 
+/** A longer line is a sentence. A shorter one is a field, such as "To Acme". */
+const MAX_FIELD_LINE_LENGTH = 52;
+
+function endsSentence(text: string, { tag, start, previous }: Token): boolean {
+  if (tag === 'stop') return previous.tag !== 'at';
+  if (tag !== 'lineBreak' || start <= MAX_FIELD_LINE_LENGTH) return false;
+  return !/[\n~|]/.test(text.slice(start - MAX_FIELD_LINE_LENGTH, start));
+}
+
 export function parseMessage(
   tokenized: TokenizedText,
   source: Source,
@@ -50,12 +59,12 @@ export function parseMessage(
   const keywords: Token[] = [];
   let sentence = 0;
   for (let token = first; !token.isBoundary; token = token.next) {
-    // Numbered again, because a full stop within a name no longer ends a sentence.
+    // Numbered again, now that names have claimed their full stops.
     token.sentence = sentence;
-    if (token.tag === 'stop' && token.previous.tag !== 'at') sentence++;
+    if (endsSentence(text, token)) sentence++;
     else if (token.tag === 'date') dates.push(token);
     else if (token.tag === 'time') times.push(token);
-    else if (KEYWORDS.has(token)) keywords.push(token);
+    else if (token.tag !== 'word' && KEYWORDS.has(token)) keywords.push(token);
   }
   return {
     text,

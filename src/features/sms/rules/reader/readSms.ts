@@ -9,7 +9,7 @@ import { deliversCode } from './deliversCode';
 import { identifySource } from './identifySource';
 import { findMovement, listCompletedVerbs, type Movement } from './movement/findMovement';
 import { findObjection } from './movement/findObjection';
-import { hasEvidence, mayBeTransaction } from './movement/hasEvidence';
+import { contradictsObjection, hasEvidence, mayBeTransaction } from './movement/hasEvidence';
 import { parseMessage, type ParsedMessage } from './parseMessage';
 import { ignoreMessage, UNCLEAR, type Reading } from './reading';
 import { hasTag } from './tokens/token';
@@ -41,6 +41,7 @@ function readMovement(message: ParsedMessage, movement: Movement): Reading {
   if (objection === null && hasEvidence(message, movement))
     return readTransaction(message, movement);
   if (objection === 'oneTimeCode') return ignoreMessage(objection);
+  if (objection !== null && contradictsObjection(message, movement, objection)) return UNCLEAR;
 
   const notice =
     readStatement(message) ??

@@ -2,7 +2,8 @@ import type { TransactionAlert } from '../../../../../model/alert';
 import type { TransactionKind } from '../../../../../model/records/transaction';
 import type { Movement } from '../movement/findMovement';
 import type { ParsedMessage } from '../parseMessage';
-import { parsePastDate, parseTime } from '../spans/dates';
+import { parsePastDate } from '../spans/dates';
+import { parseTime } from '../spans/parseTime';
 import type { Token } from '../tokens/token';
 
 function refersToPurchase({ tag, text, meaning }: Token): boolean {

@@ -38,7 +38,7 @@ function findUnlabelledTotal({
   const words = keywords.filter((token) => token.sentence === sentence);
   const isOther = words.some(
     (token) =>
-      ['mandate', 'conversion', 'failure'].includes(token.tag) ||
+      ['mandate', 'conversion', 'failure', 'setup'].includes(token.tag) ||
       (token.start < start && isOtherSubject(token)),
   );
   if (isOther) return undefined;
@@ -51,7 +51,15 @@ function findUnlabelledTotal({
     previous.text === 'pay' &&
     (accounts.some(({ introducer }) => introducer === 'towards') ||
       findFigure(figures, 'minimum') !== undefined);
-  return !isAutopay && (hasMinimumDue || isDemand || hasTag(keywords, 'due')) ? figure : undefined;
+  const isCalledDue = keywords.some(
+    (token) => token.tag === 'due' && token.sentence <= sentence + 1,
+  );
+  const isAtMerchant = parties.some(
+    ({ role, first }) => role === 'at' && first.sentence === sentence,
+  );
+  return !isAutopay && !isAtMerchant && (hasMinimumDue || isDemand || isCalledDue)
+    ? figure
+    : undefined;
 }
 
 function statesOnlyDueDate({ figures, keywords, dates }: ParsedMessage): boolean {

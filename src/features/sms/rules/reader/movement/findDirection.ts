@@ -1,6 +1,7 @@
 import type { Direction } from '../../../../../model/records/transaction';
 import type { ParsedMessage } from '../parseMessage';
 import { isCard } from '../spans/accounts';
+import { hasTag } from '../tokens/token';
 import { hasParty, listAmountNouns, type Movement } from './findMovement';
 
 /** The direction of the accounts called "your", when they agree. */
@@ -84,7 +85,10 @@ function findTransferDirection(movement: Movement): Direction | null {
   const hasDestination = accounts.some(({ direction }) => direction === 'credit');
   if (holderDirection === 'credit' || (hasDestination && hasParty(movement, 'from', 'by')))
     return 'credit';
-  if (isUnnamedCardPayment(movement)) return settlesCardBill(movement) ? 'credit' : null;
+  if (isUnnamedCardPayment(movement)) {
+    // An automatic payment "for your card" may be a subscription charged to it.
+    return settlesCardBill(movement) && !hasTag(movement.keywords, 'mandate') ? 'credit' : null;
+  }
 
   const isSpend =
     hasParty(movement, 'for', 'on', 'label') ||

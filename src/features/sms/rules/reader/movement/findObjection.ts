@@ -2,7 +2,8 @@ import type { ParsedMessage } from '../parseMessage';
 import type { IgnoredReason } from '../reading';
 import { hasTag, TagSet, type Tag, type Token } from '../tokens/token';
 import type { Movement } from './findMovement';
-import { hasAdvice } from './hasEvidence';
+import { hasAdvice, hasBalance } from './details';
+import { isFailure } from './isFailure';
 
 const REASONS = new Map<Tag, IgnoredReason>([
   ['not', 'failed'],
@@ -40,40 +41,9 @@ const CUES_AFTER_GENERAL_VERB = new TagSet(
   'request',
   'summary',
 );
-const CUES_IN_LATER_SENTENCES = new TagSet(
-  'future',
-  'pending',
-  'due',
-  'request',
-  'hold',
-  'conversion',
-);
+const CUES_AFTER_POSTING = new TagSet('pending', 'hold');
+const CUES_AFTER_NOUN = new TagSet('future', 'pending', 'due', 'request', 'hold', 'conversion');
 const CLAUSE_ENDS = new TagSet('stop', 'lineBreak', 'comma', 'and', 'figureLabel');
-
-/** The payer's own remark ends a narration: "UPI/Asha/cancelled ticket". */
-function isRemark({ parties }: ParsedMessage, token: Token): boolean {
-  return (
-    token.previous.tag !== 'auxiliary' &&
-    parties.some(
-      ({ role, last }) =>
-        role === 'narration' && last.sentence === token.sentence && last.end < token.start,
-    )
-  );
-}
-
-/** A failed payment moves no money, but its refund does, and so does the fee for it. */
-function isFailure(message: ParsedMessage, { verbs, keywords }: Movement): boolean {
-  const failure = message.keywords.find(({ tag }) => tag === 'failure');
-  if (failure === undefined) return false;
-  if (verbs[0]?.tag !== 'verb') return true;
-  if (verbs.some(({ meaning }) => meaning.kind === 'refund') || isRemark(message, failure))
-    return false;
-
-  const credit = verbs.find(({ meaning }) => meaning.direction === 'credit');
-  if (credit === undefined) return !keywords.some(({ meaning }) => meaning.chargeType);
-  // "The cheque deposited on Monday was returned."
-  return failure.start > credit.start && failure.previous.tag === 'auxiliary';
-}
 
 /** In "payment of Rs 500 towards your statement received", the statement is not the subject. */
 function isPurpose(cue: Token, { amount }: Movement): boolean {
@@ -99,8 +69,12 @@ function findVerbCue(movement: Movement, verb: Token): Token | undefined {
 function findNounCue(message: ParsedMessage, movement: Movement): Token | undefined {
   const isSuccess = hasTag(movement.keywords, 'success');
   const isDisputable = hasAdvice(message, 'dispute');
+  const laterCues =
+    isDisputable || hasBalance(message) || message.reference !== null
+      ? CUES_AFTER_POSTING
+      : CUES_AFTER_NOUN;
   return message.keywords.find((cue) => {
-    if (cue.sentence > movement.lastSentence) return !isSuccess && CUES_IN_LATER_SENTENCES.has(cue);
+    if (cue.sentence > movement.lastSentence) return !isSuccess && laterCues.has(cue);
     // "Enjoy your meal! Your payment of…"
     const isGreeting = cue.tag === 'offer' && cue.sentence < movement.firstSentence && isDisputable;
     return REASONS.has(cue.tag) && !isGreeting && !(isSuccess && isPurpose(cue, movement));
@@ -108,11 +82,12 @@ function findNounCue(message: ParsedMessage, movement: Movement): Token | undefi
 }
 
 /** "Refund initiated", or "Your refund is processed. It will be credited in 5 days." */
-function isPromisedCredit({ keywords }: ParsedMessage, movement: Movement): boolean {
+function isPromisedCredit(message: ParsedMessage, { keywords }: Movement): boolean {
+  if (!keywords.some(({ meaning }) => meaning.direction === 'credit') || hasBalance(message))
+    return false;
   return (
-    movement.keywords.some(({ meaning }) => meaning.direction === 'credit') &&
-    (hasTag(movement.keywords, 'initiated') ||
-      (hasTag(keywords, 'future') && hasTag(keywords, 'verb')))
+    hasTag(keywords, 'initiated') ||
+    (hasTag(message.keywords, 'future') && hasTag(message.keywords, 'verb'))
   );
 }
 

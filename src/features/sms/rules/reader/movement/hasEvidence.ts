@@ -1,55 +1,28 @@
-import { countDaysBetween, toLedgerDate } from '../../../../../model/dates';
 import type { ParsedMessage } from '../parseMessage';
-import { hasDigits, isTrackable } from '../spans/accounts';
+import type { IgnoredReason } from '../reading';
+import { hasDigits } from '../spans/accounts';
 import { parsePastDate } from '../spans/dates';
 import { hasTag, TagSet, type Token } from '../tokens/token';
+import { countDetails, hasBalance, hasOffer, hasPostingDetail } from './details';
 import { hasParty, listAmountNouns, type Movement } from './findMovement';
 
 const PAYMENT_NAMES = new TagSet('noun', 'channel', 'mandate', 'bill');
-const MAX_ALERT_DELAY_DAYS = 2;
 const MAX_AMOUNT_COUNT = 2;
 
-export function hasAdvice({ advice }: ParsedMessage, purpose: 'dispute' | 'terms'): boolean {
-  return advice.some(({ meaning }) => meaning.purpose === purpose);
-}
-
-function hasOffer(message: ParsedMessage): boolean {
-  return hasTag(message.keywords, 'offer') || hasAdvice(message, 'terms');
-}
-
-function hasBalance({ figures }: ParsedMessage): boolean {
-  return figures.some(
-    ({ role }) => role === 'balance' || role === 'availableBalance' || role === 'availableLimit',
+/** "Thank you for using…" names a payment too. */
+function isPaymentName(token: Token): boolean {
+  return (
+    PAYMENT_NAMES.has(token) ||
+    (token.tag === 'success' && ['using', 'paying'].includes(token.next.text))
   );
-}
-
-/** How many of the details that accompany a real payment the message states. */
-function countDetails(message: ParsedMessage, movement: Movement): number {
-  return [
-    message.accounts.some(isTrackable),
-    movement.parties.some(({ role }) => role !== 'bare'),
-    message.reference !== null,
-    message.dates.length > 0 || message.times.length > 0,
-    hasBalance(message),
-    hasAdvice(message, 'dispute'),
-  ].filter(Boolean).length;
-}
-
-/** An offer can name a card, a shop and a date too, but it has none of these. */
-function hasPostingDetail(message: ParsedMessage): boolean {
-  const { dates, reference, receivedAt } = message;
-  if (reference !== null || hasBalance(message) || hasAdvice(message, 'dispute')) return true;
-  const token = dates.find(({ text }) => text !== 'today');
-  const date =
-    token === undefined || hasOffer(message) ? null : parsePastDate(token.text, receivedAt);
-  return date !== null && countDaysBetween(date, toLedgerDate(receivedAt)) <= MAX_ALERT_DELAY_DAYS;
 }
 
 function hasEvidenceForVerb(message: ParsedMessage, movement: Movement, verb: Token): boolean {
   // "You have spent Rs 48,000 on your card" is a total.
   const mayBeTotal = verb.text === 'spent' || verb.text === 'used';
   if (!mayBeTotal && message.accounts.some(hasDigits)) return true;
-  return countDetails(message, movement) >= (mayBeTotal || hasOffer(message) ? 2 : 1);
+  const mayBeOffer = hasOffer(message) && !movement.keywords.some(isPaymentName);
+  return countDetails(message, movement) >= (mayBeTotal || mayBeOffer ? 2 : 1);
 }
 
 /** Banks announce bills, mandates, fees, refunds and cashback before the money moves. */
@@ -67,7 +40,7 @@ function mayBeAnnouncement(message: ParsedMessage, movement: Movement): boolean 
 
 function hasEvidenceWithoutVerb(message: ParsedMessage, movement: Movement): boolean {
   const detailCount = countDetails(message, movement);
-  const namesPayment = movement.keywords.some((token) => PAYMENT_NAMES.has(token));
+  const namesPayment = movement.keywords.some(isPaymentName);
   if (namesPayment && hasTag(movement.keywords, 'success'))
     return detailCount >= (hasOffer(message) ? 2 : 1);
 
@@ -101,4 +74,17 @@ export function mayBeTransaction(message: ParsedMessage, movement: Movement): bo
   return (
     hasPostingDetail(message) || (movement.trackableAccounts.some(hasDigits) && !isAboutFuture)
   );
+}
+
+/** "Rs 500 debited from your account. The payment failed." says both, so the user decides. */
+export function contradictsObjection(
+  message: ParsedMessage,
+  { verbs, amount }: Movement,
+  objection: IgnoredReason,
+): boolean {
+  const verb = verbs[0];
+  if (verb?.tag !== 'verb' || verb.sentence !== amount.token.sentence) return false;
+  return objection === 'failed'
+    ? verb.meaning.direction === 'debit'
+    : message.reference !== null || hasBalance(message);
 }

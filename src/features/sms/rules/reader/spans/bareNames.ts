@@ -45,6 +45,6 @@ export function findBareNameRole(text: string, first: Token, last: Token): Party
     return ['mask', 'account'].includes(previous.previous.tag) ? 'label' : null;
   if (previous.tag === 'your') return null;
   return (
-    findSubjectRole(first, last) ?? (previous.tag !== 'stop' && FOLLOWERS.has(next) ? 'bare' : null)
+    findSubjectRole(first, last) ?? (!BREAKS.has(previous) && FOLLOWERS.has(next) ? 'bare' : null)
   );
 }

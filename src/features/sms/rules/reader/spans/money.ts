@@ -1,5 +1,7 @@
 import { getGapBefore, type Token } from '../tokens/token';
 
+import { parseDigits } from './parseDigits';
+
 export interface Money {
   /** An ISO 4217 code. */
   currency: string;
@@ -15,7 +17,9 @@ const STRAY_DIGITS = /[,.]\d+(?![\d/:a-z-])/iy;
 const PLAIN_PREFIX = /^[^ .-]*\.? ?$/;
 
 function parseHundredths(digits: string): number {
-  return Math.round(Number(digits.includes(',') ? digits.replaceAll(',', '') : digits) * 100);
+  const pointIndex = digits.indexOf('.');
+  const decimalCount = pointIndex < 0 ? 0 : digits.length - pointIndex - 1;
+  return Math.round((parseDigits(digits) * 100) / 10 ** decimalCount);
 }
 
 function findPrefixSign(prefix: string): Money['sign'] {

@@ -18,7 +18,8 @@ export function followsSeparator(text: string, token: Token): boolean {
 }
 
 function isCodeField(text: string, token: Token): boolean {
-  if (isCode(token) || token.tag === 'number' || token.tag === 'mask') return true;
+  if (isCode(token) || token.tag === 'mask') return true;
+  if (token.tag === 'number') return token.text.length > 3 || followsSeparator(text, token.next);
   if (token.tag === 'identifier') return /\d{4}/.test(token.text);
   const { next } = token;
   if (isKeyword(token)) return isCode(next) || followsSeparator(text, next);

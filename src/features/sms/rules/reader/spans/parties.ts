@@ -1,4 +1,4 @@
-import { getGapBefore, hasTag, type Tag, type Token, type TokenizedText } from '../tokens/token';
+import { getGapBefore, hasTag, type Token, type TokenizedText } from '../tokens/token';
 import { findBareNameRole } from './bareNames';
 import { isCapitalized, listNameTokens, NAME_TERMINATORS } from './names';
 import { skipNarrationCodes } from './narrations';
@@ -8,26 +8,43 @@ const MAX_NAME_LENGTH = 64;
 const SLASH = /\//;
 const NARRATION_SEPARATOR = /[/*:-]/;
 
-/** A name may begin only after one of these. */
-const ROLES_BY_PREVIOUS_TAG = new Map<Tag, PartyRole>([
-  ['at', 'at'],
-  ['to', 'to'],
-  ['from', 'from'],
-  ['remitter', 'from'],
-  ['by', 'by'],
-  ['for', 'for'],
-  ['towards', 'for'],
-  ['on', 'on'],
-  ['beneficiary', 'label'],
-  ['partyLabel', 'label'],
-  ['narrationLabel', 'narration'],
-  ...(
-    ['stop', 'lineBreak', 'comma', 'and', 'your', 'of', 'money', 'date', 'time', 'mask'] as const
-  ).map((tag) => [tag, 'bare'] as const),
-]);
+/** The role of a name that follows `token`. A name may begin only after these. */
+function getRoleAfter({ tag }: Token): PartyRole | undefined {
+  switch (tag) {
+    case 'at':
+    case 'to':
+    case 'from':
+    case 'by':
+    case 'for':
+    case 'on':
+      return tag;
+    case 'remitter':
+      return 'from';
+    case 'towards':
+      return 'for';
+    case 'beneficiary':
+    case 'partyLabel':
+      return 'label';
+    case 'narrationLabel':
+      return 'narration';
+    case 'stop':
+    case 'lineBreak':
+    case 'comma':
+    case 'and':
+    case 'your':
+    case 'of':
+    case 'money':
+    case 'date':
+    case 'time':
+    case 'mask':
+      return 'bare';
+    default:
+      return undefined;
+  }
+}
 
 function canBeginName(text: string, first: Token, role: PartyRole): boolean {
-  if (NAME_TERMINATORS.has(first) || ROLES_BY_PREVIOUS_TAG.has(first.tag)) return false;
+  if (NAME_TERMINATORS.has(first) || getRoleAfter(first) !== undefined) return false;
   const introducer = first.previous;
   // "Your VPA asha@bank" is the holder's own.
   if (introducer.tag === 'partyLabel') return introducer.previous.tag !== 'your';
@@ -43,7 +60,7 @@ function isDistinctive({ tag, text, meaning }: Token, role: PartyRole): boolean 
   if (tag === 'identifier') return /[a-z]{5}|^\D*\d{1,3}\D*$/.test(text);
   if (tag === 'link') return role === 'at' || role === 'on';
   if (role === 'at') return tag !== 'channel' && tag !== 'number';
-  if (meaning.issuerId === undefined) return tag === 'handle';
+  if (meaning.issuerId === undefined) return tag === 'handle' || tag === 'contact';
   return tag === 'issuer'
     ? role !== 'bare' && role !== 'by'
     : role === 'to' || role === 'narration';
@@ -77,7 +94,7 @@ function readParty(text: string, start: Token, introducedRole: PartyRole): Party
 }
 
 function findIntroducedRole(text: string, token: Token): PartyRole | undefined {
-  const role = ROLES_BY_PREVIOUS_TAG.get(token.previous.tag);
+  const role = getRoleAfter(token.previous);
   if (role !== undefined) return role;
   const isCode = token.tag === 'channel' || token.tag === 'narrationCode';
   if (isCode && skipNarrationCodes(text, token) !== token) return 'narration';
@@ -95,8 +112,11 @@ export function markParties({ text, first }: TokenizedText): Party[] {
     const party = role === undefined ? null : readParty(text, token, role);
     if (party === null) continue;
     parties.push(party);
-    // These two roles are only a guess, so their keywords keep their meaning.
-    if (party.role === 'bare' || party.role === 'line') continue;
+    // A name that is only a guess keeps its keywords' meaning. One before a balance is certain.
+    const isGuess =
+      party.role === 'line' ||
+      (party.role === 'bare' && (party.last.next.meaning.role ?? 'other') === 'other');
+    if (isGuess) continue;
     for (token = party.first; token !== party.last; token = token.next) token.tag = 'name';
     token.tag = 'name';
   }

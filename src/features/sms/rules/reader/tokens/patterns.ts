@@ -11,8 +11,7 @@ export function matchAt(pattern: RegExp, text: string, start: number): number {
   return pattern.test(text) ? pattern.lastIndex : 0;
 }
 
-/** A word that is not a plain run of the letters a to z. */
-export const IRREGULAR_WORD = createPattern(
+export const WORD = createPattern(
   /a\/c(?:ct?)?|[om]\/s\b|w\/d\b/.source,
   // A label joined to its narration: "InfoACH*".
   /info(?=[a-z]{3,4}\*|neft|rtgs|imps|upi)/.source,
@@ -23,7 +22,7 @@ export const ALPHANUMERIC = /[a-z\d]+/y;
 export const HANDLE =
   /(?!(?:rs|inr)\.\d)[a-z\d][\w.-]{0,63}@(?:[a-z][a-z\d]*(?:\.(?:com|co|in|ifsc|npci)\b)*)?/y;
 export const LINK =
-  /(?:https?:|www\.|(?:[a-z\d-]{1,30}\.){1,3}(?:com|in|io|ly|co|me|gl)\/)\S*[^\s.,]/y;
+  /(?:(?:https?:\/\/|www\.)[\w.-]{0,80}\w|(?:[\w-]{1,30}\.){1,3}(?:com|in|io|ly|co|me|gl)\/)[^\s.,]*/y;
 
 export const NUMBER = /(?:\d{1,4}(?:,\d{2,3}){0,4},\d{3}(?!\d)|\d+)(?:\.\d{1,3}(?!\d))?/y;
 
@@ -36,7 +35,7 @@ export const AMOUNT_AFTER_CURRENCY = createPattern(
 export const MASK = createPattern(
   /(?:\d{1,10}|\d{4}[ -](?:\d\d)?(?=[x*]{2,4}[ -][x*])|\d{3}-\d{3})?[x*]{2,20}(?:[ -][x*]{2,6}){0,3}[ -]?\d{1,10}(?:x{2,8}\b)?/
     .source,
-  /\d{0,6}[x*]\d{2,10}/.source,
+  /\d{0,6}[x*]\d{2,10}(?!\d)/.source,
   /\.{2,6}\d{3,6}(?![\d,]|\.\d)/.source,
 );
 
@@ -56,6 +55,6 @@ export const MONTH_FIRST_DATE = createPattern(`${MONTH}[ -]${DAY}(?![\\d:a-z])${
 /** A date only after "on" or "by". */
 export const SHORT_DATE = /\d\d?[-/]\d\d?(?![\d/])/y;
 
-export const TIME = /\d\d?:\d\d(?::\d\d(?:\.\d{1,6})?)?(?: ?[ap]m\b)?/y;
+export const TIME = /\d\d?:\d\d(?::\d\d(?:\.\d{1,6})?)?(?: ?[ap]m\b)?(?: ist\b)?/y;
 /** A time only after "at" or a date. */
 export const DOTTED_TIME = /\d\d?\.\d\d(?:\.\d\d(?!\d)(?: ?[ap]m\b)?| ?[ap]m\b)/y;

@@ -10,7 +10,7 @@ import {
   SHORT_DATE,
   TIME,
 } from './patterns';
-import { Token, type Tag } from './token';
+import { createToken, type Tag, type Token } from './token';
 
 interface Shape {
   tag: Tag;
@@ -37,18 +37,22 @@ function listShapesAfter({ tag, text }: Token): readonly Shape[] {
   return text === 'on' || text === 'by' || text === 'date' ? SHAPES_WITH_SHORT_DATE : SHAPES;
 }
 
+/** The letters of "4300credited" and "20usd". */
+function isSeparateWord(suffix: string): boolean {
+  const word = LEXICON.get(suffix);
+  return word !== undefined && (word.isUnspaced || word.currency !== null);
+}
+
 /** Reads the token that begins with a digit at `start`. */
 export function scanNumber(text: string, start: number, previous: Token): Token {
   for (const { tag, pattern } of listShapesAfter(previous)) {
     const end = matchAt(pattern, text, start);
-    if (end > 0) return new Token(tag, text.slice(start, end), start, end);
+    if (end > 0) return createToken(tag, text.slice(start, end), start);
   }
 
   const numberEnd = matchAt(NUMBER, text, start);
   const suffixEnd = matchAt(ALPHANUMERIC, text, numberEnd);
-  const suffix = LEXICON.get(text.slice(numberEnd, suffixEnd));
-  const isNumber =
-    suffixEnd === 0 || (suffix !== undefined && (suffix.isUnspaced || suffix.currency !== null));
-  const end = isNumber ? numberEnd : suffixEnd;
-  return new Token(isNumber ? 'number' : 'identifier', text.slice(start, end), start, end);
+  return suffixEnd === 0 || isSeparateWord(text.slice(numberEnd, suffixEnd))
+    ? createToken('number', text.slice(start, numberEnd), start)
+    : createToken('identifier', text.slice(start, suffixEnd), start);
 }

@@ -1,7 +1,7 @@
 import { MASK, matchAt } from './patterns';
 import { scanNumber } from './scanNumber';
 import { scanWord } from './scanWord';
-import { BOUNDARY, linkTokens, Token, type Tag } from './token';
+import { BOUNDARY, createToken, linkTokens, type Tag, type Token } from './token';
 
 const SPACE = ' '.charCodeAt(0);
 const DIGIT_ZERO = '0'.charCodeAt(0);
@@ -38,19 +38,19 @@ function scanPunctuation(text: string, start: number, previous: Token): Token | 
   const character = text.charAt(start);
   const mayBeginMask = character === '*' || (character === '.' && text[start + 1] === '.');
   const maskEnd = mayBeginMask && !continuesName(start, previous) ? matchAt(MASK, text, start) : 0;
-  if (maskEnd > 0) return new Token('mask', text.slice(start, maskEnd), start, maskEnd);
+  if (maskEnd > 0) return createToken('mask', text.slice(start, maskEnd), start);
 
   const tag = PUNCTUATION_TAGS.get(character);
   const endsAbbreviation =
     character === '.' && previous.tag === 'word' && previous.word.isAbbreviation;
   return tag === undefined || tag === previous.tag || endsAbbreviation
     ? null
-    : new Token(tag, character, start, start + 1);
+    : createToken(tag, character, start);
 }
 
 /** Splits lower-case `text` into words, punctuation and typed values. Returns the first token. */
 export function scanText(text: string): Token {
-  const lastAtSign = text.lastIndexOf('@');
+  const mayHaveHandle = text.includes('@');
   let first = BOUNDARY;
   let previous = BOUNDARY;
   for (let offset = 0; offset < text.length; offset++) {
@@ -61,7 +61,7 @@ export function scanText(text: string): Token {
     if (code >= DIGIT_ZERO && code <= DIGIT_NINE) {
       token = scanNumber(text, offset, previous);
     } else if ((code >= LOWER_A && code <= LOWER_Z) || code > LAST_ASCII || text[offset] === '$') {
-      token = scanWord(text, offset, offset < lastAtSign);
+      token = scanWord(text, offset, mayHaveHandle);
     } else {
       token = scanPunctuation(text, offset, previous);
     }
@@ -72,6 +72,6 @@ export function scanText(text: string): Token {
     previous = token;
     offset = token.end - 1;
   }
-  linkTokens(previous, BOUNDARY);
+
   return first;
 }

@@ -3,35 +3,23 @@ import {
   ALPHANUMERIC,
   AMOUNT_AFTER_CURRENCY,
   HANDLE,
-  IRREGULAR_WORD,
+  WORD,
   LINK,
   MASK,
   matchAt,
   MONTH_FIRST_DATE,
 } from './patterns';
-import { Token } from './token';
+import { createToken, type Token } from './token';
 
-const LOWER_A = 'a'.charCodeAt(0);
-const LOWER_Z = 'z'.charCodeAt(0);
 const PREFIXED_MASK = /^[a-z]{1,4}\d{0,6}x{2,}\d+$/;
 /** Person to merchant, account, person or virtual address. */
 const TRANSFER_TYPE = /^p2[mapv]$/;
 /** After "rs4455", these show an identifier or a handle and not money. */
-const IDENTIFIER_TAIL = /[a-z]{1,3}\d|[a-z]{0,4}@[a-z]/y;
-
-function skipLetters(text: string, start: number): number {
-  let end = start;
-  for (; end < text.length; end++) {
-    const code = text.charCodeAt(end);
-    if (code < LOWER_A || code > LOWER_Z) break;
-  }
-  return end;
-}
+const IDENTIFIER_TAIL = /[a-z]{1,3}\d|(?!spent|debited|withdrawn)[._a-z]{0,30}@[a-z]/y;
 
 function createWordToken(text: string, start: number, end: number): Token {
-  const token = new Token('word', text.slice(start, end), start, end);
-  token.word = LEXICON.get(token.text) ?? token.word;
-  return token;
+  const wordText = text.slice(start, end);
+  return createToken('word', wordText, start, LEXICON.get(wordText));
 }
 
 /** Makes `token` a value that runs to `end`. Returns null when `end` is 0: no match. */
@@ -74,9 +62,7 @@ function scanJoinedValue(text: string, token: Token, mayBeHandle: boolean): Toke
 
 /** Reads the token that begins with a letter or a currency symbol at `start`. */
 export function scanWord(text: string, start: number, mayBeHandle: boolean): Token | null {
-  const lettersEnd = skipLetters(text, start);
-  const isPlainWord = text[lettersEnd] === ' ';
-  const end = isPlainWord ? lettersEnd : matchAt(IRREGULAR_WORD, text, start);
+  const end = matchAt(WORD, text, start);
   if (end === 0) return null;
 
   const token = createWordToken(text, start, end);
@@ -88,5 +74,5 @@ export function scanWord(text: string, start: number, mayBeHandle: boolean): Tok
   } else if (text[start] === 'x') {
     value = extendToken(text, token, 'mask', matchAt(MASK, text, start));
   }
-  return value ?? (isPlainWord ? null : scanJoinedValue(text, token, mayBeHandle)) ?? token;
+  return value ?? (text[end] === ' ' ? null : scanJoinedValue(text, token, mayBeHandle)) ?? token;
 }

@@ -9,31 +9,53 @@ type BreakTag = 'stop' | 'lineBreak' | 'comma';
 export type Tag = TermTag | ValueTag | BreakTag | 'word' | 'name';
 
 /** A node in the doubly linked list of a message's tokens. */
-export class Token {
-  meaning: Meaning = NO_MEANING;
-  /** The lexicon's entry for `text`. For `money`, that of its currency. */
-  word: Word = UNKNOWN_WORD;
-  /** The number of its sentence. A line break ends no sentence. */
-  sentence = -1;
-  previous: Token = this;
-  next: Token = this;
-  isBoundary = false;
-
-  /**
-   * @param text In lower case. For a phrase, its first word.
-   * @param start An offset in the normalized message, as is the exclusive `end`.
-   */
-  constructor(
-    public tag: Tag,
-    public text: string,
-    public start: number,
-    public end: number,
-  ) {}
+export interface Token {
+  tag: Tag;
+  /** In lower case. For a phrase, its first word. */
+  text: string;
+  /** Offsets in the normalized message. `end` is exclusive. */
+  start: number;
+  end: number;
+  meaning: Meaning;
+  /** The lexicon's entry for its first word. For `money`, that is the currency. */
+  word: Word;
+  /** The number of its sentence, from 0. */
+  sentence: number;
+  previous: Token;
+  next: Token;
+  isBoundary: boolean;
 }
 
 /** Stands at both ends of every message as a full stop, so that callers need no null checks. */
-export const BOUNDARY = new Token('stop', '', 0, 0);
-BOUNDARY.isBoundary = true;
+export const BOUNDARY: Token = {
+  tag: 'stop',
+  text: '',
+  start: 0,
+  end: 0,
+  meaning: NO_MEANING,
+  word: UNKNOWN_WORD,
+  sentence: -1,
+  previous: null as never,
+  next: null as never,
+  isBoundary: true,
+};
+BOUNDARY.previous = BOUNDARY;
+BOUNDARY.next = BOUNDARY;
+
+export function createToken(tag: Tag, text: string, start: number, word = UNKNOWN_WORD): Token {
+  return {
+    tag,
+    text,
+    start,
+    end: start + text.length,
+    meaning: NO_MEANING,
+    word,
+    sentence: -1,
+    previous: BOUNDARY,
+    next: BOUNDARY,
+    isBoundary: false,
+  };
+}
 
 export function linkTokens(previous: Token, next: Token): void {
   if (!previous.isBoundary) previous.next = next;

@@ -1,10 +1,11 @@
+import type { PhraseNode } from './lexicon';
 import { normalizeText } from './normalizeText';
 import { scanText } from './scanText';
 import { linkTokens, type Token, type TokenizedText } from './token';
 
 /** Extends the word `token` over the longest known phrase, and tags it with its meaning. */
 function mergePhrase(token: Token): void {
-  let node = token.word.phrases;
+  let node: PhraseNode | undefined = token.word.phrases;
   let lastWord = token;
   while (node !== undefined) {
     if (node.tag !== null) {
@@ -14,7 +15,10 @@ function mergePhrase(token: Token): void {
       if (lastWord !== token) linkTokens(token, lastWord.next);
     }
     lastWord = lastWord.next;
-    node = lastWord.tag === 'word' ? node.children?.get(lastWord.text) : undefined;
+    node =
+      lastWord.tag === 'word' && lastWord.word.text !== ''
+        ? node.children?.get(lastWord.word)
+        : undefined;
   }
 }
 
