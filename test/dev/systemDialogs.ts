@@ -62,6 +62,8 @@ export function createSystemDialogs(persistentStore: StateStore) {
         'Pay later': 'pending',
         Cancel: 'cancel',
       }),
+    showSystemSettings: () =>
+      showDialog('System settings', 'Change permissions in the phone controls.', { OK: null }),
     showFilePicker,
     exportFile: downloadFile,
   };

@@ -50,6 +50,7 @@ export function createFakeNotifications(store: StateStore, dependencies: Notific
   }
 
   function deliverOpeningPress(press: NotificationPress): void {
+    dismissNotification(press.notificationId);
     dependencies.launchApp();
     if (listeners.size === 0) undeliveredPresses.push(press);
     for (const listener of listeners) listener(press);
@@ -93,10 +94,9 @@ export function createFakeNotifications(store: StateStore, dependencies: Notific
     /** Presses the body, which dismisses the notification and opens the app. */
     pressNotification(notificationId: string) {
       const { data } = getVisibleNotification(notificationId);
-      dismissNotification(notificationId);
       deliverOpeningPress({ notificationId, actionId: null, data });
     },
-    /** As on Android, the notification stays visible until the app cancels or replaces it. */
+    /** After a background action, the notification stays until the app cancels or replaces it. */
     async pressNotificationAction(notificationId: string, actionTitle: string) {
       const { actions, data } = getVisibleNotification(notificationId);
       const action = actions.find(({ title }) => title === actionTitle);

@@ -24,6 +24,7 @@ export function createFakePermissions(store: StateStore, systemUi: SystemUi) {
     },
     async openSystemSettings() {
       settingsOpenCount += 1;
+      systemUi.showSystemSettings?.();
     },
   };
 

@@ -19,6 +19,7 @@ export interface SystemUi {
   showPermissionPrompt?: (name: PermissionName) => Promise<PermissionResult | undefined>;
   showBiometricPrompt?: (failureCount: number) => Promise<BiometricResponse | undefined>;
   showPurchasePrompt?: (price: string) => Promise<PurchaseResponse | undefined>;
+  showSystemSettings?: () => void;
   showFilePicker?: () => Promise<PickedFile | null>;
   exportFile?: (file: ExportedFile) => void;
 }

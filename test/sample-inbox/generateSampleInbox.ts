@@ -12,7 +12,7 @@ const LOWEST_BALANCE = 18_640_35;
 
 export interface SampleInboxOptions {
   monthCount?: number;
-  /** The exact number of transaction alerts. The default is about 90 a month. */
+  /** The exact number of transaction alerts: at least 26 a month, and about 90 by default. */
   alertCount?: number;
   seed?: number;
 }

@@ -17,6 +17,7 @@ const PAGE_EVENTS = [
  * only the phone in it is replaced. Playwright starts a new worker after a failure.
  */
 export const testWithSharedPage = baseTest.extend<object, { pagesByOptions: Map<string, Page> }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   pagesByOptions: [async ({}, provide) => provide(new Map()), { scope: 'worker' }],
 
   async context(

@@ -6,22 +6,25 @@ import { usePhoneState } from '../usePhoneState';
 import { Button, Section } from './controls';
 import { EXAMPLE_MESSAGES } from './exampleMessages';
 
-export function SmsSection({ phone }: { phone: DevPhone }) {
+const HINTS_WITH_PERMISSION = {
+  draft: 'A bank alert becomes a notification and a transaction.',
+  delivered: 'Delivered. The same alert again counts only once.',
+};
+const HINTS_WITHOUT_PERMISSION = {
+  draft: 'First allow SMS in the app.',
+  delivered: 'The app did not see it. Allow SMS in the app, then deliver another.',
+};
+
+function SmsForm({ phone, isGranted }: { phone: DevPhone; isGranted: boolean }) {
   const [message, setMessage] = useState(() => EXAMPLE_MESSAGES['Card spend'](phone.getTime()));
   const [deliveredMessage, setDeliveredMessage] = useState<IncomingSms | null>(null);
-  const isGranted = usePhoneState(phone, () => phone.getPermission('sms')) === 'granted';
 
   async function deliverMessage() {
     await phone.deliverSms(message);
     setDeliveredMessage(message);
   }
 
-  function getHint() {
-    if (!isGranted) return 'First let the app read SMS: it asks on the phone.';
-    if (deliveredMessage === message) return 'Delivered. The same alert again counts only once.';
-    return 'A bank alert becomes a notification and a transaction.';
-  }
-
+  const hints = isGranted ? HINTS_WITH_PERMISSION : HINTS_WITHOUT_PERMISSION;
   return (
     <Section title="Send this phone an SMS">
       {Object.entries(EXAMPLE_MESSAGES).map(([name, createMessage]) => (
@@ -49,8 +52,14 @@ export function SmsSection({ phone }: { phone: DevPhone }) {
         Deliver SMS
       </button>
       <p className="panel-hint" role="status">
-        {getHint()}
+        {deliveredMessage === message ? <strong>{hints.delivered}</strong> : hints.draft}
       </p>
     </Section>
   );
+}
+
+export function SmsSection({ phone }: { phone: DevPhone }) {
+  const isGranted = usePhoneState(phone, () => phone.getPermission('sms')) === 'granted';
+  // The key renews the example, since the app may already have read the old one from the inbox.
+  return <SmsForm key={String(isGranted)} phone={phone} isGranted={isGranted} />;
 }

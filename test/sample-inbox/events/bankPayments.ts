@@ -5,6 +5,9 @@ import type { Timeline } from './timeline';
 
 const SALARY_RISE_AGE_DAYS = 280;
 const TRANSFER_DELAY_MS = 4_000;
+/** The approximate cost of the habits at the default size: all of them, and those paid by UPI. */
+const MONTHLY_HABIT_RUPEES = 48_000;
+const MONTHLY_UPI_HABIT_RUPEES = 4_000;
 
 function listTransferLegs({ createPayment }: Timeline, month: IsoMonth, rupees: number): Payment[] {
   const debit = createPayment(getDateInMonth(month, 2), 9, {
@@ -62,9 +65,9 @@ export function listBankPayments(timeline: Timeline, incomeScale: number): Payme
         ...income,
         payee: 'KESTREL SYSTEMS SALARY',
         method: 'neft',
-        rupees: salaryRupees * incomeScale,
+        rupees: salaryRupees + (incomeScale - 1) * MONTHLY_HABIT_RUPEES,
       }),
-      ...listTransferLegs(timeline, month, 8_000 * incomeScale),
+      ...listTransferLegs(timeline, month, 8_000 + (incomeScale - 1) * MONTHLY_UPI_HABIT_RUPEES),
       ...listFixedDebits(timeline, month),
     ];
     const isQuarterEnd = Number(month.slice(5)) % 3 === 0;
