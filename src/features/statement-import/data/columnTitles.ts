@@ -23,7 +23,11 @@ export const TITLE_RULES: readonly TitleRule[] = (
     [/\b(post\w*|book\w*|entry|process\w*) (date|dt|on)\b/, 'date', 2],
     [/\b(trans?|transaction|txn|trxn|purchase) (date|dt)\b|\bdate of t/, 'date', 0],
     [/\b(dated?|dt|datetime|timestamp)\b|^(when|day)$/, 'date', 1],
-    [/\b(points?|rewards?|\w*coins?|cash ?back|branch|category|time)\b/, 'ignored', 0],
+    [
+      /\b(points?|rewards?|\w*coins?|cash ?back|branch|category|time|(fee|tax|gst) (amount|amt))\b/,
+      'ignored',
+      0,
+    ],
     [/^(s[rl]?|ser(ial)?) ?(no|num(ber)?)?$/, 'ignored', 0],
     [/\bstatus\b/, 'status', 0],
     [/\b(balance|bal)\b/, 'balance', 0],
@@ -48,4 +52,4 @@ export const TITLE_RULES: readonly TitleRule[] = (
 
 /** Titles of tables that have dates and amounts but no transactions: loans, deposits, mandates. */
 export const OTHER_TABLE_TITLE =
-  /\b(tenure|tenor|instal+ments?|loan|maturity|principal|frequency|interest rate|rate of interest|emi amount|emis)\b/;
+  /\b(tenure|tenor|instal+ments?|loan|maturity|principal|frequency|interest rate|rate of interest|emi amount|(of|balance|pending|remaining) emis)\b/;

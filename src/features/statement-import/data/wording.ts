@@ -1,9 +1,9 @@
 export const OPENING_BALANCE_ROW =
-  /^\W*(?:(?:opening|previous)(?: statement)? bal(?:ance)?\b|(?:bal(?:ance)?\.? )?(?:b\/f\b|bf$|brought (?:forward|fwd))|balance forward)/i;
+  /^\W*(?:(?:opening|previous|beginning|starting)(?: statement)? bal(?:ance)?\b|(?:bal(?:ance)?\.? )?(?:b\/f\b|bf$|brought (?:forward|fwd))|balance forward)/i;
 
 /** A total or a balance that a bank prints as a row, with or without a date. */
 export const SUMMARY_ROW =
-  /^\W*(?:(?:closing|(?:net|total) outstanding) bal(?:ance)?\b|(?:bal(?:ance)?\.? )?(?:c\/f\b|carried (?:forward|fwd))|(?:grand |sub ?|page |transaction )?totals?\W*$|total \w+ outstanding)/i;
+  /^\W*(?:(?:closing|ending|available|(?:net|total) outstanding) bal(?:ance)?\b|(?:bal(?:ance)?\.? )?(?:c\/f\b|carried (?:forward|fwd))|(?:grand |sub ?|page |transaction )?totals?\W*$|total (?:of|for|amount|purchases?|payments?|debits?|credits?|\w+ outstanding)\b)/i;
 
 /** Marks a line with no date as a total or a heading. With a date, these words may name a shop. */
 export const SUMMARY_WORDS =
@@ -14,7 +14,7 @@ export const CHARGE_WORDS = /\b(?:[ics]?gst|tax|mark-?up|fee|surcharge)\b/i;
 
 /** A heading or a footer inside a table, which is no part of the description above it. */
 export const TABLE_HEADING =
-  /\b(?:transactions|card (?:no|number)\b.*\d{4}|end of (?:the )?statement|page(?: no)?\W+\d+|legends?|(?:computer|system|automatically)[- ]generated)\b|^(?:payments|purchases)\b.*\b(?:credits|debits|charges)$/i;
+  /\b(?:transactions|card (?:no|number)\b.*\d{4}|end of (?:the )?statement|page(?: no)?\W+\d+|legends?|(?:computer|system|automatically)[- ]generated)\b|^(?:payments|purchases)\b.*\b(?:credits|debits|charges)$|^[\d ]{4,7}[x* ]{6,12}\d{4}$/i;
 
 export const END_OF_TABLE =
   /\bend of (?:the )?statement\b|^(?:most important )?terms (?:and|&) conditions\W*$/i;

@@ -14,6 +14,12 @@ export interface Cell extends Span {
   kind: 'date' | 'amount' | 'text';
 }
 
+/** A physical line of a text file. `number` starts at 1. */
+export interface TextLine {
+  number: number;
+  text: string;
+}
+
 export interface Line {
   /** The line or row number that the user sees. In a PDF it counts from the top of the page. */
   number: number;
@@ -43,15 +49,20 @@ export function isGrid({ format }: Pick<StatementDocument, 'format'>): boolean {
 
 const PLACEHOLDER = /^(?:[-*=_.:|+ ]*|#?n\/?a|nil|null|none|nan)$/i;
 
-/** Returns null for a blank, a placeholder such as "-" or "NA", and a ruled line. */
-export function createCell(rawText: string, left: number, right: number): Cell | null {
-  const text = rawText
-    .trim()
-    .slice(0, MAX_CELL_LENGTH)
+const IRREGULAR_TEXT = /[^ -~]| {2}|^'/;
+
+function normalizeText(text: string): string {
+  if (!IRREGULAR_TEXT.test(text)) return text;
+  return text
     .normalize('NFKC')
     .replace(/^'|[\0\u200b\u200e\u200f]/g, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/\s+/g, ' ');
+}
+
+/** Returns null for a blank, a placeholder such as "-" or "NA", and a ruled line. */
+export function createCell(rawText: string, left: number, right: number): Cell | null {
+  const text = normalizeText(rawText.trim().slice(0, MAX_CELL_LENGTH));
   if (PLACEHOLDER.test(text)) return null;
   if (isDateText(text)) return { text, left, right, kind: 'date' };
   return { text, left, right, kind: isAmountText(text) ? 'amount' : 'text' };

@@ -1,15 +1,20 @@
 import { maxBy } from 'es-toolkit';
 
 import type { Paise } from '../../../../model/money';
-import { scaleProgress, yieldToEventLoop, type WorkOptions } from '../../../../model/progress';
+import {
+  mapInChunks,
+  scaleProgress,
+  yieldToEventLoop,
+  type WorkOptions,
+} from '../../../../model/progress';
 import type { ColumnMappings } from '../../../../model/settings/importSettings';
 import { UserError } from '../../../../model/userError';
 import { REFUSALS } from '../../data/refusals';
 import { MAX_ROW_COUNT } from '../limits';
-import type { StatementDocument } from '../lines/document';
+import { isGrid, type StatementDocument } from '../lines/document';
 import { findTransactionTables, readTable, type Layout } from '../table/readTable';
+import { createRecordClassifier, type RecordResult } from './classifyRecord';
 import type { Entry, FailedRow } from './entry';
-import { readEntries, type RecordResult } from './readEntries';
 
 export interface CollectedEntries {
   /** The layout of the table with the most entries. */
@@ -43,6 +48,7 @@ export async function collectEntries(
   options: WorkOptions,
 ): Promise<CollectedEntries> {
   const tables = findTransactionTables(document);
+  const classifyRecord = createRecordClassifier({ isGrid: isGrid(document) });
   const readings: { layout: Layout; page: number; results: RecordResult[] }[] = [];
   for (const [index, table] of tables.entries()) {
     const tableOptions = scaleProgress(options, index / tables.length, (index + 1) / tables.length);
@@ -53,7 +59,7 @@ export async function collectEntries(
       mappings,
       scaleProgress(tableOptions, 0, 0.5),
     );
-    const results = await readEntries(records, document, scaleProgress(tableOptions, 0.5, 1));
+    const results = await mapInChunks(records, classifyRecord, scaleProgress(tableOptions, 0.5, 1));
     readings.push({ layout, page: table.lines[0]?.page ?? 1, results });
   }
 

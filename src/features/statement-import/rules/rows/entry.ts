@@ -2,6 +2,7 @@ import type { IsoDate } from '../../../../model/dates';
 import type { ForeignMoney, Paise } from '../../../../model/money';
 import type { Direction } from '../../../../model/records/transaction';
 import type { Line } from '../lines/document';
+import type { TableLine } from '../table/tableRecord';
 import type { WrittenAmount } from '../values/amountText';
 import type { DateParts } from '../values/dateText';
 
@@ -18,6 +19,7 @@ interface RowDetails {
 /** A transaction as it is written, before the file's date order and signs are settled. */
 export interface Entry {
   line: Line;
+  lines: TableLine[];
   dateParts: DateParts;
   amount: WrittenAmount;
   details: RowDetails;

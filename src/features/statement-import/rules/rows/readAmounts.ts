@@ -1,5 +1,5 @@
 import { MAX_AMOUNT, toPaise, type Paise } from '../../../../model/money';
-import type { Fields } from '../table/groupRecords';
+import type { Fields } from '../table/tableRecord';
 import { parseAmount, parseDirection, type WrittenAmount } from '../values/amountText';
 
 type AmountRole = 'debit' | 'credit' | 'amount';

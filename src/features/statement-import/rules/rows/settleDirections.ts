@@ -50,8 +50,13 @@ function readNotation(rows: readonly UndirectedRow[]): (Direction | null)[] {
   });
 }
 
+function createRow(row: Omit<StatementRow, 'direction'>, direction: Direction): StatementRow {
+  const { date, amount, description, ref, balance, foreign, accountDigits } = row;
+  return { date, amount, direction, description, ref, balance, foreign, accountDigits };
+}
+
 export function reverseRows(rows: readonly StatementRow[]): StatementRow[] {
-  return rows.map((row) => ({ ...row, direction: reverseDirection(row.direction) }));
+  return rows.map((row) => createRow(row, reverseDirection(row.direction)));
 }
 
 /** Positive when the balances agree better with `rows` than with their reverse. */
@@ -80,10 +85,7 @@ export function settleDirections(
     const previousBalance = index === 0 ? balances.opening : undirectedRows[index - 1]?.balance;
     return getBalanceDirection(row, previousBalance ?? null) ?? getWordingDirection(row);
   });
-  const rows = undirectedRows.map(({ sign, marker, ...row }, index) => ({
-    ...row,
-    direction: directions[index] ?? 'debit',
-  }));
+  const rows = undirectedRows.map((row, index) => createRow(row, directions[index] ?? 'debit'));
 
   const balanceScore = scoreByBalances(rows, balances);
   // A minus is a debit at most banks, and a credit at most card issuers.

@@ -7,8 +7,8 @@ import { findColumnIndex, isMoneyRole, type Column } from './column';
 
 /** The text of one line under each column, and '' where it has none. */
 export interface AlignedLine {
-  line: Line;
   texts: string[];
+  outsideCells: Cell[];
 }
 
 /** How far an amount can start beyond the title of the last column, in line heights. */
@@ -74,9 +74,10 @@ function findColumn(cell: Cell, line: Line, columns: readonly Column[]): Column 
   return maxBy(overlapped, (column) => measureOverlap(column, cell));
 }
 
-/** Assigns each cell of `line` to a column. Cells outside the table are dropped. */
+/** Assigns each cell of `line` to a column.  */
 export function alignCells(line: Line, columns: readonly Column[]): AlignedLine {
   const texts = columns.map(() => '');
+  const outsideCells: Cell[] = [];
   let previousColumn: Column | undefined;
   for (const cell of line.cells) {
     let column = findColumn(cell, line, columns);
@@ -84,14 +85,17 @@ export function alignCells(line: Line, columns: readonly Column[]): AlignedLine 
     if (previousColumn && isMoneyRole(previousColumn.role)) {
       const hasOwnColumn = isUnderTitle && !!column && !isMoneyRole(column.role);
       if (parseDirection(cell.text) && !hasOwnColumn) column = previousColumn;
-      else if (column === previousColumn && !isUnderTitle) continue;
+      else if (column === previousColumn && !isUnderTitle) column = undefined;
     }
     previousColumn = column;
-    if (!column) continue;
+    if (!column) {
+      outsideCells.push(cell);
+      continue;
+    }
     const index = columns.indexOf(column);
     texts[index] = texts[index] ? `${texts[index]} ${cell.text}` : cell.text;
   }
-  return { line, texts };
+  return { texts, outsideCells };
 }
 
 /** Adds a date column to a header that has no title for it, where the rows have their dates. */

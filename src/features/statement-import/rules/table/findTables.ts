@@ -10,14 +10,16 @@ import {
 import { isMoneyRole, type Table } from './column';
 import { findHeader, findTitleRule, isOtherTableTitle } from './findHeader';
 
-/** Whether `line` holds the titles of a table of another kind, such as a summary. */
+/** Whether `line` holds the titles of another table whose lines could pass as rows. */
 function isOtherHeader(line: Line, table: Table): boolean {
   const titles = line.cells.filter(
     ({ text }) => !/\d/.test(text) && (isOtherTableTitle(text) || findTitleRule(text)),
   );
   const moneyColumns = table.columns.filter((column) => isMoneyRole(column.role));
+  const hasDates = titles.some(({ text }) => findTitleRule(text)?.role === 'date');
   return (
     titles.length > 2 &&
+    (hasDates || titles.some(({ text }) => isOtherTableTitle(text))) &&
     titles.some((title) => moneyColumns.some((column) => measureOverlap(title, column) > 0))
   );
 }

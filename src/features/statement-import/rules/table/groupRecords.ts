@@ -1,122 +1,90 @@
 import { takeRightWhile, takeWhile } from 'es-toolkit';
 
-import type { ColumnRole } from '../../../../model/settings/importSettings';
-import { TABLE_HEADING } from '../../data/wording';
-import {
-  getLineText,
-  isGrid,
-  measureLineGap,
-  type Line,
-  type StatementDocument,
-} from '../lines/document';
-import { parseDirection } from '../values/amountText';
-import { isDateText } from '../values/dateText';
-import { joinWrappedText } from '../values/joinWrappedText';
+import { isGrid, measureLineGap, type StatementDocument } from '../lines/document';
+import { canContinue, hasFigure, hasFullDate, mergeRecords, type TableRecord } from './tableRecord';
 
-export type Fields = Partial<Record<ColumnRole, string>>;
-
-/** One entry of a table, which may be a transaction, a total or a heading. */
-export interface TableRecord {
-  /** The line that holds the amount. */
-  line: Line;
-  fields: Fields;
-  /** Whether the line has more cells than the table has columns. */
-  isMisaligned?: boolean;
+interface SpacedRecord extends TableRecord {
+  gapAbove: number;
+  gapBelow: number;
 }
 
-// In line heights. Text wraps above its amount only in a cell that is tightly set.
+// Gaps are in line heights. Text wraps above its amount only in a cell that is tightly set.
 const MAX_GAP_BELOW = 1.9;
-const MAX_GAP_ABOVE = 1.2;
+const MAX_TIGHT_GAP = 1.2;
+/** Lines this close are side by side, in cells of different heights. */
+const MAX_OVERLAPPING_GAP = 0.8;
 const GAP_TOLERANCE = 0.08;
 
-const MONEY_ROLES = ['amount', 'debit', 'credit', 'balance'] as const;
-/** A line of a wrapped date cell: a day, a month, a year, a time or a value date in brackets. */
-const DATE_FRAGMENT = /^(?:\(.*\)|[\d\s:,./'-]{0,10}(?:[a-z]{2,4}\b)?[\d\s,'-]{0,6})$/i;
-
-function hasFigure({ fields }: TableRecord): boolean {
-  return MONEY_ROLES.some((role) => /\d/.test(fields[role] ?? ''));
+function measureGaps(records: readonly TableRecord[]): SpacedRecord[] {
+  return records.map(({ line, lines, fields, isMisaligned }, index) => {
+    const above = records[index - 1]?.line;
+    const below = records[index + 1]?.line;
+    return {
+      line,
+      lines,
+      fields,
+      isMisaligned,
+      gapAbove: above ? measureLineGap(above, line) : Infinity,
+      gapBelow: below ? measureLineGap(line, below) : Infinity,
+    };
+  });
 }
 
-function canContinue(main: TableRecord, { line, fields }: TableRecord): boolean {
-  const { date = '' } = fields;
-  const isSecondDate = isDateText(date) && isDateText(main.fields.date ?? '');
-  return (
-    (isDateText(date) ? !isSecondDate : DATE_FRAGMENT.test(date)) &&
-    MONEY_ROLES.every((role) => !fields[role] || parseDirection(fields[role])) &&
-    !TABLE_HEADING.test(getLineText(line))
-  );
+/** A date below an amount starts the next record, unless it is clearly closer to the amount. */
+function startsNextRecord(record: SpacedRecord): boolean {
+  const { gapAbove, gapBelow } = record;
+  if (!hasFullDate(record) || gapAbove < MAX_OVERLAPPING_GAP) return false;
+  return gapAbove > MAX_TIGHT_GAP || gapBelow < gapAbove + GAP_TOLERANCE;
 }
 
-/** A Cr under an amount belongs to it, even where a heading shares its line. */
-export function isolateMarker(record: TableRecord): TableRecord {
-  const { amount } = record.fields;
-  if (!amount || !parseDirection(amount) || canContinue({ ...record, fields: {} }, record))
-    return record;
-  const cells = record.line.cells.filter(({ text }) => text === amount);
-  return { line: { ...record.line, cells }, fields: { amount } };
-}
-
-function mergeFields(records: readonly TableRecord[]): Fields {
-  const merged: Fields = {};
-  for (const { fields } of records) {
-    for (const [role, text] of Object.entries(fields) as [ColumnRole, string][]) {
-      const above = merged[role] ?? '';
-      merged[role] =
-        role === 'description' ? joinWrappedText(above, text) : `${above} ${text}`.trim();
-    }
-  }
-  return merged;
+/** The lines between two amounts divide at the widest gap. The table's alignment breaks a tie. */
+function countLinesBelow(main: SpacedRecord, reachable: SpacedRecord[], isBottomAligned: boolean) {
+  const gaps = [main, ...reachable].map(({ gapBelow }) => gapBelow);
+  const widestGap = gaps.reduce((widest, gap) => Math.max(widest, gap));
+  const isWidest = (gap: number) => gap >= widestGap - GAP_TOLERANCE;
+  return isBottomAligned ? gaps.findIndex(isWidest) : gaps.findLastIndex(isWidest);
 }
 
 /** Merges each line that has no figure into the record whose cells it continues. */
 export function groupRecords(
   lineRecords: readonly TableRecord[],
-  format: StatementDocument['format'],
+  document: StatementDocument,
 ): TableRecord[] {
-  const entries = lineRecords.map((record, index) => {
-    const above = lineRecords[index - 1]?.line;
-    const below = lineRecords[index + 1]?.line;
-    return {
-      record,
-      gapAbove: above ? measureLineGap(above, record.line) : Infinity,
-      gapBelow: below ? measureLineGap(record.line, below) : Infinity,
-    };
-  });
-  const mainIndexes = entries.flatMap(({ record }, index) => (hasFigure(record) ? index : []));
+  const spaced = measureGaps(lineRecords);
+  const mainIndexes = spaced.flatMap((record, index) => (hasFigure(record) ? index : []));
+  const rowStarts = spaced.filter((record) => record.fields.date && record.fields.description);
+  const isBottomAligned =
+    rowStarts.filter((record) => !hasFigure(record) && hasFullDate(record)).length >
+    rowStarts.length / 2;
   const records: TableRecord[] = [];
   let startIndex = 0;
 
   for (const [position, mainIndex] of mainIndexes.entries()) {
-    const main = lineRecords[mainIndex];
+    const main = spaced[mainIndex];
     if (!main) continue;
-    const isPart = (part: TableRecord) =>
-      !(isGrid({ format }) && part.fields.date) && canContinue(main, part);
-
-    const unclaimed = entries.slice(startIndex, mainIndex);
-    // A record starts above its amount in a PDF's centred cell, or where its date is up there.
-    const canStartAbove = format === 'pdf' || (format === 'fixedWidth' && !main.fields.date);
+    if (startIndex === mainIndex && mainIndexes[position + 1] === mainIndex + 1) {
+      records.push(main);
+      startIndex++;
+      continue;
+    }
+    const preceding = spaced.slice(startIndex, mainIndex);
+    const canStartAbove = document.format === 'pdf' || (!isGrid(document) && !main.fields.date);
     const above = takeRightWhile(
-      unclaimed,
-      ({ record, gapBelow }) => canStartAbove && gapBelow <= MAX_GAP_ABOVE && isPart(record),
+      preceding,
+      (record) => canStartAbove && record.gapBelow <= MAX_TIGHT_GAP && canContinue(main, record),
     );
-
-    const nextIndex = mainIndexes[position + 1] ?? entries.length;
-    const following = entries.slice(mainIndex + 1, nextIndex);
     const reachable = takeWhile(
-      following,
-      ({ record, gapAbove }) => gapAbove < MAX_GAP_BELOW && isPart(record),
+      spaced.slice(mainIndex + 1, mainIndexes[position + 1]),
+      (record) =>
+        record.gapAbove < MAX_GAP_BELOW &&
+        !(isGrid(document) ? record.fields.date : startsNextRecord(record)) &&
+        canContinue(main, record),
     );
-    // Lines that are close to both records divide at the widest gap, and at the last on a tie.
-    const gaps = entries.slice(mainIndex, mainIndex + reachable.length + 1).map((e) => e.gapBelow);
-    const widestGap = gaps.reduce((widest, gap) => Math.max(widest, gap));
-    const belowCount = gaps.findLastIndex((gap) => gap >= widestGap - GAP_TOLERANCE);
-    const start = { ...main, fields: mergeFields([...above.map((e) => e.record), main]) };
-    const below = takeWhile(reachable.slice(0, belowCount), (e) => canContinue(start, e.record));
+    const below = reachable.slice(0, countLinesBelow(main, reachable, isBottomAligned));
 
-    for (const { record } of unclaimed.slice(0, unclaimed.length - above.length))
-      records.push(record);
-    records.push({ ...main, fields: mergeFields([start, ...below.map((e) => e.record)]) });
+    for (const record of preceding.slice(0, preceding.length - above.length)) records.push(record);
+    records.push(mergeRecords(main, [...above, main, ...below]));
     startIndex = mainIndex + 1 + below.length;
   }
-  return records.concat(lineRecords.slice(startIndex));
+  return records.concat(spaced.slice(startIndex));
 }

@@ -1,4 +1,4 @@
-import { maxBy, sumBy } from 'es-toolkit';
+import { maxBy, minBy, sumBy } from 'es-toolkit';
 
 import type { ColumnRole } from '../../../../model/settings/importSettings';
 import { isAmountText, parseAmount, parseDirection } from '../values/amountText';
@@ -28,20 +28,19 @@ function assignDirectionRoles(columns: SampledColumn[]): void {
       holdsMostly(column, (text) => parseDirection(text) !== null),
   );
   for (const column of markerColumns) column.role = 'ignored';
-  const hasDebitColumn = findColumnIndex(columns, 'debit') >= 0;
-  const isAlwaysCredit = ({ texts }: SampledColumn) =>
-    texts.every((text) => parseDirection(text) === 'credit');
+  const amountIndex = findColumnIndex(columns, 'amount');
+  const balanceIndex = findColumnIndex(columns, 'balance');
+  const isOfBalance = (column: SampledColumn) =>
+    columns[columns.indexOf(column) - 1]?.role === 'balance' &&
+    column.texts.every((text) => parseDirection(text) === 'credit');
 
-  const hasSpareMarker = markerColumns.length > 1 || hasDebitColumn;
-  const afterBalance = markerColumns.find(
-    (column) => columns[columns.indexOf(column) - 1]?.role === 'balance',
+  const candidates = markerColumns.filter((column) => !isOfBalance(column));
+  const ofAmount = minBy(candidates, (column) => Math.abs(columns.indexOf(column) - amountIndex));
+  if (ofAmount && findColumnIndex(columns, 'debit') < 0) ofAmount.role = 'direction';
+  const ofBalance = markerColumns.find(
+    (column) => column.role === 'ignored' && columns.indexOf(column) === balanceIndex + 1,
   );
-  const ofBalance = hasSpareMarker
-    ? (markerColumns.findLast(isAlwaysCredit) ?? afterBalance)
-    : markerColumns.find((column) => column === afterBalance && isAlwaysCredit(column));
-  const ofAmount = markerColumns.find((column) => column !== ofBalance);
   if (ofBalance) ofBalance.role = 'balanceDirection';
-  if (ofAmount && !hasDebitColumn) ofAmount.role = 'direction';
 }
 
 /** Whether each row has an amount in exactly one of the two columns. */
@@ -61,7 +60,10 @@ function assignMoneyRoles(columns: SampledColumn[]): void {
   });
   const roles: ColumnRole[] =
     pairIndex < 0 ? ['amount', 'balance'] : ['debit', 'credit', 'balance'];
-  const moneyColumns = pairIndex < 0 ? numeric.slice(-2) : numeric.slice(pairIndex);
+  // Beside columns with paise, one with only whole numbers holds points or codes.
+  const decimal = numeric.filter(({ texts }) => texts.some((text) => /[.,]\d\d?\b/.test(text)));
+  const moneyColumns =
+    pairIndex < 0 ? (decimal.length > 0 ? decimal : numeric).slice(-2) : numeric.slice(pairIndex);
   moneyColumns.forEach((column, index) => (column.role = roles[index] ?? 'ignored'));
 }
 

@@ -12,9 +12,11 @@ import { addDateColumn, alignCells, splitJoinedCell, widenColumns } from './alig
 import { findColumnIndex, type Column, type Table } from './column';
 import { findTables } from './findTables';
 import { findUntitledTables } from './findUntitledTables';
-import { groupRecords, isolateMarker, type Fields, type TableRecord } from './groupRecords';
+import { groupRecords } from './groupRecords';
 import { inferRoles } from './inferRoles';
 import { createDescriptionRejoiner } from './rejoinDescriptions';
+import type { Fields, TableRecord } from './tableRecord';
+import { unwrapAmounts } from './unwrapAmounts';
 
 /** The columns of a table, as the user sees and maps them. */
 export interface Layout {
@@ -60,13 +62,13 @@ function createLineReader(table: Table, document: StatementDocument): (line: Lin
 
   return (line) => {
     const repairedLine = repairLine(line);
-    const { texts } = alignCells(repairedLine ?? line, columns);
+    const { texts, outsideCells } = alignCells(repairedLine ?? line, columns);
     const fields: Fields = {};
     columns.forEach(({ role }, index) => {
       if (texts[index])
         fields[role] = fields[role] ? `${fields[role]} ${texts[index]}` : texts[index];
     });
-    return { line, fields, isMisaligned: repairedLine === null };
+    return { line, lines: [{ line, outsideCells }], fields, isMisaligned: repairedLine === null };
   };
 }
 
@@ -89,5 +91,6 @@ export async function readTable(
   const readLine = createLineReader({ ...table, columns }, document);
   const lineRecords = await mapInChunks(table.lines, readLine, options);
   const inTable = lineRecords.filter(({ fields }) => Object.keys(fields).length > 0);
-  return { layout, records: groupRecords(inTable.map(isolateMarker), document.format) };
+  const records = groupRecords(isGrid(document) ? inTable : unwrapAmounts(inTable), document);
+  return { layout, records };
 }

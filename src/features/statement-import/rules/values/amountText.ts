@@ -1,4 +1,10 @@
-import { parseRupees, type ForeignMoney, type Paise } from '../../../../model/money';
+import { CURRENCY_CODES } from '../../../../model/data/currencyCodes';
+import {
+  convertRupeesToPaise,
+  parseRupees,
+  type ForeignMoney,
+  type Paise,
+} from '../../../../model/money';
 import type { Direction } from '../../../../model/records/transaction';
 
 export interface WrittenAmount {
@@ -10,8 +16,9 @@ export interface WrittenAmount {
 
 // SBI Card marks an instalment M and a temporary credit T.
 const DEBIT_MARKER =
-  /^\(?(?:dr?|db|m|debit(?:ed)?|withdrawal|paid|sent|expense|purchase|(?:monthly )?instal+ments?)\.?\)?$/i;
-const CREDIT_MARKER = /^\(?(?:cr?|t|credit(?:ed)?|deposit|received|refund|reversal|income)\.?\)?$/i;
+  /^\(?(?:dr?|db|m|debit(?:ed)?|withdrawal|paid|sent|expense|sale|purchase|(?:monthly )?instal+ments?)\.?\)?$/i;
+const CREDIT_MARKER =
+  /^\(?(?:cr?|t|credit(?:ed)?|deposit|received|refund|return|reversal|income)\.?\)?$/i;
 
 export function parseDirection(text: string): Direction | null {
   if (DEBIT_MARKER.test(text)) return 'debit';
@@ -25,6 +32,9 @@ const AMOUNT = new RegExp(
   'i',
 );
 
+/** Most cells are written like this, and skip the slower pattern. */
+const PLAIN_DECIMAL = /^\d{1,12}(?:\.\d\d?)?$/;
+
 function parseMagnitude(figure: string): Paise | null {
   // Rupees have two decimals at most, so a comma before the last one or two digits is a point.
   const hasDecimalComma = /^(?:\d+|\d{1,3}(?:[.' ]\d{2,3})*[.' ]\d{3}),\d\d?$/.test(figure);
@@ -36,6 +46,8 @@ function parseMagnitude(figure: string): Paise | null {
 
 /** Parses a whole cell such as "1,234.50 Cr", "-₹450" or "(99.00)". */
 export function parseAmount(text: string): WrittenAmount | null {
+  if (PLAIN_DECIMAL.test(text))
+    return { magnitude: convertRupeesToPaise(Number(text)), sign: null, marker: null };
   const match = AMOUNT.exec(text);
   if (!match) return null;
   const [, markerBefore, outerSign, innerSign, figure = '', trailingSign, markerAfter] = match;
@@ -53,15 +65,14 @@ export function isAmountText(text: string): boolean {
   return !/^(?:0\d+|\d{10,})$/.test(text) && parseAmount(text) !== null;
 }
 
-const FOREIGN_CURRENCY =
-  '(USD|EUR|GBP|AED|SGD|THB|AUD|CAD|CHF|JPY|HKD|MYR|IDR|VND|LKR|NPR|SAR|QAR|NZD|CNY|KRW|TRY|ZAR)';
+const FOREIGN_CURRENCY = `(${CURRENCY_CODES.filter((code) => code !== 'INR').join('|')})`;
 const FOREIGN_FIGURE = String.raw`(\d[\d,]{0,14}\.\d\d)`;
 const FOREIGN_AMOUNT = new RegExp(
   String.raw`\b(?:${FOREIGN_CURRENCY} ?${FOREIGN_FIGURE}|${FOREIGN_FIGURE} ?${FOREIGN_CURRENCY})\b`,
 );
 
 export function findForeignAmount(text: string): ForeignMoney | null {
-  const match = FOREIGN_AMOUNT.exec(text);
+  const match = /\.\d\d/.test(text) ? FOREIGN_AMOUNT.exec(text) : null;
   if (!match) return null;
   const currency = match[1] ?? match[4];
   const amount = parseRupees(match[2] ?? match[3] ?? '');

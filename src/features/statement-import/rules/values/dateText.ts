@@ -20,7 +20,7 @@ const GAP = String.raw`[\s/.,'’-]{0,3}`;
 const SEPARATOR = String.raw`(?: ?[/.-] ?| )`;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]{0,6}[\s,.]+/i;
 const TIME =
-  /^[\s,|/T-]*(?:at )?\d{1,2}(?::\d\d(?::\d\d(?:\.\d+)?)?|\.\d\d(?:\.\d\d|(?= ?[ap]m)))(?: ?[ap]\.?m\b\.?)?(?: ?(?:ist\b|z\b|[+-]\d\d:?\d\d))?/i;
+  /^[\s,|/·•T-]*(?:at )?\d{1,2}(?::\d\d(?::\d\d(?:\.\d+)?)?|\.\d\d(?:\.\d\d|(?= ?[ap]m)))(?: ?[ap]\.?m\b\.?)?(?: ?(?:ist\b|z\b|[+-]\d\d:?\d\d))?/i;
 
 const FORMATS = (
   [
@@ -32,10 +32,13 @@ const FORMATS = (
   ] as const
 ).map(([source, names]) => ({ source, names, pattern: new RegExp(`^${source}`, 'i') }));
 
+/** Rejects most cells before each format is tried. */
+const DATE_START = /^(?:[a-z]{3,9}\W{0,3}){0,2}\d{1,4}(?!\d|\.\d\d$)/i;
 const ANY_DATE = new RegExp(`\\b(?:${FORMATS.map((format) => format.source).join('|')})`, 'gi');
 
 /** Matches a date, and the time after it, at the start of `text`. */
 export function matchLeadingDate(text: string): { parts: DateParts; rest: string } | null {
+  if (!DATE_START.test(text)) return null;
   const dateText = text.replace(WEEKDAY, '');
   for (const { pattern, names } of FORMATS) {
     const match = pattern.exec(dateText);

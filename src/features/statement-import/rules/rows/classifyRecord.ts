@@ -1,0 +1,108 @@
+import type { Paise } from '../../../../model/money';
+import {
+  CHARGE_WORDS,
+  OPENING_BALANCE_ROW,
+  SUMMARY_ROW,
+  SUMMARY_WORDS,
+  UNSUCCESSFUL_STATUS,
+} from '../../data/wording';
+import { getLineText } from '../lines/document';
+import { MONEY_ROLES, type TableRecord } from '../table/tableRecord';
+import type { WrittenAmount } from '../values/amountText';
+import { isDateText, parseDateCell, type DateParts } from '../values/dateText';
+import { createEntry } from './createEntry';
+import { createFailedRow, type Entry, type FailedRow } from './entry';
+import { readAmount, readBalance } from './readAmounts';
+
+export type RecordResult =
+  | { type: 'entry'; entry: Entry }
+  | { type: 'failed'; failedRow: FailedRow }
+  | { type: 'openingBalance'; balance: Paise | null }
+  | { type: 'other' };
+
+/** What the records above tell about the next one. */
+interface RecordContext {
+  isGrid: boolean;
+  /** Undefined at the start of a table, and after a date that stands alone. */
+  previous?: RecordResult;
+  /** The last date above, and whether it stood alone on its line. */
+  dateAbove?: { parts: DateParts; isHeading: boolean };
+}
+
+const OTHER: RecordResult = { type: 'other' };
+
+function failRecord({ line }: TableRecord, reason: string): RecordResult {
+  return { type: 'failed', failedRow: createFailedRow(line, reason) };
+}
+
+function acceptRecord(record: TableRecord, date: DateParts, amount: WrittenAmount): RecordResult {
+  return amount.magnitude > 0 ? { type: 'entry', entry: createEntry(record, date, amount) } : OTHER;
+}
+
+/** Statements omit the date of a tax row, or of each row of a day but the first. So do totals. */
+function classifyUndatedRecord(
+  record: TableRecord,
+  amount: WrittenAmount,
+  { isGrid, previous, dateAbove }: RecordContext,
+): RecordResult {
+  const { date, description = '', balance } = record.fields;
+  if (!/[^\d\s.,-]{3}/.test(description)) return OTHER;
+  const isUnderDateHeading = dateAbove?.isHeading === true && previous?.type !== 'other';
+  if (!date && dateAbove && (balance ?? isUnderDateHeading))
+    return acceptRecord(record, dateAbove.parts, amount);
+  if (SUMMARY_WORDS.test(`${description} ${getLineText(record.line)}`)) return OTHER;
+
+  const isInTable = previous?.type !== 'other' || dateAbove?.isHeading === true;
+  if (date) {
+    const isMalformedDate = (isGrid && isInTable) || /^\d+[-/.]\w+[-/.]\d+$/.test(date);
+    return isMalformedDate ? failRecord(record, `“${date}” is not a date`) : OTHER;
+  }
+  const markerAbove = previous?.type === 'entry' ? previous.entry.amount.marker : null;
+  if (!isInTable || (markerAbove === 'debit' && !amount.marker)) return OTHER;
+  if (dateAbove && (!isGrid || dateAbove.isHeading || CHARGE_WORDS.test(description))) {
+    return acceptRecord(record, dateAbove.parts, amount);
+  }
+  return isGrid ? failRecord(record, 'It has no date') : OTHER;
+}
+
+function classifyRecord(
+  record: TableRecord,
+  dateParts: DateParts | null,
+  context: RecordContext,
+): RecordResult {
+  const { fields, line } = record;
+  const label = fields.description ?? fields.date ?? '';
+  if (OPENING_BALANCE_ROW.test(label))
+    return { type: 'openingBalance', balance: readBalance(fields) };
+  if (SUMMARY_ROW.test(label) || UNSUCCESSFUL_STATUS.test(fields.status ?? '')) return OTHER;
+  if (record.isMisaligned) {
+    return failRecord(record, 'It has too many cells. Put quotes around amounts that have commas');
+  }
+
+  const result = readAmount(fields);
+  if ('error' in result) {
+    const hasContent = fields.description
+      ? !isDateText(fields.description)
+      : context.isGrid && MONEY_ROLES.some((role) => role !== 'balance' && fields[role]);
+    return dateParts && hasContent ? failRecord(record, result.error) : OTHER;
+  }
+  if (!dateParts) return classifyUndatedRecord(record, result.amount, context);
+  // A figure of a summary under the table can look like a date that is written as a number.
+  const isSummary =
+    context.previous?.type === 'other' && line.cells.every(({ kind }) => kind === 'amount');
+  return isSummary ? OTHER : acceptRecord(record, dateParts, result.amount);
+}
+
+/** Returns a function to call on each record of a file in order. `index` restarts with each table. */
+export function createRecordClassifier({ isGrid }: { isGrid: boolean }) {
+  const context: RecordContext = { isGrid };
+  return (record: TableRecord, index: number): RecordResult => {
+    if (index === 0) context.previous = undefined;
+    const parts = parseDateCell(record.fields.date ?? '');
+    const result = classifyRecord(record, parts, context);
+    const isHeading = parts !== null && record.line.cells.length === 1;
+    if (parts) context.dateAbove = { parts, isHeading };
+    context.previous = isHeading ? undefined : result;
+    return result;
+  };
+}

@@ -1,0 +1,68 @@
+import type { ColumnRole } from '../../../../model/settings/importSettings';
+import { TABLE_HEADING } from '../../data/wording';
+import { MAX_CELL_LENGTH } from '../limits';
+import type { Cell, Line } from '../lines/document';
+import { parseDirection } from '../values/amountText';
+import { isDateText } from '../values/dateText';
+import { joinWrappedText } from '../values/joinWrappedText';
+
+export type Fields = Partial<Record<ColumnRole, string>>;
+
+export interface TableLine {
+  line: Line;
+  /** The cells that are in no column, such as those of a side panel. */
+  outsideCells: Cell[];
+}
+
+/** One item of a table, which may be a transaction, a total or a heading. */
+export interface TableRecord {
+  /** The line that holds the amount. */
+  line: Line;
+  /** Every line of the record, `line` included. */
+  lines: TableLine[];
+  fields: Fields;
+  /** Whether the line has more cells than the table has columns. */
+  isMisaligned: boolean;
+}
+
+export const MONEY_ROLES = ['amount', 'debit', 'credit', 'balance'] as const;
+/** A line of a wrapped date cell: a day, a month, a year, a time or a value date in brackets. */
+const DATE_FRAGMENT = /^(?:\(.*\)|[\d\s:,./'-]{0,10}(?:[a-z]{2,4}\b)?[\d\s,'-]{0,6})$/i;
+
+export function hasFigure({ fields }: TableRecord): boolean {
+  return MONEY_ROLES.some((role) => /\d/.test(fields[role] ?? ''));
+}
+
+export function hasFullDate({ fields }: TableRecord): boolean {
+  return fields.date !== undefined && isDateText(fields.date);
+}
+
+function isHeading(record: TableRecord): boolean {
+  const { fields } = record;
+  const hasTextForDate = !hasFullDate(record) && !DATE_FRAGMENT.test(fields.date ?? '');
+  return hasTextForDate || TABLE_HEADING.test(Object.values(fields).join(' '));
+}
+
+/** Whether the cells of `part` can be wrapped lines of the cells of `main`. */
+export function canContinue(main: TableRecord, part: TableRecord): boolean {
+  const { fields } = part;
+  return (
+    !isHeading(part) &&
+    !(hasFullDate(part) && hasFullDate(main)) &&
+    MONEY_ROLES.every((role) => !fields[role] || parseDirection(fields[role]))
+  );
+}
+
+/** `parts` are from top to bottom, and include `main`. */
+export function mergeRecords(main: TableRecord, parts: readonly TableRecord[]): TableRecord {
+  if (parts.length === 1) return main;
+  const fields: Fields = {};
+  for (const part of parts) {
+    for (const [role, text] of Object.entries(part.fields) as [ColumnRole, string][]) {
+      const above = (fields[role] ?? '').slice(0, MAX_CELL_LENGTH);
+      fields[role] =
+        role === 'description' ? joinWrappedText(above, text) : `${above} ${text}`.trim();
+    }
+  }
+  return { ...main, fields, lines: parts.flatMap(({ lines }) => lines) };
+}
