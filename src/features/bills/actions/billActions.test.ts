@@ -22,6 +22,14 @@ async function changeBill(app, changes) {
   });
 }
 
+it('numbers a second meter that has no name of its own', async () => {
+  const { app } = await createAppWithBill();
+
+  await app.addBill({ expectedAmount: 700_00 });
+
+  expect(await app.getBill('Meter 2')).toMatchObject({ expectedAmount: 700_00 });
+});
+
 it('prefers an edited amount to the calibrated one', async () => {
   const { app } = await createAppWithBill();
   await app.addPayment('2026-05-08', 2100_00);

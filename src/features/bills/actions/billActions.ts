@@ -1,22 +1,15 @@
 import type { AppContext } from '../../../db/appContext';
 import { getToday } from '../../../device/clock';
-import { createId } from '../../../model/identifiers';
 import { getResolvedBill } from '../queries/getResolvedBill';
 import type { BillDraft } from '../rules/billDraft';
-import { applyEdit, applyResume, isOrphaned } from '../rules/billEdits';
+import { applyEdit, applyResume, createBill, isOrphaned } from '../rules/billEdits';
 import { changeBills, type BillsSnapshot } from './changeBills';
 import { removeDecisions } from './periodActions';
 
 export function addBill(context: AppContext, draft: BillDraft): Promise<BillsSnapshot> {
-  const bill = {
-    ...draft,
-    id: createId(),
-    active: true,
-    amountEditedOn: null,
-    earlierAmounts: [],
-    rejectedPaymentIds: [],
-  };
-  return changeBills(context, (writer) => writer.insertRecords('bills', [bill]));
+  return changeBills(context, async (writer) => {
+    await writer.insertRecords('bills', [createBill(draft, await writer.findRecords('bills'))]);
+  });
 }
 
 export function editBill(

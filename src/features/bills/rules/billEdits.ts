@@ -1,12 +1,34 @@
 import { omit } from 'es-toolkit';
 
 import { getDateInMonth, getMonth, type IsoDate } from '../../../model/dates';
+import { createId } from '../../../model/identifiers';
 import type { Bill, Schedule } from '../../../model/records/bill';
 import type { BillPeriod } from '../../../model/records/billPeriod';
+import { BILL_TYPES } from '../data/billTypes';
 import type { BillDraft } from './billDraft';
+import { formatBillName } from './labels';
 import { isUnpaid, type ResolvedBill } from './resolveBill';
 import { findDueDateFrom, isMonthly } from './schedule';
 import { getPlanEnd } from './timeline';
+
+/** A bill that would look the same as one of `existingBills` gets a numbered nickname. */
+export function createBill(draft: BillDraft, existingBills: readonly Bill[]): Bill {
+  const bill = {
+    ...draft,
+    id: createId(),
+    active: true,
+    amountEditedOn: null,
+    earlierAmounts: [],
+    rejectedPaymentIds: [],
+  };
+  const isNameTaken = existingBills.map(formatBillName).includes(formatBillName(bill));
+  if (!isNameTaken || bill.nickname !== '') return bill;
+  const noun = BILL_TYPES[bill.type].pricing === 'metered' ? 'Meter' : 'Bill';
+  const providerBillCount = existingBills.filter(
+    ({ provider }) => provider === bill.provider,
+  ).length;
+  return { ...bill, nickname: `${noun} ${providerBillCount + 1}` };
+}
 
 /** The bill as its form shows it: with the calibrated amount and the next due date. */
 export function toEditableDraft({ bill, periods, expectedAmount }: ResolvedBill): BillDraft {

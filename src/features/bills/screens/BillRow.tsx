@@ -1,6 +1,5 @@
 import { useAppNavigation } from '../../../hooks/navigation';
 import { useToday } from '../../../hooks/useToday';
-import { formatRupees } from '../../../model/money';
 import { Row } from '../../../ui/Row';
 import { BILL_TYPES } from '../data/billTypes';
 import type { CardSuggestion } from '../queries/suggestCards';
@@ -18,9 +17,7 @@ export function BillRow({
 }) {
   const navigation = useAppNavigation();
   const { detail, tone } = describePeriod(period, useToday());
-  const cardLine = cardSuggestion
-    ? `\n${cardSuggestion.cardName} earns ${formatRupees(cardSuggestion.reward)}`
-    : '';
+  const cardLine = cardSuggestion ? `\nBest: ${cardSuggestion.cardName}` : '';
   return (
     <Row
       icon={BILL_TYPES[bill.type].icon}

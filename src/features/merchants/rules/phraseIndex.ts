@@ -1,7 +1,7 @@
 const MAX_PHRASE_WORD_COUNT = 5;
 
 /** Keys are phrases without spaces, so that GOOGLEPLAY and GOOGLE PLAY are one entry. */
-export type PhraseIndex<Value> = ReadonlyMap<string, Value>;
+type PhraseIndex<Value> = ReadonlyMap<string, Value>;
 
 /** Finds the whole-word phrases of `index` in `words`, left to right. The longest phrase wins. */
 export function findPhrases<Value>(words: readonly string[], index: PhraseIndex<Value>): Value[] {

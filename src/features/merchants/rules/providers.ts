@@ -4,7 +4,7 @@ import type { BillType } from '../../../model/records/bill';
 import { PROVIDER_GROUPS } from '../data/providers';
 import { toMerchantKey } from './words';
 
-export interface Provider {
+interface Provider {
   /** The provider's merchant key. */
   id: string;
   name: string;

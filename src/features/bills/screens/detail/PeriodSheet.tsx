@@ -8,7 +8,7 @@ import { formatPeriodName } from '../../rules/labels';
 import { isUnpaid, type ResolvedPeriod } from '../../rules/resolveBill';
 import { useBillAction } from '../useBillAction';
 import { LinkablePaymentRows } from './LinkablePaymentRows';
-import { PaidElsewhereForm } from './PaidElsewhereForm';
+import { PaidElsewhereSheet } from './PaidElsewhereSheet';
 import { PaymentRows } from './PaymentRows';
 
 interface PeriodSheetProps {
@@ -24,18 +24,11 @@ export function PeriodSheet({ detail, period, onClose }: PeriodSheetProps) {
   const reopen = useBillAction(decidePeriod, 'Marked as unpaid', onClose);
   const { payment, decision } = period;
 
-  // Each step renders the same root element: iOS cannot present a modal while another one closes.
+  // The Sheet stays mounted across steps: iOS cannot present a modal while another one closes.
   if (step === 'link') {
     return (
       <Sheet isOpen title="Which payment was it?" onClose={onClose}>
         <LinkablePaymentRows period={period} onDone={onClose} />
-      </Sheet>
-    );
-  }
-  if (step === 'paidElsewhere') {
-    return (
-      <Sheet isOpen title="Paid elsewhere" onClose={onClose}>
-        <PaidElsewhereForm period={period} onDone={onClose} />
       </Sheet>
     );
   }
@@ -73,6 +66,9 @@ export function PeriodSheet({ detail, period, onClose }: PeriodSheetProps) {
       ) : null}
       {decision && !payment ? (
         <Row icon="undo" title="Mark as unpaid" onPress={() => reopen.run(period, null)} />
+      ) : null}
+      {step === 'paidElsewhere' ? (
+        <PaidElsewhereSheet period={period} onDone={onClose} onCancel={() => setStep('actions')} />
       ) : null}
     </Sheet>
   );

@@ -12,6 +12,7 @@ import { TextField } from '../../../../ui/fields/TextField';
 import { Block } from '../../../../ui/layout';
 import { Screen } from '../../../../ui/Screen';
 import { listAccounts } from '../../../ledger/queries/listAccounts';
+import { toAccountOptions } from '../../../ledger/screens/options';
 import type { BillsSnapshot } from '../../actions/changeBills';
 import { BILL_TYPES } from '../../data/billTypes';
 import type { BillDraft } from '../../rules/billDraft';
@@ -44,9 +45,9 @@ export function BillForm({ title, draft, saveDraft }: BillFormProps) {
     navigation.goBack();
   });
   const startDate = draft?.schedule.firstDueDate ?? today;
-  const accountOptions = accounts
-    .filter(({ id, isArchived }) => !isArchived || id === draft?.accountId)
-    .map(({ id, name }) => ({ value: id, label: name }));
+  const accountOptions = toAccountOptions(
+    accounts.filter(({ id, isArchived }) => !isArchived || id === draft?.accountId),
+  );
 
   return (
     <Screen

@@ -12,7 +12,7 @@ import type { RadarEntry } from '../../rules/radar';
 import { RadarSheet } from './RadarSheet';
 
 function describeEntry({ latest, payments }: RadarEntry): string {
-  const moreText = payments.length > 1 ? `, and ${payments.length - 1} more` : '';
+  const moreText = payments.length > 1 ? `\nand ${payments.length - 1} earlier` : '';
   return `${formatRupees(latest.amount)} on ${formatDayAndMonth(latest.date)}${moreText}`;
 }
 
