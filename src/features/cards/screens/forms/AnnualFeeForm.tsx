@@ -9,6 +9,7 @@ import { MultiSelectField } from '../../../../ui/fields/MultiSelectField';
 import { SwitchField } from '../../../../ui/fields/SwitchField';
 import { Block } from '../../../../ui/layout';
 import { listCategories } from '../../../ledger/queries/listCategories';
+import { toCategoryOptions } from '../../../ledger/screens/options';
 import { annualFeeInput } from '../../rules/cardInputs';
 import { TermsForm } from './TermsForm';
 
@@ -42,7 +43,7 @@ export function AnnualFeeForm({ card }: { card: Card }) {
           control={control}
           name="waiverExcludedCategories"
           label="Spend that does not count"
-          options={categories.map(({ id, name, icon }) => ({ value: id, label: name, icon }))}
+          options={toCategoryOptions(categories)}
         />
         <DateField
           control={control}

@@ -5,12 +5,10 @@ import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useToday } from '../../../../hooks/useToday';
 import { LOUNGE_REGIONS, type LoungeRegion } from '../../../../model/records/lounge';
 import { formatDateInput } from '../../../../model/typedDates';
-import { Button } from '../../../../ui/Button';
 import { useFeedback } from '../../../../ui/feedback/useFeedback';
 import { ChoiceField } from '../../../../ui/fields/ChoiceField';
 import { DateField } from '../../../../ui/fields/DateField';
-import { Block } from '../../../../ui/layout';
-import { Sheet } from '../../../../ui/Sheet';
+import { FormSheet } from '../../../../ui/FormSheet';
 import { Text } from '../../../../ui/Text';
 import { logLoungeVisit } from '../../actions/loungeVisits';
 import { createVisitInput } from '../../rules/loungeInputs';
@@ -41,17 +39,17 @@ export function LogVisitSheet({ card, region, onClose }: LogVisitSheetProps) {
   });
   const submitForm = form.handleSubmit((visit) => save.run(card.id, visit));
   return (
-    <Sheet
-      isOpen
+    <FormSheet
       title="Log a lounge visit"
+      submitLabel="Log visit"
+      hasChanges={form.formState.isDirty}
+      isPending={save.isPending}
+      onSubmit={submitForm}
       onClose={onClose}
-      footer={<Button label="Log visit" isPending={save.isPending} onPress={submitForm} />}
     >
-      <Block>
-        <Text tone="muted">{card.account.name}</Text>
-        <ChoiceField control={form.control} name="region" label="Lounge" options={REGION_OPTIONS} />
-        <DateField control={form.control} name="date" label="Date" />
-      </Block>
-    </Sheet>
+      <Text tone="muted">{card.account.name}</Text>
+      <ChoiceField control={form.control} name="region" label="Lounge" options={REGION_OPTIONS} />
+      <DateField control={form.control} name="date" label="Date" />
+    </FormSheet>
   );
 }

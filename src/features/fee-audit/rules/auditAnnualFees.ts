@@ -1,0 +1,148 @@
+import { formatDate, formatDayAndMonth } from '../../../model/dateFormats';
+import { addDays, countDaysBetween, getMonth } from '../../../model/dates';
+import { formatRupees, formatWholeRupees, type Paise } from '../../../model/money';
+import type { Card } from '../../../model/records/card';
+import { getCardYear } from '../../cards/rules/periods';
+import { isFreeCard, type WaiverProgress } from '../../cards/rules/waiver';
+import { getUncreditedAmount } from './allocateCredits';
+import { applyCredits, buildFinding, type CreditedFee } from './buildFindings';
+import { isRangeCovered } from './coverage';
+import {
+  createDisclosedVerdict,
+  type AuditInput,
+  type AuditRow,
+  type Finding,
+  type Verdict,
+} from './finding';
+import { removeGst } from './gst';
+
+const REVERSAL_WAIT_DAYS = 30;
+/** Two renewals can fall in one card year when the billing date drifts. */
+const MAX_DUPLICATE_DISTANCE_DAYS = 300;
+const OTHER_THAN_RENEWAL_WORDING = /joining|add.?on|supplementary/i;
+
+/** `charge` is one of `AuditInput.charges`, where a purchase is an unnamed debit of the fee. */
+export function isAnnualFee(charge: AuditRow): boolean {
+  return charge.chargeType === 'annualFee' || charge.kind === 'purchase';
+}
+
+/** Fees are whole rupees, so ₹588.82 or ₹590 is a fee with its GST. */
+function getAmountWithoutGst({ amount }: AuditRow, card: Card): Paise {
+  const netAmount = removeGst(amount);
+  return amount !== card.annualFee && netAmount % 100 === 0 ? netAmount : amount;
+}
+
+function isRenewal({ charge }: CreditedFee): boolean {
+  return !OTHER_THAN_RENEWAL_WORDING.test(charge.description);
+}
+
+function isInAnniversaryMonth({ anniversary }: Card, { date }: CreditedFee): boolean {
+  return anniversary?.slice(5, 7) === date.slice(5, 7);
+}
+
+function findDuplicatedFee(card: Card, fee: CreditedFee, earlierFees: readonly CreditedFee[]) {
+  // A fee billed early in the anniversary month belongs to the year that starts in that month.
+  const year = card.anniversary ? getCardYear(fee.date, `${getMonth(card.anniversary)}-01`) : null;
+  return earlierFees.find(
+    (earlier) =>
+      earlier.charge.kind === 'fee' &&
+      isRenewal(earlier) &&
+      getUncreditedAmount(earlier) > 0 &&
+      countDaysBetween(earlier.date, fee.date) <= MAX_DUPLICATE_DISTANCE_DAYS &&
+      (year === null || earlier.date >= year.start),
+  );
+}
+
+function judgeEarnedWaiver(input: AuditInput, fee: CreditedFee, waiver: WaiverProgress): Verdict {
+  const waitEnd = addDays(fee.date, REVERSAL_WAIT_DAYS);
+  const isCovered = isRangeCovered(input.importedPeriods, { start: fee.date, end: waitEnd });
+  return {
+    outcome: isCovered ? 'owed' : 'query',
+    ground: 'waiverEarned',
+    reason: `Spend in the card year to ${formatDate(waiver.cardYear.end)} was ${formatWholeRupees(waiver.spend)}, which meets the waiver target of ${formatRupees(waiver.target)}.`,
+    watchUntil: isInAnniversaryMonth(input.card, fee) ? waitEnd : undefined,
+    missingInput: isCovered ? undefined : 'statement',
+  };
+}
+
+function judgeRenewal(
+  input: AuditInput,
+  fee: CreditedFee,
+  earlierFees: readonly CreditedFee[],
+): Verdict {
+  const { card } = input;
+  if (isFreeCard(card)) {
+    return {
+      outcome: 'owed',
+      ground: 'freeCard',
+      reason: 'An annual fee was charged on a card that has none.',
+    };
+  }
+  const duplicatedFee = findDuplicatedFee(card, fee, earlierFees);
+  if (duplicatedFee) {
+    const reason = `An annual fee was already charged on ${formatDate(duplicatedFee.date)}.`;
+    return card.anniversary
+      ? { outcome: 'owed', ground: 'billingError', reason }
+      : { outcome: 'query', ground: 'unconfirmed', reason };
+  }
+  const waiver = input.waiversByChargeId.get(fee.charge.id);
+  if (waiver?.isWaived) return judgeEarnedWaiver(input, fee, waiver);
+  const query = { outcome: 'query', ground: 'undisclosed' } as const;
+  if (card.annualFee !== null && fee.amount > card.annualFee) {
+    return {
+      ...query,
+      reason: `The fee is above the card’s annual fee of ${formatRupees(card.annualFee)}.`,
+    };
+  }
+  if (!card.anniversary) {
+    return {
+      ...query,
+      reason: 'An annual fee was charged, and the card’s renewal date is not known.',
+      missingInput: 'anniversary',
+    };
+  }
+  if (isInAnniversaryMonth(card, fee))
+    return createDisclosedVerdict('The annual fee was charged in the card’s anniversary month.');
+  return {
+    ...query,
+    reason: `The fee was charged outside the month of the card’s anniversary, ${formatDayAndMonth(card.anniversary)}.`,
+  };
+}
+
+function judgeFee(
+  input: AuditInput,
+  fee: CreditedFee,
+  earlierFees: readonly CreditedFee[],
+): Verdict {
+  if (!isRenewal(fee)) {
+    return input.card.isLifetimeFree
+      ? {
+          outcome: 'query',
+          ground: 'undisclosed',
+          reason: 'A joining or add-on fee was charged on a lifetime free card.',
+        }
+      : createDisclosedVerdict('This is a joining or add-on card fee, not a renewal.');
+  }
+  const verdict = judgeRenewal(input, fee, earlierFees);
+  if (fee.charge.kind === 'fee') return verdict;
+  // Only its amount suggests that an unnamed debit is the fee, so it is never owed.
+  const reason = `This debit names no merchant and equals the annual fee. ${verdict.reason}`;
+  return verdict.outcome === 'owed'
+    ? { ...verdict, outcome: 'query', ground: 'unconfirmed', reason }
+    : { ...verdict, reason };
+}
+
+export function auditAnnualFees(input: AuditInput): Finding[] {
+  const fees = applyCredits(
+    input,
+    'annualFee',
+    input.charges.filter(isAnnualFee).map((charge) => ({
+      charge,
+      purchase: null,
+      amount: getAmountWithoutGst(charge, input.card),
+    })),
+  );
+  return fees.map((fee, index) =>
+    buildFinding(input, fee, judgeFee(input, fee, fees.slice(0, index))),
+  );
+}

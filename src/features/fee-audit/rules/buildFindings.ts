@@ -1,0 +1,66 @@
+import { sumPaise, type Paise } from '../../../model/money';
+import { allocateCredits, getUncreditedAmount, type Allocation } from './allocateCredits';
+import {
+  getFindingId,
+  type AuditInput,
+  type AuditRow,
+  type Finding,
+  type FindingKind,
+  type Verdict,
+} from './finding';
+import { calculateGst, findGstRows } from './gst';
+
+const REVERSAL_WORDING = /\b(?:waive|goodwill|adjustment|(?:fee|charge)s? rev)/i;
+
+export interface Fee {
+  charge: AuditRow;
+  purchase: AuditRow | null;
+  /** Without GST. */
+  amount: Paise;
+}
+
+export type CreditedFee = Fee & Allocation & Pick<Finding, 'id' | 'kind'> & Pick<AuditRow, 'date'>;
+
+/** Pairs `fees` with the credits of their `kind`, and with reversals that name no charge. */
+export function applyCredits<Item extends Fee>(
+  input: AuditInput,
+  kind: FindingKind,
+  fees: readonly Item[],
+): (Item & CreditedFee)[] {
+  if (fees.length === 0) return [];
+  const credits = input.credits.filter(({ chargeType, description }) =>
+    chargeType === null ? REVERSAL_WORDING.test(description) : chargeType === kind,
+  );
+  const debits = fees.map((fee) => ({
+    ...fee,
+    kind,
+    id: getFindingId(kind, fee.charge),
+    date: fee.charge.date,
+  }));
+  return allocateCredits(debits, credits, input.claimedIds);
+}
+
+/** The amount of the finding is what is still uncredited, or the whole fee once it is reversed. */
+export function buildFinding(input: AuditInput, fee: CreditedFee, verdict: Verdict): Finding {
+  const { id, kind, charge, purchase, credits } = fee;
+  const uncreditedAmount = getUncreditedAmount(fee);
+  const isReversed = uncreditedAmount === 0;
+  const amount = isReversed ? fee.amount : uncreditedAmount;
+  const lastCredit = isReversed ? credits.at(-1) : undefined;
+  // The GST on a fuel surcharge is a finding of its own.
+  const gstCredits =
+    lastCredit && kind !== 'fuelSurcharge' ? findGstRows(lastCredit, input.credits) : [];
+  const gstRows = charge === purchase ? [] : findGstRows(charge, input.charges);
+  return {
+    ...verdict,
+    id,
+    kind,
+    amount,
+    gst: calculateGst(amount),
+    charge,
+    purchase,
+    relatedRows: [...gstRows, ...credits, ...gstCredits],
+    creditedAmount: sumPaise([fee.creditedAmount, ...gstCredits.map((row) => row.amount)]),
+    reversedOn: lastCredit?.date ?? null,
+  };
+}
