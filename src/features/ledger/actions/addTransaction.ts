@@ -13,7 +13,7 @@ import {
 } from '../rules/reconcile/planEntry';
 import { applyChanges } from './applyChanges';
 
-export type NewTransaction = ManualEntry & {
+type NewTransaction = ManualEntry & {
   /** The unread alert that this entry replaces. */
   unreadNoticeId?: string;
 };

@@ -1,7 +1,7 @@
 import type { BuiltInCategoryId } from '../../../model/categories';
 import type { ChargeType, Direction, TransactionKind } from '../../../model/records/transaction';
 
-export interface Wording {
+interface Wording {
   pattern: RegExp;
   kind: TransactionKind;
   /** Absent when the wording applies to both. */

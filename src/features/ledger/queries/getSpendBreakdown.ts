@@ -13,7 +13,7 @@ const KEY_EXPRESSIONS = {
   month: 'substr(date, 1, 7)',
 };
 
-export interface SpendGroup {
+interface SpendGroup {
   key: string;
   /** Negative when refunds exceed purchases. */
   amount: Paise;

@@ -6,9 +6,9 @@ import type { TransactionFilter } from '../rules/transactionFilter';
 import { translateFilter } from './translateFilter';
 
 /** The sort key of the last transaction of a page. */
-export type PageCursor = Pick<Transaction, 'date' | 'occurredAt' | 'id'>;
+type PageCursor = Pick<Transaction, 'date' | 'occurredAt' | 'id'>;
 
-export interface TransactionPage {
+interface TransactionPage {
   transactions: Transaction[];
   /** Null on the last page. */
   nextCursor: PageCursor | null;

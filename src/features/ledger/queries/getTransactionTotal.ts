@@ -6,7 +6,7 @@ import { sumSpend, type SpendItem } from '../rules/spend';
 import type { TransactionFilter } from '../rules/transactionFilter';
 import { translateFilter } from './translateFilter';
 
-export interface TransactionTotal {
+interface TransactionTotal {
   count: number;
   spend: Paise;
   /** Net foreign spend that has no rupee value yet, by currency. It is not part of `spend`. */

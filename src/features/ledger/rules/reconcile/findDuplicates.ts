@@ -6,7 +6,7 @@ import { compareProximity, hasSharedAccount } from './comparisons';
 import type { LedgerDraft } from './ledgerDraft';
 import { listMatchingAmounts } from './postedAmounts';
 
-export interface DuplicateMatch {
+interface DuplicateMatch {
   candidate: Transaction;
   existing: Transaction;
   /** Lower is better. */

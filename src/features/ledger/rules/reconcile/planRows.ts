@@ -21,7 +21,7 @@ async function findImported(
 ) {
   const byIdentity = new Map<string, Transaction>();
   await mapInChunks(
-    draft.listAll(),
+    draft.listAll().filter(({ sources }) => sources.some(({ type }) => type === 'row')),
     (transaction) => {
       for (const source of transaction.sources) {
         if (source.type !== 'row' || !source.accountIds.includes(accountId)) continue;
@@ -30,6 +30,7 @@ async function findImported(
     },
     scaleProgress(options, 0, 0.5),
   );
+  if (byIdentity.size === 0) return [];
   return mapInChunks(
     rows,
     ({ source, direction }) => byIdentity.get(getRowIdentity(source, direction)),
