@@ -1,5 +1,6 @@
 import { saveRewardRule } from '../../src/features/rewards/actions/rewardRules';
 import { defineCashback } from '../../src/features/rewards/data/termBuilders';
+import { addBillByForm, openBillsTab } from '../support/billsPage';
 import { expect, test } from '../support/browserTest';
 import { expectAccessible } from '../support/expectAccessible';
 import { buildAccount, buildTransaction } from '../support/records';
@@ -138,4 +139,27 @@ test('a card’s page says whether it is worth its fee', async ({ page, phone })
   await page.getByRole('button', { name: 'Is this card worth its fee?' }).click();
   await expect(page.getByText('Its rewards are ₹800 more than its costs.')).toBeVisible();
   await expectAccessible(page);
+});
+
+test('Best card ranks for a bill at its expected amount', async ({ page, phone }) => {
+  await addCatalogueCard(phone, 'Live', 'hsbc-live-plus');
+  await openBillsTab(page);
+  await addBillByForm(page, { Provider: 'BESCOM', 'Expected amount': '2400', 'Due day': '20' });
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await page.getByRole('button', { name: 'Best card', exact: true }).click();
+  await page.getByRole('button', { name: 'Merchant or bill' }).click();
+  await page.getByRole('radio', { name: 'Your bill' }).click();
+  await expect(page.getByRole('listitem')).toHaveText([/10% on utilities.*₹240$/]);
+});
+
+test('a transaction shows what it earned', async ({ page, phone }) => {
+  await addCatalogueCard(phone, 'Prime', 'sbi-prime');
+  await phone.upsertRecords('transactions', [
+    buildTransaction({ accountId: 'Prime', date: '2027-01-04' }),
+  ]);
+  await page.getByRole('tab', { name: 'Transactions' }).click();
+  await page.getByRole('button', { name: 'Corner Cafe' }).click();
+  await expect(page.getByRole('button', { name: 'Estimated reward' })).toHaveText(
+    /40 points · 10 points per ₹100 on dining.*₹10$/,
+  );
 });

@@ -13,6 +13,7 @@ export interface MissedReward {
   key: string;
   merchant: string;
   usedCardName: string;
+  betterCardId: string;
   betterCardName: string;
   spend: Paise;
   missedValue: Paise;
@@ -40,6 +41,7 @@ export async function getMissedRewards(reader: Reader, month: IsoMonth): Promise
       key,
       merchant: first.actual.purchase.merchant,
       usedCardName: getCardLabel(first.actual.card),
+      betterCardId: first.better.card.id,
       betterCardName: getCardLabel(first.better.card),
       spend: sumPaise(misses.map(({ actual }) => actual.purchase.amount)),
       missedValue: sumPaise(

@@ -10,7 +10,7 @@ interface CardActivity extends CandidateCard {
 }
 
 /** A purchase net of its refunds, and its reward on `card` less any forex markup. */
-export interface ValuedPurchase {
+interface ValuedPurchase {
   purchase: CardTransaction;
   card: RewardCard;
   value: Paise;

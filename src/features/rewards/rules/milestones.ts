@@ -20,7 +20,7 @@ export interface MilestoneProgress {
   endsOn: IsoDate;
 }
 
-export interface MilestoneHistory {
+interface MilestoneHistory {
   bonuses: MilestoneBonus[];
   listProgress: (date: IsoDate) => MilestoneProgress[];
 }
@@ -50,7 +50,10 @@ export function trackMilestones(
       if (isReached === wasReached) continue;
 
       const earning = createEarning(milestone.kind, (isReached ? 1 : -1) * milestone.quantity);
-      bonuses.push({ transaction, reward: { earning, value: calculateValue(earning, pointValue) } });
+      bonuses.push({
+        transaction,
+        reward: { earning, value: calculateValue(earning, pointValue) },
+      });
     }
   }
 

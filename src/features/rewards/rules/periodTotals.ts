@@ -14,7 +14,7 @@ interface Counter {
 }
 
 /** A running total for each cap or milestone in each of its periods. A total is never negative. */
-export interface PeriodTotals {
+interface PeriodTotals {
   getTotal: (counted: Counted, date: IsoDate) => number;
   addToTotal: (counted: Counted, date: IsoDate, change: number) => void;
 }

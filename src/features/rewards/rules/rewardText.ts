@@ -7,6 +7,8 @@ import type { Milestone } from '../../../model/records/rewardProgram';
 import type { RuleDefinition } from '../../../model/records/rewardRule';
 import { CENTIPOINTS_PER_POINT } from './rewardRate';
 
+const MAX_TITLE_MERCHANT_COUNT = 4;
+
 export const PERIOD_PHRASES: Record<CardPeriod, string> = {
   month: 'a month',
   cycle: 'a statement',
@@ -69,9 +71,14 @@ export function listCategoryNames(
 /** "on Dining, Grocery", "at Swiggy online" or "base rate" */
 export function describeScope(rule: RuleDefinition, categories: readonly Category[]): string {
   const categoryNames = listCategoryNames(rule.categories, categories).join(', ');
+  const { merchants } = rule;
+  const merchantNames =
+    merchants.length > MAX_TITLE_MERCHANT_COUNT
+      ? `${merchants.length} merchants`
+      : merchants.join(', ');
   const targets = [
     rule.categories.length > 0 ? `on ${categoryNames || 'a deleted category'}` : null,
-    rule.merchants.length > 0 ? `at ${rule.merchants.join(', ')}` : null,
+    merchants.length > 0 ? `at ${merchantNames}` : null,
   ].filter((phrase) => phrase !== null);
   const channel = rule.channel ? CHANNEL_PHRASES[rule.channel] : '';
   return `${targets.join(' and ')} ${channel}`.trim() || 'base rate';
@@ -94,6 +101,10 @@ export function describeRule(
 ): { title: string; subtitle: string } {
   return {
     title: `${formatRate(rule)} ${describeScope(rule, categories)}`,
-    subtitle: [...(rule.cap ? [describeCap(rule.cap)] : []), ...describeBounds(rule)].join(' · '),
+    subtitle: [
+      ...(rule.merchants.length > MAX_TITLE_MERCHANT_COUNT ? [rule.merchants.join(', ')] : []),
+      ...(rule.cap ? [describeCap(rule.cap)] : []),
+      ...describeBounds(rule),
+    ].join(' · '),
   };
 }

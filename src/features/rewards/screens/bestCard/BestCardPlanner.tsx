@@ -44,6 +44,7 @@ export function BestCardPlanner({ candidates, categories, initialPayee }: BestCa
     { ...selection, amount: amount instanceof type.errors ? ZERO_PAISE : amount },
     today,
   );
+  const comparableCardCount = candidates.filter(({ card }) => card.rules.length > 0).length;
 
   function selectPayee(payee: Payee | null) {
     setSelection(
@@ -89,7 +90,7 @@ export function BestCardPlanner({ candidates, categories, initialPayee }: BestCa
           amount={purchase.amount}
         />
       )}
-      {candidates.length > 1 ? <MissedRewardsRow /> : null}
+      {comparableCardCount > 1 ? <MissedRewardsRow /> : null}
     </>
   );
 }

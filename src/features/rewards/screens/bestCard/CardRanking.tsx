@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useAppNavigation } from '../../../../hooks/navigation';
 import { formatRupees, type Paise } from '../../../../model/money';
 import { Amount } from '../../../../ui/Amount';
+import { Banner } from '../../../../ui/Banner';
 import { Headline } from '../../../../ui/Headline';
 import { Divider } from '../../../../ui/layout';
 import { Row } from '../../../../ui/Row';
@@ -56,6 +57,9 @@ export function CardRanking({
           <Divider />
         </View>
       ) : null}
+      {ranking.some(({ hasRules }) => hasRules) ? null : (
+        <Banner message="Tap each card and pick its product, to see which one pays most." />
+      )}
       <View role="list" aria-label="Cards, best first">
         {ranking.map((rankedCard) => (
           <View key={rankedCard.cardId} role="listitem">

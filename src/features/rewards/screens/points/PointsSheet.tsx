@@ -5,11 +5,9 @@ import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import type { IsoDate } from '../../../../model/dates';
 import { createIntegerInput, optionalDateInput } from '../../../../model/inputs';
 import { formatDateInput } from '../../../../model/typedDates';
-import { Button } from '../../../../ui/Button';
 import { DateField } from '../../../../ui/fields/DateField';
 import { NumberField } from '../../../../ui/fields/NumberField';
-import { Block } from '../../../../ui/layout';
-import { Sheet } from '../../../../ui/Sheet';
+import { FormSheet } from '../../../../ui/FormSheet';
 import { addPoints, redeemPoints, setPointsBalance } from '../../actions/adjustPoints';
 
 const MAX_POINTS = 1_00_00_000;
@@ -59,23 +57,23 @@ export function PointsSheet({ cardId, adjustment, defaultExpiry, onClose }: Poin
   });
   const submitForm = form.handleSubmit((values) => save.run({ cardId, ...values }));
   return (
-    <Sheet
-      isOpen
+    <FormSheet
       title={title}
+      submitLabel="Save"
+      hasChanges={form.formState.isDirty}
+      isPending={save.isPending}
+      onSubmit={submitForm}
       onClose={onClose}
-      footer={<Button label="Save" isPending={save.isPending} onPress={submitForm} />}
     >
-      <Block>
-        <NumberField control={form.control} name="points" label="Points" hint={hint} autoFocus />
-        {adjustment === 'add' ? (
-          <DateField
-            control={form.control}
-            name="expiresOn"
-            label="Expire on"
-            hint="Leave it empty if they never expire."
-          />
-        ) : null}
-      </Block>
-    </Sheet>
+      <NumberField control={form.control} name="points" label="Points" hint={hint} autoFocus />
+      {adjustment === 'add' ? (
+        <DateField
+          control={form.control}
+          name="expiresOn"
+          label="Expire on"
+          hint="Leave it empty if they never expire."
+        />
+      ) : null}
+    </FormSheet>
   );
 }

@@ -1,6 +1,7 @@
 import { useFieldArray, type Control } from 'react-hook-form';
 
 import { createId } from '../../../../model/identifiers';
+import type { RewardKind } from '../../../../model/records/rewardRule';
 import { Button } from '../../../../ui/Button';
 import { ChoiceField } from '../../../../ui/fields/ChoiceField';
 import { MultiSelectField } from '../../../../ui/fields/MultiSelectField';
@@ -18,15 +19,16 @@ const UNIT_OPTIONS = [...KIND_OPTIONS, { value: 'spend', label: 'Spend' }];
 interface ProgramCapFieldsProps {
   control: Control<ProgramFormValues, unknown, ProgramFormOutput>;
   categoryOptions: readonly Option[];
+  defaultUnit: RewardKind;
 }
 
-export function ProgramCapFields({ control, categoryOptions }: ProgramCapFieldsProps) {
+export function ProgramCapFields({ control, categoryOptions, defaultUnit }: ProgramCapFieldsProps) {
   const { fields, append, remove } = useFieldArray({ control, name: 'caps' });
   const addCap = () =>
     append({
       id: createId(),
       categories: [],
-      unit: 'cashback',
+      unit: defaultUnit,
       limit: '',
       period: 'month',
       mode: 'hard',

@@ -8,10 +8,12 @@ import { SwitchField } from '../../../../ui/fields/SwitchField';
 import { Block } from '../../../../ui/layout';
 import { Screen } from '../../../../ui/Screen';
 import { Section } from '../../../../ui/Section';
+import { toCategoryOptions } from '../../../ledger/screens/options';
 import { saveRewardProgram } from '../../actions/saveRewardProgram';
 import type { RewardFormData } from '../../queries/getRewardFormData';
 import { programFormSchema, toProgramFormValues } from '../../rules/programForm';
-import { toCategoryOptions, toMerchantOptions } from './formOptions';
+import { earnsPoints } from '../../rules/rewardTerms';
+import { toMerchantOptions } from './formOptions';
 import { MilestoneFields } from './MilestoneFields';
 import { PointFields } from './PointFields';
 import { ProgramCapFields } from './ProgramCapFields';
@@ -62,7 +64,11 @@ function ProgramForm({ card, categories, merchantNames }: RewardFormData) {
           />
         </Block>
       </Section>
-      <ProgramCapFields control={control} categoryOptions={categoryOptions} />
+      <ProgramCapFields
+        control={control}
+        categoryOptions={categoryOptions}
+        defaultUnit={earnsPoints(card) ? 'points' : 'cashback'}
+      />
       <MilestoneFields control={control} />
     </Screen>
   );

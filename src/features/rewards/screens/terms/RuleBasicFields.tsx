@@ -5,10 +5,11 @@ import { AmountField } from '../../../../ui/fields/AmountField';
 import { ChoiceField } from '../../../../ui/fields/ChoiceField';
 import { MultiSelectField } from '../../../../ui/fields/MultiSelectField';
 import { NumberField } from '../../../../ui/fields/NumberField';
+import { toCategoryOptions } from '../../../ledger/screens/options';
 import type { RewardFormData } from '../../queries/getRewardFormData';
 import { PERIOD_PHRASES } from '../../rules/rewardText';
 import type { RuleFormValues } from '../../rules/ruleForm';
-import { KIND_OPTIONS, toCategoryOptions } from './formOptions';
+import { KIND_OPTIONS } from './formOptions';
 
 export interface RuleFieldsProps extends RewardFormData {
   form: UseFormReturn<RuleFormValues, unknown, RuleDefinition>;

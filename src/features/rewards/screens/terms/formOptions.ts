@@ -1,4 +1,3 @@
-import type { Category } from '../../../../model/categories';
 import type { RewardKind } from '../../../../model/records/rewardRule';
 import type { Option } from '../../../../ui/option';
 
@@ -6,10 +5,6 @@ export const KIND_OPTIONS: Option<RewardKind>[] = [
   { value: 'cashback', label: 'Cashback' },
   { value: 'points', label: 'Points' },
 ];
-
-export function toCategoryOptions(categories: readonly Category[]): Option[] {
-  return categories.map(({ id, name, icon }) => ({ value: id, label: name, icon }));
-}
 
 export function toMerchantOptions(merchantNames: readonly string[]): Option[] {
   return merchantNames.map((name) => ({ value: name, label: name }));

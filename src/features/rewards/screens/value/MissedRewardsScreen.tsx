@@ -33,9 +33,9 @@ function MissedRewardList({ cardCount, earnedValue, missedValue, items }: Missed
       keyExtractor={({ key }) => key}
       ListHeaderComponent={
         <Headline
-          label="Missed by using another card"
+          label="Missed by using the wrong card"
           value={missedValue}
-          caption={`An estimate, on top of about ${formatWholeRupees(earnedValue)} that your cards earned.`}
+          caption={`An estimate. Your cards earned about ${formatWholeRupees(earnedValue)}.`}
         />
       }
       ListEmptyComponent={
@@ -49,6 +49,7 @@ function MissedRewardList({ cardCount, earnedValue, missedValue, items }: Missed
           title={item.merchant || 'Unnamed merchant'}
           subtitle={`${formatWholeRupees(item.spend)} on ${item.usedCardName}`}
           trailing={<Amount value={item.missedValue} />}
+          onPress={() => navigation.navigate('RewardRules', { cardId: item.betterCardId })}
         >
           <Text variant="label">{`Use ${item.betterCardName}`}</Text>
         </Row>
