@@ -2,6 +2,9 @@ import { ISSUERS, type Issuer } from './data/issuerTable';
 
 export type { Issuer };
 
+/** The issuer id of a pasted message that names no issuer. */
+export const UNKNOWN_ISSUER_ID = 'unknown';
+
 export function listIssuers(): readonly Issuer[] {
   return ISSUERS;
 }

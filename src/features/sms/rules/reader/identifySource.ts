@@ -1,4 +1,11 @@
-import { findIssuerByHeader, getIssuer } from '../../../../model/issuers';
+import { memoize } from 'es-toolkit';
+
+import {
+  findIssuerByHeader,
+  getIssuer,
+  UNKNOWN_ISSUER_ID,
+  type Issuer,
+} from '../../../../model/issuers';
 import { BILLER_SENDERS } from '../../data/billerSenders';
 import { parseSenderHeader } from '../senders';
 import { TagSet, type Token } from './tokens/token';
@@ -11,10 +18,6 @@ export interface Source {
   billerName: string | null;
 }
 
-const UNKNOWN_ISSUER_ID = 'unknown';
-const BILLER_NAMES_BY_HEADER = new Map(
-  BILLER_SENDERS.flatMap(({ name, headers }) => headers.map((header) => [header, name] as const)),
-);
 const PRODUCT_WORDS = new TagSet('issuer', 'word');
 const PARTY_INTRODUCERS = new TagSet('at', 'to', 'from', 'by', 'towards');
 
@@ -34,15 +37,22 @@ function findNamedIssuerId(first: Token): string | undefined {
   return signatureId;
 }
 
-/** A pasted message has an empty `sender`. A header that the user added is its own issuer id. */
-export function identifySource(sender: string, first: Token): Source {
-  const header = parseSenderHeader(sender) ?? '';
-  const issuer =
-    header === '' ? getIssuer(findNamedIssuerId(first) ?? '') : findIssuerByHeader(header);
+function createSource(header: string, issuer: Issuer | null): Source {
   const kind = issuer?.cardHeaders?.includes(header) ? 'card' : (issuer?.kind ?? 'bank');
   return {
     issuerId: issuer?.id ?? (header || UNKNOWN_ISSUER_ID),
     accountType: kind === 'bank' ? null : kind,
-    billerName: BILLER_NAMES_BY_HEADER.get(header) ?? null,
+    billerName: BILLER_SENDERS.find(({ headers }) => headers.includes(header))?.name ?? null,
   };
+}
+
+// An inbox has thousands of messages from a few dozen senders.
+const identifySender = memoize((sender: string): Source | null => {
+  const header = parseSenderHeader(sender);
+  return header === null ? null : createSource(header, findIssuerByHeader(header));
+});
+
+/** A pasted message has an empty `sender`. A header that the user added is its own issuer id. */
+export function identifySource(sender: string, first: Token): Source {
+  return identifySender(sender) ?? createSource('', getIssuer(findNamedIssuerId(first) ?? ''));
 }

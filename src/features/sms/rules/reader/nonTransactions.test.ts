@@ -10,6 +10,8 @@ describe('a message that only looks like a transaction', () => {
     ['notYetMoved', 'Refund of Rs 640 initiated on Card XX5092'],
     ['notYetMoved', 'Your refund of Rs 640 is processed. It will be credited to Card XX5092 soon'],
     ['notYetMoved', 'Did you attempt a txn of Rs 640 at KIOSK on Card XX5092?'],
+    ['notYetMoved', 'Txn of Rs 640 at KIOSK on Card XX5092 on 18-05-26. Was this you?'],
+    ['notice', 'Mandate of Rs 640 for KIOSK was approved on A/c XX3071. RRN 613800417265'],
     ['request', 'You have received a collect request for Rs 640 from KIOSK'],
     ['hold', 'Rs 640 is blocked in A/c XX3071 on 18-05-26'],
     ['offer', 'Get Rs 640 credited to A/c XX3071 when a friend joins'],
@@ -26,6 +28,13 @@ describe('a message that only looks like a transaction', () => {
     ['noMoney', 'Your new cheque book is on its way'],
   ])('is ignored as %s: "%s"', (reason, body) => {
     expect(readMessage(body)).toEqual({ kind: 'ignored', reason });
+  });
+});
+
+test('a message whose verb is unknown books nothing', () => {
+  expect(readMessage('We flagged a txn of Rs 640 at KIOSK on Card XX5092 on 18-05-26')).toEqual({
+    kind: 'unread',
+    reason: 'unclear',
   });
 });
 

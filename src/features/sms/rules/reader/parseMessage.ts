@@ -64,7 +64,8 @@ export function parseMessage(
     if (endsSentence(text, token)) sentence++;
     else if (token.tag === 'date') dates.push(token);
     else if (token.tag === 'time') times.push(token);
-    else if (token.tag !== 'word' && KEYWORDS.has(token)) keywords.push(token);
+    else if (token.tag === 'word' || token.tag === 'name') continue;
+    else if (KEYWORDS.has(token)) keywords.push(token);
   }
   return {
     text,

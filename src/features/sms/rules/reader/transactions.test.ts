@@ -125,6 +125,7 @@ describe('direction', () => {
     'Cashback of Rs 300 on Credit Card XX3071 has been reversed',
     'Your payment of Rs 300 towards Credit Card XX3071 has been reversed',
     'Transaction of Rs 300 on A/c XX3071. Ref 613800417265',
+    'Rs 300 from A/c XX3071 was credited to A/c XX8840',
   ])('is left to the user in "%s"', (body) => {
     expect(readMessage(body)).toEqual({ kind: 'unread', reason: 'unclear' });
   });

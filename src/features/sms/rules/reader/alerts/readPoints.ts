@@ -1,7 +1,7 @@
 import type { Alert } from '../../../../../model/alert';
 import type { ParsedMessage } from '../parseMessage';
 import { hasDigits, isTrackable } from '../spans/accounts';
-import { hasTag, TagSet, type Token } from '../tokens/token';
+import { hasTag, listSentenceTokens, TagSet, type Token } from '../tokens/token';
 import { createAccountHint } from './accountHint';
 import { findDueDate } from './findDueDate';
 
@@ -18,14 +18,6 @@ const COUNT_FILLERS = new TagSet(
   'filler',
 );
 const COUNT_SHAPE = /^[\d,]{1,9}(?:\.\d+)?$/;
-
-function listSentenceTokens(token: Token): Token[] {
-  let first = token;
-  while (first.previous.sentence === token.sentence) first = first.previous;
-  const tokens: Token[] = [];
-  for (let next = first; next.sentence === token.sentence; next = next.next) tokens.push(next);
-  return tokens;
-}
 
 /** "250 reward points", "Points credited: 250" or "points balance on card XX1234 is 250". */
 function findCount(points: Token, sentence: readonly Token[]): number | null {

@@ -17,14 +17,15 @@ import { findBalances } from './readBalance';
 
 const EQUIVALENT_FILLERS = new TagSet('comma', 'lineBreak', 'word', 'to', 'filler');
 
-/** A foreign spend may state its rupee value right beside it: "USD 10 (INR 850)". */
+/** A foreign spend may state its rupee value too: "USD 10 (INR 850)", "USD 10 posted as INR 850". */
 function findAmounts(
   { figures }: ParsedMessage,
   { amount }: Movement,
 ): { rupees?: Money; foreign?: Money } {
   const neighbour = EQUIVALENT_FILLERS.skipAfter(amount.token);
   const equivalent = figures.find(
-    ({ token, money }) => token === neighbour && money.hundredths > 0,
+    ({ token, money }) =>
+      (token === neighbour || token.previous.text === 'as') && money.hundredths > 0,
   )?.money;
   const isEquivalentInRupees = equivalent?.currency === 'INR';
   return amount.money.currency === 'INR'

@@ -45,8 +45,11 @@ function findVerbDirection(movement: Movement): Direction | null {
       direction
     );
   }
-  // "Rs 500 credited to Asha from your account"
-  return direction === 'credit' ? (findHolderDirection(movement) ?? direction) : direction;
+  if (direction === 'debit') return direction;
+  // "Rs 500 credited to Asha from your account" is a debit. Without "your", "Rs 500 from A/c XX1234
+  // was credited to A/c XX5678" could be sent to either holder.
+  const namesSourceFirst = trackableAccounts[0]?.direction === 'debit';
+  return findHolderDirection(movement) ?? (namesSourceFirst ? null : 'credit');
 }
 
 function findNounDirection({ source }: ParsedMessage, movement: Movement): Direction | null {

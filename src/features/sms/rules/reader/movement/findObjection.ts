@@ -91,9 +91,24 @@ function isPromisedCredit(message: ParsedMessage, { keywords }: Movement): boole
   );
 }
 
+/** In "Mandate for Rs 500 approved", the mandate was approved and no payment. */
+function isMandateRegistration({ keywords, amount }: Movement): boolean {
+  return (
+    keywords.some(
+      ({ tag, text, start }) =>
+        tag === 'mandate' && start < amount.token.start && !text.startsWith('auto'),
+    ) &&
+    keywords.some(
+      ({ text }) => text === 'approved' || text === 'received' || text === 'confirmed',
+    ) &&
+    !keywords.some(({ tag }) => tag === 'noun' || tag === 'verb')
+  );
+}
+
 /** Why the movement is not a transaction, or null when nothing in the wording says so. */
 export function findObjection(message: ParsedMessage, movement: Movement): IgnoredReason | null {
   if (isFailure(message, movement)) return 'failed';
+  if (isMandateRegistration(movement)) return 'notice';
   const verb = movement.verbs[0];
   const cue = verb === undefined ? findNounCue(message, movement) : findVerbCue(movement, verb);
   if (cue !== undefined) return REASONS.get(cue.tag) ?? null;

@@ -5,6 +5,7 @@ import { parsePastDate } from '../spans/dates';
 import { hasTag, TagSet, type Token } from '../tokens/token';
 import { countDetails, hasBalance, hasOffer, hasPostingDetail } from './details';
 import { hasParty, listAmountNouns, type Movement } from './findMovement';
+import { hasUnknownPredicate } from './hasUnknownPredicate';
 
 const PAYMENT_NAMES = new TagSet('noun', 'channel', 'mandate', 'bill');
 const MAX_AMOUNT_COUNT = 2;
@@ -41,16 +42,17 @@ function mayBeAnnouncement(message: ParsedMessage, movement: Movement): boolean 
 function hasEvidenceWithoutVerb(message: ParsedMessage, movement: Movement): boolean {
   const detailCount = countDetails(message, movement);
   const namesPayment = movement.keywords.some(isPaymentName);
-  if (namesPayment && hasTag(movement.keywords, 'success'))
-    return detailCount >= (hasOffer(message) ? 2 : 1);
-
-  const isList = message.figures.filter(({ role }) => role === 'amount').length > MAX_AMOUNT_COUNT;
-  if (isList || mayBeAnnouncement(message, movement)) return false;
   // "You've <any verb> for Rs 500 at Acme on card XX1234"
   const isHolderAction =
     hasParty(movement, 'at', 'on') &&
     movement.trackableAccounts.some(hasDigits) &&
     /\byou've\b/i.test(message.text);
+  if (!isHolderAction && hasUnknownPredicate(message, movement, { namesPayment })) return false;
+  if (namesPayment && hasTag(movement.keywords, 'success'))
+    return detailCount >= (hasOffer(message) ? 2 : 1);
+
+  const isList = message.figures.filter(({ role }) => role === 'amount').length > MAX_AMOUNT_COUNT;
+  if (isList || mayBeAnnouncement(message, movement)) return false;
   if (isHolderAction && !hasOffer(message)) return true;
   return detailCount >= (namesPayment ? 2 : 3) && hasPostingDetail(message);
 }

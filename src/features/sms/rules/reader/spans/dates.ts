@@ -7,7 +7,7 @@ import {
   type Instant,
   type IsoDate,
 } from '../../../../../model/dates';
-import { parseDigits } from './parseDigits';
+import { parseDigits } from '../tokens/digits';
 
 /** `month` is 1 to 12. The parts may name no real date. */
 interface DateParts {

@@ -1,6 +1,6 @@
+import { parseDigits } from '../tokens/digits';
+import { matchAt } from '../tokens/patterns';
 import { getGapBefore, type Token } from '../tokens/token';
-
-import { parseDigits } from './parseDigits';
 
 export interface Money {
   /** An ISO 4217 code. */
@@ -16,10 +16,15 @@ const STRAY_DIGITS = /[,.]\d+(?![\d/:a-z-])/iy;
 /** Prefixes such as "rs." and "inr " hold no sign and no decimal point. */
 const PLAIN_PREFIX = /^[^ .-]*\.? ?$/;
 
+function hasStrayDigits(text: string, { end }: Token): boolean {
+  return text[end] !== ' ' && matchAt(STRAY_DIGITS, text, end) > 0;
+}
+
 function parseHundredths(digits: string): number {
   const pointIndex = digits.indexOf('.');
   const decimalCount = pointIndex < 0 ? 0 : digits.length - pointIndex - 1;
-  return Math.round((parseDigits(digits) * 100) / 10 ** decimalCount);
+  const value = parseDigits(digits);
+  return decimalCount === 2 ? value : Math.round((value * 100) / 10 ** decimalCount);
 }
 
 function findPrefixSign(prefix: string): Money['sign'] {
@@ -48,10 +53,9 @@ export function readMoney(text: string, token: Token): Money {
     // "USD .50" is half a dollar, but "Rs.50" is fifty rupees.
     if (digits.length <= 2 && /[ .]\.$/.test(prefix)) digits = `.${digits}`;
   }
-  STRAY_DIGITS.lastIndex = token.end;
   return {
     currency: (isNumber ? findTrailingCurrency(text, token) : token.word.currency) ?? 'INR',
-    hundredths: STRAY_DIGITS.test(text) ? NaN : parseHundredths(digits),
+    hundredths: hasStrayDigits(text, token) ? NaN : parseHundredths(digits),
     sign,
   };
 }

@@ -5,7 +5,7 @@ const MAX_NAME_TOKENS = 9;
 const MAX_NAME_NUMBER_DIGITS = 5;
 
 /** Tokens that are never part of a name. */
-export const NAME_TERMINATORS = new TagSet(
+const NAME_TERMINATORS = new TagSet(
   'lineBreak',
   'comma',
   'money',

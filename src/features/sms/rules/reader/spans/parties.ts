@@ -1,6 +1,6 @@
 import { getGapBefore, hasTag, type Token, type TokenizedText } from '../tokens/token';
 import { findBareNameRole } from './bareNames';
-import { isCapitalized, listNameTokens, NAME_TERMINATORS } from './names';
+import { isCapitalized, listNameTokens } from './names';
 import { skipNarrationCodes } from './narrations';
 import type { Party, PartyRole } from './party';
 
@@ -44,8 +44,11 @@ function getRoleAfter({ tag }: Token): PartyRole | undefined {
 }
 
 function canBeginName(text: string, first: Token, role: PartyRole): boolean {
-  if (NAME_TERMINATORS.has(first) || getRoleAfter(first) !== undefined) return false;
+  if (getRoleAfter(first) !== undefined) return false;
   const introducer = first.previous;
+  // A sentence that begins with a keyword is the bank's own wording.
+  if (role === 'bare' && introducer.tag === 'stop')
+    return first.tag === 'word' || first.tag === 'handle' || first.tag === 'issuer';
   // "Your VPA asha@bank" is the holder's own.
   if (introducer.tag === 'partyLabel') return introducer.previous.tag !== 'your';
   // A sentence that begins with "To" or "For" states a purpose.

@@ -1,8 +1,8 @@
-const IRREGULAR_TEXT = /[^\n -~]| {2}/;
+const PLAIN_ASCII = /^[\n -~]*$/;
 
 /** Replaces styled letters, typographic punctuation and runs of spaces with their plain forms. */
 export function normalizeText(body: string): string {
-  if (!IRREGULAR_TEXT.test(body)) return body;
+  if (PLAIN_ASCII.test(body) && !body.includes('  ')) return body;
   return (
     body
       .normalize('NFKC')

@@ -11,6 +11,7 @@ export function matchAt(pattern: RegExp, text: string, start: number): number {
   return pattern.test(text) ? pattern.lastIndex : 0;
 }
 
+/** Also matches "a/c", "you've", a currency symbol and a word in another script. */
 export const WORD = createPattern(
   /a\/c(?:ct?)?|[om]\/s\b|w\/d\b/.source,
   // A label joined to its narration: "InfoACH*".

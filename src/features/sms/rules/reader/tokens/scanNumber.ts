@@ -1,3 +1,4 @@
+import { countDigits } from './digits';
 import { LEXICON } from './lexicon';
 import {
   ALPHANUMERIC,
@@ -12,29 +13,24 @@ import {
 } from './patterns';
 import { createToken, type Tag, type Token } from './token';
 
-interface Shape {
-  tag: Tag;
-  pattern: RegExp;
+/** A day, a month or an hour has one or two digits. */
+const MAX_FIELD_DIGITS = 2;
+const YEAR_DIGITS = 4;
+
+function scanPattern(tag: Tag, pattern: RegExp, text: string, start: number): Token | null {
+  const end = matchAt(pattern, text, start);
+  return end === 0 ? null : createToken(tag, text.slice(start, end), start);
 }
 
-/** The first shape that matches wins. */
-const SHAPES: readonly Shape[] = [
-  // Most numbers are plain, so this spares them the other patterns.
-  { tag: 'number', pattern: /\d{3,}(?=[\n),;](?!\d)|\.? (?!\d{0,2}[x*])|\.?$)/y },
-  { tag: 'date', pattern: DATE },
-  { tag: 'time', pattern: TIME },
-  { tag: 'handle', pattern: HANDLE },
-  { tag: 'mask', pattern: MASK },
-];
-const SHAPES_WITH_DOTTED_TIME: readonly Shape[] = [
-  { tag: 'time', pattern: DOTTED_TIME },
-  ...SHAPES,
-];
-const SHAPES_WITH_SHORT_DATE: readonly Shape[] = [...SHAPES, { tag: 'date', pattern: SHORT_DATE }];
-
-function listShapesAfter({ tag, text }: Token): readonly Shape[] {
-  if (text === 'at' || tag === 'date') return SHAPES_WITH_DOTTED_TIME;
-  return text === 'on' || text === 'by' || text === 'date' ? SHAPES_WITH_SHORT_DATE : SHAPES;
+function scanDateOrTime(text: string, start: number, previous: Token): Token | null {
+  const expectsTime = previous.text === 'at' || previous.tag === 'date';
+  const expectsDate = previous.text === 'on' || previous.text === 'by' || previous.text === 'date';
+  return (
+    scanPattern('time', TIME, text, start) ??
+    (expectsTime ? scanPattern('time', DOTTED_TIME, text, start) : null) ??
+    scanPattern('date', DATE, text, start) ??
+    (expectsDate ? scanPattern('date', SHORT_DATE, text, start) : null)
+  );
 }
 
 /** The letters of "4300credited" and "20usd". */
@@ -44,11 +40,20 @@ function isSeparateWord(suffix: string): boolean {
 }
 
 /** Reads the token that begins with a digit at `start`. */
-export function scanNumber(text: string, start: number, previous: Token): Token {
-  for (const { tag, pattern } of listShapesAfter(previous)) {
-    const end = matchAt(pattern, text, start);
-    if (end > 0) return createToken(tag, text.slice(start, end), start);
-  }
+export function scanNumber(
+  text: string,
+  start: number,
+  previous: Token,
+  mayBeHandle: boolean,
+): Token {
+  const digitCount = countDigits(text, start);
+  const isYear = digitCount === YEAR_DIGITS && text.startsWith('20', start);
+  const value =
+    (digitCount <= MAX_FIELD_DIGITS ? scanDateOrTime(text, start, previous) : null) ??
+    (isYear ? scanPattern('date', DATE, text, start) : null) ??
+    (mayBeHandle ? scanPattern('handle', HANDLE, text, start) : null) ??
+    scanPattern('mask', MASK, text, start);
+  if (value !== null) return value;
 
   const numberEnd = matchAt(NUMBER, text, start);
   const suffixEnd = matchAt(ALPHANUMERIC, text, numberEnd);

@@ -11,21 +11,14 @@ const LOWER_Z = 'z'.charCodeAt(0);
 const LAST_ASCII = 127;
 
 /** Other punctuation makes no token. */
-const PUNCTUATION_TAGS = new Map<string, Tag>([
-  ['.', 'stop'],
-  ['!', 'stop'],
-  ['?', 'stop'],
-  ['\n', 'lineBreak'],
-  ['~', 'lineBreak'],
-  ['|', 'lineBreak'],
-  [',', 'comma'],
-  [';', 'comma'],
-  ['(', 'comma'],
-  [')', 'comma'],
-  ['[', 'comma'],
-  [']', 'comma'],
-  ['@', 'at'],
-]);
+function getPunctuationTag(character: string): Tag | undefined {
+  if (character === '.' || character === '!' || character === '?') return 'stop';
+  if (character === '\n' || character === '~' || character === '|') return 'lineBreak';
+  if (character === '@') return 'at';
+  const isBracket =
+    character === '(' || character === ')' || character === '[' || character === ']';
+  return character === ',' || character === ';' || isBracket ? 'comma' : undefined;
+}
 
 /** In "acme*1234" the star is a separator. In "card*1234" it begins a mask. */
 function continuesName(start: number, previous: Token): boolean {
@@ -40,7 +33,7 @@ function scanPunctuation(text: string, start: number, previous: Token): Token | 
   const maskEnd = mayBeginMask && !continuesName(start, previous) ? matchAt(MASK, text, start) : 0;
   if (maskEnd > 0) return createToken('mask', text.slice(start, maskEnd), start);
 
-  const tag = PUNCTUATION_TAGS.get(character);
+  const tag = getPunctuationTag(character);
   const endsAbbreviation =
     character === '.' && previous.tag === 'word' && previous.word.isAbbreviation;
   return tag === undefined || tag === previous.tag || endsAbbreviation
@@ -59,7 +52,7 @@ export function scanText(text: string): Token {
 
     let token: Token | null;
     if (code >= DIGIT_ZERO && code <= DIGIT_NINE) {
-      token = scanNumber(text, offset, previous);
+      token = scanNumber(text, offset, previous, mayHaveHandle);
     } else if ((code >= LOWER_A && code <= LOWER_Z) || code > LAST_ASCII || text[offset] === '$') {
       token = scanWord(text, offset, mayHaveHandle);
     } else {

@@ -9,6 +9,7 @@ import {
   matchAt,
   MONTH_FIRST_DATE,
 } from './patterns';
+import { scanLetters } from './scanLetters';
 import { createToken, type Token } from './token';
 
 const PREFIXED_MASK = /^[a-z]{1,4}\d{0,6}x{2,}\d+$/;
@@ -20,6 +21,19 @@ const IDENTIFIER_TAIL = /[a-z]{1,3}\d|(?!spent|debited|withdrawn)[._a-z]{0,30}@[
 function createWordToken(text: string, start: number, end: number): Token {
   const wordText = text.slice(start, end);
   return createToken('word', wordText, start, LEXICON.get(wordText));
+}
+
+/** Whether the word may be more or less than this run of plain letters. */
+function mayBeIrregular(text: string, letters: Token): boolean {
+  const following = text.charAt(letters.end);
+  if (following === ' ') return false;
+  return (
+    following === '/' ||
+    following === "'" ||
+    following === '$' ||
+    following > '~' ||
+    letters.text.startsWith('info')
+  );
 }
 
 /** Makes `token` a value that runs to `end`. Returns null when `end` is 0: no match. */
@@ -55,17 +69,20 @@ function scanJoinedValue(text: string, token: Token, mayBeHandle: boolean): Toke
   if (handleEnd > 0) return extendToken(text, token, 'handle', handleEnd);
   if (token.word.isUnspaced) return null;
   if (following >= '0' && following <= '9') return scanIdentifier(text, token);
-  return following === '.' || following === ':'
-    ? extendToken(text, token, 'link', matchAt(LINK, text, token.start))
-    : null;
+  const mayBeLink =
+    (following === '.' && text[token.end + 1] !== ' ') || token.text.startsWith('http');
+  return mayBeLink ? extendToken(text, token, 'link', matchAt(LINK, text, token.start)) : null;
 }
 
 /** Reads the token that begins with a letter or a currency symbol at `start`. */
 export function scanWord(text: string, start: number, mayBeHandle: boolean): Token | null {
-  const end = matchAt(WORD, text, start);
-  if (end === 0) return null;
+  let token = scanLetters(text, start);
+  if (mayBeIrregular(text, token)) {
+    const end = matchAt(WORD, text, start);
+    if (end === 0) return null;
+    if (end !== token.end) token = createWordToken(text, start, end);
+  }
 
-  const token = createWordToken(text, start, end);
   let value: Token | null = null;
   if (token.word.currency !== null) {
     value = scanMoney(text, token);
@@ -74,5 +91,7 @@ export function scanWord(text: string, start: number, mayBeHandle: boolean): Tok
   } else if (text[start] === 'x') {
     value = extendToken(text, token, 'mask', matchAt(MASK, text, start));
   }
-  return value ?? (text[end] === ' ' ? null : scanJoinedValue(text, token, mayBeHandle)) ?? token;
+  return (
+    value ?? (text[token.end] === ' ' ? null : scanJoinedValue(text, token, mayBeHandle)) ?? token
+  );
 }

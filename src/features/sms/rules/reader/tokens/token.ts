@@ -119,3 +119,11 @@ export function hasTag(tokens: readonly Token[], tag: Tag): boolean {
 export function getGapBefore(text: string, token: Token): string {
   return text.slice(token.previous.end, token.start);
 }
+
+export function listSentenceTokens(token: Token): Token[] {
+  let first = token;
+  while (first.previous.sentence === token.sentence) first = first.previous;
+  const tokens: Token[] = [];
+  for (let next = first; next.sentence === token.sentence; next = next.next) tokens.push(next);
+  return tokens;
+}

@@ -9,3 +9,13 @@ export function parseDigits(text: string): number {
   }
   return value;
 }
+
+/** The length of the run of digits at `start`. */
+export function countDigits(text: string, start: number): number {
+  let end = start;
+  for (; end < text.length; end++) {
+    const digit = text.charCodeAt(end) - DIGIT_ZERO;
+    if (digit < 0 || digit > 9) break;
+  }
+  return end - start;
+}
