@@ -1,0 +1,46 @@
+import { expect, it } from 'vitest';
+
+import { createBillsApp } from '../../../test/support/createBillsApp';
+import { buildAccount } from '../../../test/support/records';
+import { createPickedFile } from '../../../test/support/statementFiles';
+import { addTransaction } from '../ledger/actions/addTransaction';
+import { commitImport } from '../statement-import/commitImport';
+import { openStatementFile } from '../statement-import/prepareImport';
+
+async function createAppWithBill() {
+  const app = await createBillsApp('2026-05-25');
+  await app.context.database.write((writer) =>
+    writer.insertRecords('accounts', [buildAccount({ type: 'bank' })]),
+  );
+  await app.addBill();
+  return app;
+}
+
+it('matches a manual entry', async () => {
+  const app = await createAppWithBill();
+
+  await addTransaction(app.context, {
+    type: 'expense',
+    accountId: 'account-1',
+    amount: 2080_00,
+    date: '2026-05-18',
+    merchant: 'tneb bill',
+  });
+
+  expect(await app.getPeriod('2026-05')).toMatchObject({ status: 'paid', amount: 2080_00 });
+});
+
+it('matches a net banking row of an imported statement', async () => {
+  const app = await createAppWithBill();
+  const file = createPickedFile(
+    [
+      'HDFC Bank Account No: XXXXXXXX4821',
+      'Date,Narration,Withdrawal,Deposit,Balance',
+      '18/05/2026,BIL/ONL/000481920377/BILL DESK/TANGEDCO,2080.00,,41250.00',
+    ].join('\n'),
+  );
+
+  await commitImport(app.context, await openStatementFile(app.context, { file }));
+
+  expect(await app.getPeriod('2026-05')).toMatchObject({ status: 'paid', amount: 2080_00 });
+});
