@@ -1,21 +1,9 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
-
 import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './test/support/findChromium';
 
 const port = process.env.PORT ?? '8081';
 const baseURL = `http://localhost:${port}`;
-
-function findChromium(): string {
-  const candidates = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((directory) =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(directory, name)),
-    );
-  const path = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
-  if (!path) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
-  return path;
-}
 
 export default defineConfig({
   testDir: 'test',

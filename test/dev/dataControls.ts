@@ -1,3 +1,4 @@
+/// <reference types="expo/types/metro-require" />
 import { uniq } from 'es-toolkit';
 
 import type { AppContext } from '../../src/db/appContext';
