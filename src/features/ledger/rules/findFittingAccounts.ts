@@ -1,8 +1,6 @@
 import type { AccountHint } from '../../../model/alert';
+import { UNKNOWN_ISSUER_ID } from '../../../model/issuers';
 import type { Account } from '../../../model/records/account';
-
-/** The `issuerId` of a pasted message that names no issuer. */
-const UNKNOWN_ISSUER_ID = 'unknown';
 
 /** A statement file may name no issuer. */
 type Hint = Omit<AccountHint, 'issuerId'> & { issuerId: string | null };
