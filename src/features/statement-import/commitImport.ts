@@ -1,9 +1,10 @@
-import { differenceBy, uniqBy } from 'es-toolkit';
+import { chunk, differenceBy, uniqBy } from 'es-toolkit';
 
 import type { AppContext } from '../../db/appContext';
 import { getSettings, updateSettings } from '../../db/settings';
 import type { Writer } from '../../db/writer';
 import { getToday } from '../../device/clock';
+import { yieldToEventLoop, type WorkOptions } from '../../model/progress';
 import type { Notice } from '../../model/records/notice';
 import type { StatementImport } from '../../model/records/statementImport';
 import type { ColumnMappings } from '../../model/settings/importSettings';
@@ -21,6 +22,22 @@ export interface ImportResult {
   duplicateCount: number;
   /** False when the file held nothing new. Such an import is not listed and has nothing to undo. */
   isStored: boolean;
+}
+
+const RECORDS_PER_PROGRESS_STEP = 500;
+
+/** Inserting the new rows is nearly all the work of a commit. */
+function trackInsertProgress(writer: Writer, options: WorkOptions): Writer {
+  return {
+    ...writer,
+    async insertRecords(name, records) {
+      const batches = chunk(records, RECORDS_PER_PROGRESS_STEP);
+      for (const [index, batch] of batches.entries()) {
+        await writer.insertRecords(name, batch);
+        await yieldToEventLoop(options, (index + 1) / batches.length);
+      }
+    },
+  };
 }
 
 async function insertNewNotices(writer: Writer, notices: Notice[]): Promise<number> {
@@ -41,6 +58,7 @@ export function commitImport(
   { database, device }: AppContext,
   { source, choices, statement, plan }: ImportDraft,
   overrides: RowOverrides = {},
+  { onProgress }: Pick<WorkOptions, 'onProgress'> = {},
 ): Promise<ImportResult> {
   if (!plan) throw new Error('draft.plan is null: choose an account before committing');
   const { account, importId } = plan.input;
@@ -49,7 +67,10 @@ export function commitImport(
     const finalPlan = hasOverrides
       ? await planStatementRows(writer, { ...plan.input, overrides })
       : plan;
-    const outcomes = await applyStatementPlan(writer, finalPlan);
+    const outcomes = await applyStatementPlan(
+      trackInsertProgress(writer, { onProgress }),
+      finalPlan,
+    );
     const importedCount = outcomes.filter(({ result }) => result === 'new').length;
     const record: StatementImport = {
       id: importId,

@@ -19,6 +19,18 @@ export function removeGatewayPrefix(payee: string): string {
   return hasPrefix ? payee.slice(end + 1) : payee;
 }
 
+// A short name such as Agra or Thane also ends ordinary words.
+const JOINABLE_CITIES = [...CITIES]
+  .filter((city) => city.length > 5)
+  .concat('delhi', 'noida', 'pune');
+const JOINED_CITY = new RegExp(`(?:${JOINABLE_CITIES.join('|').toUpperCase()})$`);
+
+/** Some card statements print the city with no space before it: SWIGGYBANGALORE. */
+export function separateCity(payee: string): string {
+  const index = payee.search(JOINED_CITY);
+  return index > 0 ? `${payee.slice(0, index).trimEnd()} ${payee.slice(index)}` : payee;
+}
+
 function removeLocation(tokens: readonly string[]): readonly string[] {
   const rest = dropRightWhile(tokens, (token) => COUNTRY_AND_STATE_CODES.has(token.toLowerCase()));
   const cityWordCount = [2, 1].find(

@@ -8,6 +8,7 @@ describe('known merchants', () => {
     ['BUNDL TECHNOLOGIES PVT LTD', 'Swiggy', 'dining'],
     ['SWIGGY INSTAMART BENGALURU', 'Swiggy Instamart', 'grocery'],
     ['RAZ*Blink Commerce Gurgaon IN', 'Blinkit', 'grocery'],
+    ['ZOMATOGURGAON', 'Zomato', 'dining'],
     ['PAYTM*IRCTC', 'IRCTC', 'travel'],
     ['GOOGLE *YouTubePremium', 'YouTube', 'entertainment'],
     ['APPLE.COM/BILL', 'Apple Services', 'entertainment'],

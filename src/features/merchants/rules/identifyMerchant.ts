@@ -1,7 +1,7 @@
 import { once } from 'es-toolkit';
 
 import { KEYWORD_GROUPS } from '../data/keywords';
-import { cleanName, removeGatewayPrefix, toTitleCase } from './cleanName';
+import { cleanName, removeGatewayPrefix, separateCity, toTitleCase } from './cleanName';
 import { findKnownMerchant } from './knownMerchants';
 import type { Merchant } from './merchant';
 import { parseNarration, type Narration } from './parseNarration';
@@ -43,7 +43,8 @@ function refineIntermediary(intermediary: Merchant, narration: Narration): Merch
 }
 
 function identifyPayee(narration: Narration): Merchant {
-  const { payee, handle, remarks } = narration;
+  const { handle, remarks } = narration;
+  const payee = separateCity(narration.payee);
   const payeeName = cleanName(payee);
   const handleName = getHandleName(handle);
   const name = payeeName || handleName;

@@ -16,6 +16,13 @@ export const CHARGE_WORDS = /\b(?:[ics]?gst|tax|mark-?up|fee|surcharge)\b/i;
 export const TABLE_HEADING =
   /\b(?:transactions|card (?:no|number)\b.*\d{4}|end of (?:the )?statement|page(?: no)?\W+\d+|legends?|(?:computer|system|automatically)[- ]generated)\b|^(?:payments|purchases)\b.*\b(?:credits|debits|charges)$|^[\d ]{4,7}[x* ]{6,12}\d{4}$/i;
 
+/** An offer that an issuer prints in or beside a description. */
+export const EMI_OFFER = /^EMI$| ?\(Pay in EMIs\)/;
+
+/** Lines under the payee in a payment app's statement. */
+export const REFERENCE_LINE = /^(?:utr|upi ref|(?:upi )?transaction id)(?: no)?[\s.:]+(\w+)$/i;
+export const PAYING_ACCOUNT_LINE = /^(?:paid (?:by|to)|debited from|credited to) .*\d\d$/i;
+
 export const END_OF_TABLE =
   /\bend of (?:the )?statement\b|^(?:most important )?terms (?:and|&) conditions\W*$/i;
 

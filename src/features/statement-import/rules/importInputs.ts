@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 
-import { createTextInput } from '../../../model/inputs';
+import { optionalDigitsInput } from '../../../model/inputs';
 import type { ColumnRole } from '../../../model/settings/importSettings';
 import { isAmountRole } from './table/column';
 
@@ -14,10 +14,7 @@ export const passwordFormSchema = type({
 export const newAccountFormSchema = type({
   type: "'bank' | 'card'",
   issuerId: 'string',
-  digits: createTextInput().narrow(
-    (text, context) =>
-      /^(\d{2,4})?$/.test(text) || context.reject({ message: 'Enter 2 to 4 digits' }),
-  ),
+  digits: optionalDigitsInput,
 });
 
 /** Returns what is wrong with the roles that the user chose, in their words, or null. */

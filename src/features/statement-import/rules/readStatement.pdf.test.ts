@@ -156,3 +156,25 @@ test('joins an amount that wraps in a narrow cell', async () => {
   );
   expect(amounts).toEqual([-1697439]);
 });
+
+test("separates the reference and the paying account from a payment app's payee", async () => {
+  const { rows } = await readPdf([
+    createCardRow('Date', 'Transaction Details', 'Amount'),
+    createCardRow('Jan 13, 2027', 'Paid to Nisha', '60.00'),
+    WRAP,
+    createCardRow('', 'UTR No. 701355208841', ''),
+    WRAP,
+    createCardRow('', 'Paid by XXXX1907', ''),
+  ]);
+  expect(rows).toMatchObject([
+    { description: 'Paid to Nisha', ref: '701355208841', accountDigits: '1907' },
+  ]);
+});
+
+test('leaves an EMI offer out of the description', async () => {
+  const { descriptions } = await readCardRows([
+    ...createCardRow('18/12/2026', 'CROMA', '9,000.00'),
+    ['EMI', 84],
+  ]);
+  expect(descriptions).toEqual(['CROMA']);
+});

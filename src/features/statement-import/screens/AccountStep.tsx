@@ -8,12 +8,11 @@ import { Block } from '../../../ui/layout';
 import { QueryResult } from '../../../ui/QueryResult';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
-import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { ACCOUNT_ICONS } from '../../ledger/rules/accountLabels';
 import { listAccounts } from '../../ledger/queries/listAccounts';
 import type { ImportDraft } from '../prepareImport';
-import { NewAccountForm } from './NewAccountForm';
+import { NewAccountSheet } from './NewAccountSheet';
 
 interface AccountStepProps {
   draft: ImportDraft;
@@ -53,9 +52,13 @@ export function AccountStep({ draft, onSelect }: AccountStepProps) {
         iconTone="accent"
         onPress={() => setIsFormOpen(true)}
       />
-      <Sheet title="New account" isOpen={isFormOpen} onClose={() => setIsFormOpen(false)}>
-        <NewAccountForm detected={draft.statement.account} onSubmit={onSelect} />
-      </Sheet>
+      {isFormOpen ? (
+        <NewAccountSheet
+          detected={draft.statement.account}
+          onSubmit={onSelect}
+          onClose={() => setIsFormOpen(false)}
+        />
+      ) : null}
     </Screen>
   );
 }

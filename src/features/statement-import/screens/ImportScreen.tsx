@@ -41,7 +41,7 @@ export function ImportScreen({ route, navigation }: ScreenProps<'Import'>) {
             onCancel={flow.cancelReading}
           />
         ) : (
-          <ProgressView title="Saving your transactions" />
+          <ProgressView title="Saving your transactions" fraction={flow.commitProgress} />
         )}
       </Screen>
     );

@@ -28,9 +28,10 @@ export function PasswordStep({ fileName, error, onSubmit }: PasswordStepProps) {
   return (
     <Screen title="This PDF is locked" footer={<Button label="Open statement" onPress={submit} />}>
       <Block>
+        <Text variant="label">{fileName}</Text>
         <Text tone="muted">
-          The email that came with {fileName} says what the password is. It is often part of your
-          name and your date of birth.
+          Your bank’s email says what the password is. It is often part of your name and your date
+          of birth.
         </Text>
         <TextField
           control={control}

@@ -5,12 +5,13 @@ import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/Row';
 import { StatusLabel } from '../../../ui/StatusLabel';
 import type { RowOutcome } from '../../ledger/rules/statementRow';
+import { describeTransaction } from '../../ledger/rules/transactionText';
 import type { StatementRow } from '../rules/rows/entry';
 
 interface PreviewRowProps {
   row: StatementRow;
   outcome?: RowOutcome;
-  categories: readonly Category[];
+  categories: Category[];
   isIncluded: boolean;
   onToggle: () => void;
 }
@@ -19,20 +20,20 @@ export function PreviewRow({ row, outcome, categories, isIncluded, onToggle }: P
   const transaction = outcome?.transaction;
   if (!transaction) return null;
   const isDuplicate = outcome.result === 'duplicate';
-  const category = categories.find(({ id }) => id === transaction.category);
+  const { title, classification } = describeTransaction(transaction, { accounts: [], categories });
   const details = [
     formatDate(row.date),
     isDuplicate &&
       transaction.date !== row.date &&
-      `yours is ${formatDayAndMonth(transaction.date)}`,
-    !isDuplicate && transaction.kind === 'purchase' && category?.name,
+      `saved under ${formatDayAndMonth(transaction.date)}`,
+    !isDuplicate && classification.name !== title && classification.name,
   ];
 
   return (
     <Row
       role="checkbox"
       aria-checked={isIncluded}
-      title={transaction.merchant || row.description || 'No description'}
+      title={title}
       subtitle={details.filter(Boolean).join(' · ')}
       leading={
         <Icon

@@ -63,7 +63,7 @@ export function PreviewStep({ onConfirm, ...settingsProps }: PreviewStepProps) {
         <CardSummarySection summary={statement.summary} />
       ) : null}
       <Section
-        title={`${formatQuantity(outcomes.length, 'row')} in the file`}
+        title={`${formatQuantity(outcomes.length, 'row')} read`}
         description={
           duplicateCount > 0
             ? `You already have ${formatCount(duplicateCount)}. Tick a duplicate to add it anyway.`

@@ -20,7 +20,7 @@ interface ResultStepProps {
 
 export function ResultStep({ draft, result, onRestart }: ResultStepProps) {
   const navigation = useAppNavigation();
-  const confirmUndo = useUndoImport(onRestart);
+  const { confirmUndo, isUndoing } = useUndoImport(onRestart);
   const { record, duplicateCount, isStored } = result;
   const accountName = draft.plan?.input.account.name ?? '';
   const leftOutCount = record.skippedCount - duplicateCount;
@@ -61,7 +61,14 @@ export function ResultStep({ draft, result, onRestart }: ResultStepProps) {
       title="Import finished"
       isScrollable={false}
       actions={
-        isStored ? <Button variant="text" label="Undo" onPress={() => confirmUndo(record)} /> : null
+        isStored ? (
+          <Button
+            variant="text"
+            label="Undo"
+            isPending={isUndoing}
+            onPress={() => confirmUndo(record)}
+          />
+        ) : null
       }
       footer={
         <>

@@ -8,6 +8,7 @@ import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Block } from '../../../ui/layout';
+import { ProgressView } from '../../../ui/ProgressView';
 import { QueryResult } from '../../../ui/QueryResult';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
@@ -21,7 +22,8 @@ const INTRODUCTION =
   'Add the payments and fees that your alerts missed, from a PDF, Excel or CSV statement that never leaves this phone.';
 
 function PastImports({ imports }: { imports: ListedImport[] }) {
-  const confirmUndo = useUndoImport();
+  const { confirmUndo, isUndoing } = useUndoImport();
+  if (isUndoing) return <ProgressView title="Undoing the import" />;
   return (
     <FlashList
       data={imports}

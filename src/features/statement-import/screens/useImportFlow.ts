@@ -5,7 +5,7 @@ import { useAction } from '../../../hooks/useAction';
 import { useAppContext } from '../../../hooks/useAppContext';
 import { yieldToEventLoop, type WorkOptions } from '../../../model/progress';
 import { getUserMessage } from '../../../ui/feedback/getUserMessage';
-import { commitImport, type ImportResult } from '../commitImport';
+import { commitImport, type ImportResult, type RowOverrides } from '../commitImport';
 import { PasswordError } from '../formats/loadPdf';
 import {
   openStatementFile,
@@ -25,6 +25,7 @@ export function useImportFlow(preferredAccountId?: string) {
   const context = useAppContext();
   const [step, setStep] = useState<ImportStep>({ name: 'start' });
   const [readingProgress, setReadingProgress] = useState<number | null>(null);
+  const [commitProgress, setCommitProgress] = useState(0);
   const abortControllerRef = useRef<AbortController>(null);
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
@@ -75,10 +76,23 @@ export function useImportFlow(preferredAccountId?: string) {
     },
   });
 
-  const commit = useAction(commitImport, {
-    onSuccess: (result) =>
-      setStep((current) => ('draft' in current ? { ...current, name: 'result', result } : current)),
+  const commit = useAction(async (appContext, draft: ImportDraft, overrides: RowOverrides) => {
+    setCommitProgress(0);
+    const result = await commitImport(appContext, draft, overrides, {
+      onProgress: setCommitProgress,
+    });
+    setStep({ name: 'result', draft, result });
   });
 
-  return { step, setStep, readingProgress, cancelReading, pickFile, openFile, reviseDraft, commit };
+  return {
+    step,
+    setStep,
+    readingProgress,
+    commitProgress,
+    cancelReading,
+    pickFile,
+    openFile,
+    reviseDraft,
+    commit,
+  };
 }

@@ -4,8 +4,7 @@ import { formatQuantity } from '../../../model/text';
 import { useFeedback } from '../../../ui/feedback/useFeedback';
 import { undoImport } from '../undoImport';
 
-/** Returns a function that asks for confirmation, and then undoes an import. */
-export function useUndoImport(onUndone?: () => void): (record: StatementImport) => void {
+export function useUndoImport(onUndone?: () => void) {
   const { requestConfirmation, showSnackbar } = useFeedback();
   const undo = useAction(undoImport, {
     onSuccess() {
@@ -13,7 +12,7 @@ export function useUndoImport(onUndone?: () => void): (record: StatementImport) 
       showSnackbar('Import undone');
     },
   });
-  return ({ id, fileName, importedCount }) =>
+  const confirmUndo = ({ id, fileName, importedCount }: StatementImport) =>
     requestConfirmation({
       title: 'Undo this import?',
       message: `This removes the ${formatQuantity(importedCount, 'transaction')} and any balance, dues and points that came from ${fileName}.`,
@@ -22,4 +21,5 @@ export function useUndoImport(onUndone?: () => void): (record: StatementImport) 
       isDestructive: true,
       onConfirm: () => undo.run(id),
     });
+  return { confirmUndo, isUndoing: undo.isPending };
 }

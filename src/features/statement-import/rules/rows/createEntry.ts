@@ -1,3 +1,4 @@
+import { EMI_OFFER } from '../../data/wording';
 import type { Fields, TableRecord } from '../table/tableRecord';
 import { findForeignAmount, type WrittenAmount } from '../values/amountText';
 import type { DateParts } from '../values/dateText';
@@ -15,7 +16,7 @@ export function createEntry(
   dateParts: DateParts,
   amount: WrittenAmount,
 ): Entry {
-  const description = fields.description ?? '';
+  const description = fields.description?.replace(EMI_OFFER, '') ?? '';
   const details = {
     description,
     ref: readReference(fields),

@@ -1,5 +1,6 @@
 import { maxBy } from 'es-toolkit';
 
+import { EMI_OFFER } from '../../data/wording';
 import { createCell, measureOverlap, mergeSpans, type Cell, type Line } from '../lines/document';
 import { parseDirection } from '../values/amountText';
 import { matchLeadingDate } from '../values/dateText';
@@ -63,6 +64,7 @@ function findNeighborColumn(cell: Cell, line: Line, columns: readonly Column[]) 
     const nearest = maxBy(neighbors, (column) => measureOverlap(column, cell));
     if (nearest && isMoneyRole(nearest.role) && cell.text.includes('.')) return nearest;
   }
+  if (cell.text.replace(EMI_OFFER, '') === '') return;
   return neighbors.find((column) => column.role === 'description');
 }
 

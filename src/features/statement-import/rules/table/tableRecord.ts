@@ -1,5 +1,5 @@
 import type { ColumnRole } from '../../../../model/settings/importSettings';
-import { TABLE_HEADING } from '../../data/wording';
+import { PAYING_ACCOUNT_LINE, REFERENCE_LINE, TABLE_HEADING } from '../../data/wording';
 import { MAX_CELL_LENGTH } from '../limits';
 import type { Cell, Line } from '../lines/document';
 import { parseDirection } from '../values/amountText';
@@ -53,12 +53,23 @@ export function canContinue(main: TableRecord, part: TableRecord): boolean {
   );
 }
 
+/** Moves a labelled detail that is printed in the description column to its own field. */
+function separateDetail(fields: Fields): Fields {
+  const { description = '', ...otherFields } = fields;
+  if (PAYING_ACCOUNT_LINE.test(description)) return { ...otherFields, account: description };
+  const reference = REFERENCE_LINE.exec(description)?.[1];
+  if (!reference) return fields;
+  // An app's own id has letters, and appears in no bank alert.
+  return /^\d+$/.test(reference) ? { ...otherFields, reference } : otherFields;
+}
+
 /** `parts` are from top to bottom, and include `main`. */
 export function mergeRecords(main: TableRecord, parts: readonly TableRecord[]): TableRecord {
   if (parts.length === 1) return main;
   const fields: Fields = {};
   for (const part of parts) {
-    for (const [role, text] of Object.entries(part.fields) as [ColumnRole, string][]) {
+    const partFields = fields.description ? separateDetail(part.fields) : part.fields;
+    for (const [role, text] of Object.entries(partFields) as [ColumnRole, string][]) {
       const above = (fields[role] ?? '').slice(0, MAX_CELL_LENGTH);
       fields[role] =
         role === 'description' ? joinWrappedText(above, text) : `${above} ${text}`.trim();

@@ -2,11 +2,10 @@ import { useAppContext } from '../../../hooks/useAppContext';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { listIssuers } from '../../../model/issuers';
 import type { Account } from '../../../model/records/account';
-import { Button } from '../../../ui/Button';
 import { ChoiceField } from '../../../ui/fields/ChoiceField';
+import { NumberField } from '../../../ui/fields/NumberField';
 import { SelectField } from '../../../ui/fields/SelectField';
-import { TextField } from '../../../ui/fields/TextField';
-import { Block } from '../../../ui/layout';
+import { FormSheet } from '../../../ui/FormSheet';
 import { createAccount } from '../../ledger/rules/createAccount';
 import { newAccountFormSchema } from '../rules/importInputs';
 import type { DetectedAccount } from '../rules/summary/detectAccount';
@@ -17,15 +16,16 @@ const TYPE_OPTIONS = [
 ];
 const ISSUER_OPTIONS = listIssuers().map(({ id, name }) => ({ value: id, label: name }));
 
-interface NewAccountFormProps {
+interface NewAccountSheetProps {
   detected: DetectedAccount;
   /** Receives an account that is stored only with the import. */
   onSubmit: (account: Account) => unknown;
+  onClose: () => void;
 }
 
-export function NewAccountForm({ detected, onSubmit }: NewAccountFormProps) {
+export function NewAccountSheet({ detected, onSubmit, onClose }: NewAccountSheetProps) {
   const { device } = useAppContext();
-  const { control, handleSubmit } = useSchemaForm(newAccountFormSchema, {
+  const { control, formState, handleSubmit } = useSchemaForm(newAccountFormSchema, {
     type: detected.type ?? 'bank',
     issuerId: detected.issuerId ?? '',
     digits: detected.digits ?? '',
@@ -37,18 +37,24 @@ export function NewAccountForm({ detected, onSubmit }: NewAccountFormProps) {
   );
 
   return (
-    <Block>
+    <FormSheet
+      title="New account"
+      submitLabel="Use this account"
+      hasChanges={formState.isDirty}
+      isPending={false}
+      onSubmit={submit}
+      onClose={onClose}
+    >
       <ChoiceField control={control} name="type" label="Type" options={TYPE_OPTIONS} />
       <SelectField control={control} name="issuerId" label="Bank" options={ISSUER_OPTIONS} />
-      <TextField
+      <NumberField
         control={control}
         name="digits"
         label="Last 4 digits"
         hint="They match this account to your bank’s alerts"
-        keyboardType="number-pad"
+
         maxLength={4}
       />
-      <Button label="Use this account" onPress={submit} />
-    </Block>
+    </FormSheet>
   );
 }
