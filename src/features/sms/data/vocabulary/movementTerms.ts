@@ -51,7 +51,7 @@ export const MOVEMENT_TERMS: readonly Term[] = [
     tag: 'success',
     phrases: [
       'successful|successfully|successfull|success|processed|completed|done|made|approved',
-      'confirmed|cleared|passed|honoured|posted|applied|adjusted|settled|imposed',
+      'confirmed|cleared|passed|honoured|posted|applied|adjusted|settled|imposed|given|effected',
       'went through',
       'thank you for',
       'thanks for',
@@ -141,7 +141,7 @@ export const MOVEMENT_TERMS: readonly Term[] = [
   {
     tag: 'topic',
     phrases: [
-      'cash|money|funds|emi|installment|instalment|online|self|pay|new|you',
+      'cash|money|funds|emi|installment|instalment|online|self|pay|paying|new|you',
       'recharge|generated|ready|reminder|earned|redeemed',
       'click|tap to pay',
     ],

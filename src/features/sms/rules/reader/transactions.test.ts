@@ -102,6 +102,7 @@ describe('direction', () => {
     'Your A/c XX3071 is debited for Rs 300 and A/c XX8840 is credited',
     'Irfan Dar has received Rs 300 from your A/c XX3071',
     'Txn of Rs 300 on Card XX3071 at KIOSK on 18-05-26',
+    'Thanks for paying Rs 300 from A/c XX3071 to KIOSK',
     'Thank you for using Card XX3071 for Rs 300 at KIOSK',
     "You've grabbed snacks for Rs 300 at KIOSK on card ending 3071",
     'A late fee of Rs 300 was added to your Credit Card XX3071',

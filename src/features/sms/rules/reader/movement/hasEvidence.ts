@@ -47,7 +47,7 @@ function hasEvidenceWithoutVerb(message: ParsedMessage, movement: Movement): boo
     hasParty(movement, 'at', 'on') &&
     movement.trackableAccounts.some(hasDigits) &&
     /\byou've\b/i.test(message.text);
-  if (!isHolderAction && hasUnknownPredicate(message, movement, { namesPayment })) return false;
+  if (!isHolderAction && hasUnknownPredicate(message, movement)) return false;
   if (namesPayment && hasTag(movement.keywords, 'success'))
     return detailCount >= (hasOffer(message) ? 2 : 1);
 

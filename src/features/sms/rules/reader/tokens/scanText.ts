@@ -1,7 +1,7 @@
 import { MASK, matchAt } from './patterns';
 import { scanNumber } from './scanNumber';
 import { scanWord } from './scanWord';
-import { BOUNDARY, createToken, linkTokens, type Tag, type Token } from './token';
+import { BOUNDARY, createToken, type Tag, type Token } from './token';
 
 const SPACE = ' '.charCodeAt(0);
 const DIGIT_ZERO = '0'.charCodeAt(0);
@@ -60,8 +60,9 @@ export function scanText(text: string): Token {
     }
     if (token === null) continue;
 
-    if (first.isBoundary) first = token;
-    linkTokens(previous, token);
+    if (previous.isBoundary) first = token;
+    else previous.next = token;
+    token.previous = previous;
     previous = token;
     offset = token.end - 1;
   }

@@ -42,13 +42,13 @@ export const BOUNDARY: Token = {
 BOUNDARY.previous = BOUNDARY;
 BOUNDARY.next = BOUNDARY;
 
-export function createToken(tag: Tag, text: string, start: number, word = UNKNOWN_WORD): Token {
+export function createToken(tag: Tag, text: string, start: number, word = BOUNDARY.word): Token {
   return {
     tag,
     text,
     start,
     end: start + text.length,
-    meaning: NO_MEANING,
+    meaning: BOUNDARY.meaning,
     word,
     sentence: -1,
     previous: BOUNDARY,
