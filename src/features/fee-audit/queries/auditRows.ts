@@ -3,10 +3,10 @@ import { sortBy, uniqBy } from 'es-toolkit';
 import type { Reader } from '../../../db/reader';
 import type { SqlValue } from '../../../device/sqlite';
 import { addDays, type DateRange } from '../../../model/dates';
+import { addGst } from '../../../model/gst';
 import type { Card } from '../../../model/records/card';
 import { MAX_MARKUP_DELAY_DAYS, USUAL_MARKUP_PERCENTS } from '../rules/markups';
 import type { AuditRow } from '../rules/finding';
-import { addGst } from '../rules/gst';
 
 export interface AuditScope {
   cards: readonly Card[];

@@ -1,9 +1,9 @@
 import { minBy, sortBy } from 'es-toolkit';
 
 import { addDays, type IsoDate } from '../../../model/dates';
+import { addGst } from '../../../model/gst';
 import { toPaise, ZERO_PAISE, type Paise } from '../../../model/money';
 import type { AuditRow } from './finding';
-import { addGst } from './gst';
 
 /** Issuers compute a waiver from slightly different bases. */
 export const CREDIT_TOLERANCE = toPaise(1_00);

@@ -1,5 +1,6 @@
 import { formatDate, formatDayAndMonth } from '../../../model/dateFormats';
 import { addDays, countDaysBetween, getMonth } from '../../../model/dates';
+import { removeGst } from '../../../model/gst';
 import { formatRupees, formatWholeRupees, type Paise } from '../../../model/money';
 import type { Card } from '../../../model/records/card';
 import { getCardYear } from '../../cards/rules/periods';
@@ -14,7 +15,6 @@ import {
   type Finding,
   type Verdict,
 } from './finding';
-import { removeGst } from './gst';
 
 const REVERSAL_WAIT_DAYS = 30;
 /** Two renewals can fall in one card year when the billing date drifts. */

@@ -1,3 +1,4 @@
+import { calculateGst } from '../../../model/gst';
 import { sumPaise, type Paise } from '../../../model/money';
 import { allocateCredits, getUncreditedAmount, type Allocation } from './allocateCredits';
 import {
@@ -8,7 +9,7 @@ import {
   type FindingKind,
   type Verdict,
 } from './finding';
-import { calculateGst, findGstRows } from './gst';
+import { findGstRows } from './gst';
 
 const REVERSAL_WORDING = /\b(?:waive|goodwill|adjustment|(?:fee|charge)s? rev)/i;
 

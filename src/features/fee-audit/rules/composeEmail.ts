@@ -1,6 +1,7 @@
 import { compact, sortBy, uniqBy } from 'es-toolkit';
 
 import { formatDate } from '../../../model/dateFormats';
+import { GST_PERCENT } from '../../../model/gst';
 import { getIssuer, type Issuer } from '../../../model/issuers';
 import { formatRupees } from '../../../model/money';
 import type { ResolvedCard } from '../../cards/rules/resolveCard';
@@ -10,7 +11,6 @@ import type { AuditRow, Finding } from './finding';
 import type { Flag } from './flags';
 import { getChargeName } from './flagText';
 import { REPLY_WAIT_DAYS } from './followUp';
-import { GST_PERCENT } from './gst';
 
 const UNNAMED_DIRECTIONS =
   'Reserve Bank of India’s Directions on the issuance and conduct of credit cards';

@@ -1,10 +1,11 @@
 import { sortBy } from 'es-toolkit';
 
 import { addDays, isInRange, type IsoDate } from '../../../model/dates';
+import { addGst, removeGst } from '../../../model/gst';
 import { calculatePercent, toPaise, type Paise } from '../../../model/money';
 import type { Fee } from './buildFindings';
 import type { AuditInput, AuditRow } from './finding';
-import { addGst, isSameAmount, removeGst } from './gst';
+import { isSameAmount } from './gst';
 
 export const SURCHARGE_PERCENT = 1;
 const MINIMUM_SURCHARGE = toPaise(10_00);

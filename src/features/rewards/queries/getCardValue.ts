@@ -2,6 +2,7 @@ import { orderBy } from 'es-toolkit';
 
 import type { Reader } from '../../../db/reader';
 import { addDays, addMonthsToDate, type DateRange, type IsoDate } from '../../../model/dates';
+import { addGst } from '../../../model/gst';
 import { sumPaise, toPaise, ZERO_PAISE, type Paise } from '../../../model/money';
 import { getWaiverProgress } from '../../cards/queries/getWaiverProgress';
 import { getCardYear } from '../../cards/rules/periods';
@@ -9,7 +10,7 @@ import { isFreeCard, type WaiverProgress } from '../../cards/rules/waiver';
 import { sumSpend } from '../../ledger/rules/spend';
 import { simulateWithoutCard } from '../rules/alternativeCards';
 import { getCardLabel } from '../rules/catalogue';
-import { addGst, calculateForexCost } from '../rules/forexCost';
+import { calculateForexCost } from '../rules/forexCost';
 import type { RewardCard } from '../rules/rewardTerms';
 import { getRewardCard, listCardsWithRules } from './listRewardCards';
 import { loadCapTotals, loadRewardHistory, type RewardHistory } from './loadRewardHistory';

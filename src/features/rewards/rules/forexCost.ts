@@ -1,20 +1,10 @@
-import {
-  calculatePercent,
-  formatRupees,
-  toPaise,
-  ZERO_PAISE,
-  type Paise,
-} from '../../../model/money';
+import { addGst } from '../../../model/gst';
+import { calculatePercent, formatRupees, ZERO_PAISE, type Paise } from '../../../model/money';
 import type { Card } from '../../../model/records/card';
 import type { Purchase } from './purchase';
 
-const GST_PERCENT = 18;
 // Most cards charge this. Assuming zero would rank a card with unknown terms first.
 const ASSUMED_FOREX_MARKUP_PERCENT = 3.5;
-
-export function addGst(amount: Paise): Paise {
-  return toPaise(amount + calculatePercent(amount, GST_PERCENT));
-}
 
 /** The forex markup on `purchase`, with its GST. */
 export function calculateForexCost(
