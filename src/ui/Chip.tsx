@@ -11,7 +11,6 @@ interface ChipProps {
   onPress: () => void;
   isSelected?: boolean;
   icon?: string;
-  trailingIcon?: string;
   /** Use radio or checkbox when `isSelected` is the chip's own state. */
   role?: 'button' | 'radio' | 'checkbox';
   accessibilityLabel?: string;
@@ -22,7 +21,6 @@ export function Chip({
   onPress,
   isSelected = false,
   icon,
-  trailingIcon,
   role = 'button',
   accessibilityLabel,
 }: ChipProps) {
@@ -44,7 +42,6 @@ export function Chip({
         <Text variant="detail" style={[styles.label, { color: colors[contentTone] }]}>
           {label}
         </Text>
-        {trailingIcon ? <Icon name={trailingIcon} tone={contentTone} size={18} /> : null}
       </View>
     </Pressable>
   );

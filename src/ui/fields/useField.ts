@@ -30,7 +30,7 @@ export function useField<Value, Values extends FieldValues, Output>(
 ): Field<Value> {
   const { field, fieldState } = useController({ control, name });
   return {
-    value: (field.value as Value | undefined) ?? emptyValue,
+    value: field.value ?? emptyValue,
     error: fieldState.error?.message,
     onChange: field.onChange,
     onBlur: field.onBlur,

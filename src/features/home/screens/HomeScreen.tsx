@@ -9,6 +9,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { Block, Inline } from '../../../ui/layout';
 import { MonthPicker } from '../../../ui/MonthPicker';
 import { QueryResult } from '../../../ui/QueryResult';
+import { LinkRow } from '../../../ui/LinkRow';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
@@ -94,17 +95,9 @@ function MoreSection({ month }: { month: IsoMonth }) {
         title="Spend over 12 months"
         onPress={() => navigation.navigate('Breakdown', { month, view: 'year' })}
       />
-      <Row icon="bank-outline" title="Accounts" onPress={() => navigation.navigate('Accounts')} />
-      <Row
-        icon="text-box-search-outline"
-        title="Fee audit"
-        onPress={() => navigation.navigate('FeeAudit')}
-      />
-      <Row
-        icon="file-import-outline"
-        title="Import a statement"
-        onPress={() => navigation.navigate('Import')}
-      />
+      <LinkRow icon="bank-outline" title="Accounts" route="Accounts" />
+      <LinkRow icon="text-box-search-outline" title="Fee audit" route="FeeAudit" />
+      <LinkRow icon="file-import-outline" title="Import a statement" route="Import" />
     </Section>
   );
 }

@@ -1,36 +1,19 @@
-import { useAppNavigation } from '../../../hooks/navigation';
 import { useAppContext } from '../../../hooks/useAppContext';
+import { LinkRow } from '../../../ui/LinkRow';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
 import { ProBadge } from '../../pro/screens/ProBadge';
 
 export function BankAlertsSection() {
-  const navigation = useAppNavigation();
   const { sms } = useAppContext().device;
   return (
     <Section title="Bank alerts">
-      <Row
-        icon="content-paste"
-        title="Paste a message"
-        onPress={() => navigation.navigate('PasteMessage')}
-      />
+      <LinkRow icon="content-paste" title="Paste a message" route="PasteMessage" />
       {sms.isSupported ? (
         <>
-          <Row
-            icon="message-check-outline"
-            title="SMS senders"
-            onPress={() => navigation.navigate('SenderAllowlist')}
-          />
-          <Row
-            icon="history"
-            title="Read past alerts"
-            onPress={() => navigation.navigate('InboxScan')}
-          />
-          <Row
-            icon="message-question-outline"
-            title="Unread alerts"
-            onPress={() => navigation.navigate('UnreadAlerts')}
-          />
+          <LinkRow icon="message-check-outline" title="SMS senders" route="SenderAllowlist" />
+          <LinkRow icon="history" title="Read past alerts" route="InboxScan" />
+          <LinkRow icon="message-question-outline" title="Unread alerts" route="UnreadAlerts" />
           <Row
             icon="gesture-tap"
             title="One-tap save"

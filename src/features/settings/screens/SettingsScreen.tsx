@@ -1,7 +1,6 @@
 import { getSettings } from '../../../db/settings';
-import type { ScreenProps } from '../../../hooks/navigation';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
-import { Row } from '../../../ui/Row';
+import { LinkRow } from '../../../ui/LinkRow';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
 import { BackupSettingsRows } from '../../backup/screens/BackupSettingsRows';
@@ -10,63 +9,34 @@ import { getActiveTheme } from '../getActiveTheme';
 import { BankAlertsSection } from './BankAlertsSection';
 import { THEME_LABELS } from './themeLabels';
 
-export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+export function SettingsScreen() {
   const { data: theme = 'system' } = useDatabaseQuery(getActiveTheme);
   const { data: entitlement } = useDatabaseQuery(getSettings<'entitlement'>, 'entitlement');
 
   return (
     <Screen title="Settings">
-      <Row
+      <LinkRow
         icon="star-four-points-outline"
         iconTone="accent"
         title={entitlement?.isPro ? 'Pro is active' : 'Upgrade to Pro'}
-        onPress={() => navigation.navigate('Upgrade')}
+        route="Upgrade"
       />
-      <Row
-        icon="fingerprint"
-        title="App lock"
-        onPress={() => navigation.navigate('LockSettings')}
-      />
-      <Row
-        icon="palette-outline"
-        title="Theme"
-        subtitle={THEME_LABELS[theme]}
-        onPress={() => navigation.navigate('Theme')}
-      />
+      <LinkRow icon="fingerprint" title="App lock" route="LockSettings" />
+      <LinkRow icon="palette-outline" title="Theme" subtitle={THEME_LABELS[theme]} route="Theme" />
       <Section title="Your money">
-        <Row icon="bank-outline" title="Accounts" onPress={() => navigation.navigate('Accounts')} />
-        <Row
-          icon="shape-outline"
-          title="Categories"
-          onPress={() => navigation.navigate('Categories')}
-        />
-        <Row
-          icon="percent-outline"
-          title="Reward rules"
-          onPress={() => navigation.navigate('RewardRules')}
-        />
-        <Row
-          icon="calculator-variant-outline"
-          title="Calculator"
-          onPress={() => navigation.navigate('Calculator')}
-        />
+        <LinkRow icon="bank-outline" title="Accounts" route="Accounts" />
+        <LinkRow icon="shape-outline" title="Categories" route="Categories" />
+        <LinkRow icon="percent-outline" title="Reward rules" route="RewardRules" />
+        <LinkRow icon="calculator-variant-outline" title="Calculator" route="Calculator" />
       </Section>
       <BankAlertsSection />
       <Section title="Your data">
-        <Row
-          icon="file-import-outline"
-          title="Import a statement"
-          onPress={() => navigation.navigate('Import')}
-        />
+        <LinkRow icon="file-import-outline" title="Import a statement" route="Import" />
         <BackupSettingsRows />
         <DeleteAllDataRow />
       </Section>
       <Section title="This app">
-        <Row
-          icon="information-outline"
-          title="About"
-          onPress={() => navigation.navigate('About')}
-        />
+        <LinkRow icon="information-outline" title="About" route="About" />
       </Section>
     </Screen>
   );

@@ -1,7 +1,6 @@
 import { compact } from 'es-toolkit';
 
 import { useAction } from '../../../../hooks/useAction';
-import type { Alert } from '../../../../model/alert';
 import { formatDate, formatTime } from '../../../../model/dateFormats';
 import { toLedgerDate } from '../../../../model/dates';
 import type { Transaction, TransactionSource } from '../../../../model/records/transaction';
