@@ -25,7 +25,10 @@ export async function importMarkup(
   await getButton(page, 'Import a statement of HDFC 4821').click();
   await chooseFile(page, phone, 'statement.csv', MARKUP_STATEMENT);
   await page.getByRole('button', { name: /^Import 3/ }).click();
-  await getButton(page, 'Done').click();
+  await expect(getButton(page, 'See transactions')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Choose a file')).toBeVisible();
+  await getButton(page, 'Back').click();
   await expect(getMarkupRow(page)).toBeVisible();
 }
 

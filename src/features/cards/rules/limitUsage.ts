@@ -35,7 +35,8 @@ export function calculateLimitUsage(
     limit === null || outstandingAmount === null ? null : toPaise(limit - outstandingAmount);
   const availableAmount = reportedAvailableAmount ?? computedAvailableAmount;
   if (limit === null || availableAmount === null) {
-    return { limit, availableAmount, usedAmount: null, usedRatio: null };
+    const usedAmount = outstandingAmount === null ? null : toPaise(Math.max(0, outstandingAmount));
+    return { limit, availableAmount, usedAmount, usedRatio: null };
   }
   const usedAmount = toPaise(Math.max(0, limit - availableAmount));
   return { limit, availableAmount, usedAmount, usedRatio: usedAmount / limit };

@@ -1,11 +1,11 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatWholeRupees } from '../../../model/money';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
 import type { CardSummary } from '../queries/listCardSummaries';
+import { describeLimitAmounts } from '../rules/cardText';
 import type { WaiverProgress } from '../rules/waiver';
 
 function Meter(props: ComponentProps<typeof ProgressBar>) {
@@ -20,15 +20,16 @@ function Meter(props: ComponentProps<typeof ProgressBar>) {
 }
 
 function LimitMeter({ card }: { card: CardSummary }) {
-  const { usedRatio, availableAmount } = card.limitUsage;
+  const { usedRatio } = card.limitUsage;
   const name = card.limitPartnerNames.length > 0 ? 'Shared limit' : 'Limit';
   if (usedRatio !== null) {
     const label = `${name} ${Math.round(usedRatio * 100)}% used`;
     return <Meter label={label} fraction={usedRatio} tone="muted" />;
   }
-  return availableAmount === null ? null : (
+  const amountsText = describeLimitAmounts(card.limitUsage);
+  return amountsText === '' ? null : (
     <Text variant="caption" tone="muted" style={styles.meter}>
-      {`${name} left ${formatWholeRupees(availableAmount)}`}
+      {`${name}: ${amountsText}`}
     </Text>
   );
 }
@@ -45,7 +46,8 @@ function WaiverMeter({ waiver }: { waiver: WaiverProgress }) {
 }
 
 export function CardMeters({ card }: { card: CardSummary }) {
-  if (card.limitUsage.availableAmount === null && !card.waiver) return null;
+  const { usedAmount, availableAmount } = card.limitUsage;
+  if (usedAmount === null && availableAmount === null && !card.waiver) return null;
   return (
     <View style={styles.meters}>
       <LimitMeter card={card} />

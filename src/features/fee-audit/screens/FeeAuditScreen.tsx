@@ -40,7 +40,7 @@ function ClaimHeadline({ claims }: { claims: readonly Flag[] }) {
       label="To claim"
       value={sumFlags(claims)}
       isRounded={false}
-      caption={`${formatQuantity(claims.length, 'charge')}, with ${gstText} of GST that a bank may not return`}
+      caption={`${formatQuantity(claims.length, 'charge')}, including ${gstText} of GST`}
     />
   );
 }

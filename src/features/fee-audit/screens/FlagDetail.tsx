@@ -56,7 +56,9 @@ export function FlagDetail({ flag }: { flag: Flag }) {
         value={total}
         isRounded={false}
         caption={
-          hasBothParts ? `${formatRupees(amount)} plus ${formatRupees(gst)} of GST` : undefined
+          hasBothParts
+            ? `${formatRupees(amount)} plus ${formatRupees(gst)} of GST, which some banks keep`
+            : undefined
         }
       >
         <FlagLabels flag={flag} />

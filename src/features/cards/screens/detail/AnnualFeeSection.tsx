@@ -74,8 +74,8 @@ export function AnnualFeeSection({ card }: { card: CardDetail }) {
       />
       {previousWaiver && previousWaiver.spend > 0 ? (
         <ValueRow
-          label="Last card year"
-          value={`${formatWholeRupees(previousWaiver.spend)}${previousWaiver.isWaived ? ', target reached' : ' seen'}`}
+          label="Spend last card year"
+          value={`${formatWholeRupees(previousWaiver.spend)}${previousWaiver.isWaived ? ', target reached' : ''}`}
         />
       ) : null}
       {waiver ? <WaiverChart card={card} waiver={waiver} /> : null}

@@ -12,13 +12,16 @@ import { ValueRow } from '../../../../ui/ValueRow';
 import { shareLimit } from '../../actions/shareLimit';
 import { listCards } from '../../queries/listCards';
 import type { CardSummary } from '../../queries/listCardSummaries';
+import { describeLimitAmounts } from '../../rules/cardText';
 import { listLimitPartners, type LimitUsage } from '../../rules/limitUsage';
 
-function LimitUsageRow({ limit, usedAmount, usedRatio, availableAmount }: LimitUsage) {
-  const limitText = limit === null ? 'Not known' : formatWholeRupees(limit);
-  if (availableAmount === null) return <ValueRow label="Limit" value={limitText} />;
-  if (usedAmount === null || usedRatio === null) {
-    return <ValueRow label="Limit left" value={formatWholeRupees(availableAmount)} />;
+function LimitUsageRow(usage: LimitUsage) {
+  const { limit, usedAmount, usedRatio, availableAmount } = usage;
+  if (limit === null)
+    return <ValueRow label="Limit" value={describeLimitAmounts(usage) || 'Not known'} />;
+  const limitText = formatWholeRupees(limit);
+  if (usedAmount === null || usedRatio === null || availableAmount === null) {
+    return <ValueRow label="Limit" value={limitText} />;
   }
   return (
     <Row
