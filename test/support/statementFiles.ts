@@ -24,6 +24,8 @@ const FONT_SIZE = 8;
 const LINE_PITCH = 16;
 /** Brings the next line as close as the lines of one wrapped cell. */
 export const WRAP = -6;
+/** Brings the next line to half that distance: the offset of a cell that is centred beside two lines. */
+export const HALF_WRAP = -11;
 
 export async function createPdf(pages: PdfLine[][], password?: string): Promise<Uint8Array> {
   const pdf = PDF.create();

@@ -46,7 +46,7 @@ export const TITLE_RULES: readonly TitleRule[] = (
     [new RegExp(`${DEBIT}(?! card)|^out$`), 'debit', 0],
     [new RegExp(`${CREDIT}(?! card)|^in$`), 'credit', 0],
     [/^(?=.*\b(amounts?|amt)\b)(?=.*\b(inr|rs|bill\w*)\b)(?!.*\b(sign|type)\b)/, 'amount', 0],
-    [/\b(amounts?|amt)\b(?! (sign|type))|^(inr|rs|rupees)$/, 'amount', 1],
+    [/\b(amounts?|amt)\b(?! (sign|type))|^(inr|rs|rupees|(transaction|txn) value)$/, 'amount', 1],
   ] as const
 ).map(([pattern, role, rank]) => ({ pattern, role, rank }));
 

@@ -6,6 +6,7 @@ import {
   CARD_SUMMARY_LINES,
   createCardRow,
   createPdf,
+  HALF_WRAP,
   WRAP,
 } from '../../../../test/support/statementFiles';
 
@@ -35,9 +36,9 @@ test('joins a description that wraps above and below its date', async () => {
   const { descriptions } = await readCardRows(
     createCardRow('18/12/2026', 'BAKERY', '60.00'),
     createCardRow('', 'LATE PAYMENT', ''),
-    -11,
+    HALF_WRAP,
     createCardRow('19/12/2026', '', '500.00'),
-    -11,
+    HALF_WRAP,
     createCardRow('', 'FEE', ''),
   );
   expect(descriptions).toEqual(['BAKERY', 'LATE PAYMENT FEE']);
@@ -177,4 +178,20 @@ test('leaves an EMI offer out of the description', async () => {
     ['EMI', 84],
   ]);
   expect(descriptions).toEqual(['CROMA']);
+});
+
+test('reads a date and its title that wrap around the line of the amount', async () => {
+  const { rows } = await readPdf([
+    [['Date of', 30]],
+    HALF_WRAP,
+    createSavingsRow('', 'Narration', 'Amount', 'Type'),
+    HALF_WRAP,
+    [['Transaction', 30]],
+    [['13 January', 30]],
+    HALF_WRAP,
+    createSavingsRow('', 'NISHA', '60.00', 'CR'),
+    HALF_WRAP,
+    [['2027', 30]],
+  ]);
+  expect(rows).toMatchObject([{ date: '2027-01-13', direction: 'credit' }]);
 });

@@ -17,13 +17,12 @@ import { settleDateOrder, type DateOrderDecision } from './rows/settleDateOrder'
 import { reverseRows, settleDirections } from './rows/settleDirections';
 import { detectAccount, type DetectedAccount } from './summary/detectAccount';
 import {
-  findWrittenSummary,
-  listSummaryDates,
   readBankBalances,
   readCardBalances,
   readSummary,
   type StatementSummary,
 } from './summary/readSummary';
+import { findWrittenSummary, listSummaryDates } from './summary/findWrittenSummary';
 import { listSummaryLines } from './summary/listSummaryLines';
 import type { Layout } from './table/readTable';
 import { resolveDate, type DateOrder } from './values/dateText';

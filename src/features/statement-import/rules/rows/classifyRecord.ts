@@ -8,8 +8,8 @@ import {
 } from '../../data/wording';
 import { getLineText } from '../lines/document';
 import { MONEY_ROLES, type TableRecord } from '../table/tableRecord';
-import type { WrittenAmount } from '../values/amountText';
-import { isDateText, parseDateCell, type DateParts } from '../values/dateText';
+import { isAmountText, type WrittenAmount } from '../values/amountText';
+import { findDates, isDateText, parseDateCell, type DateParts } from '../values/dateText';
 import { createEntry } from './createEntry';
 import { createFailedRow, type Entry, type FailedRow } from './entry';
 import { readAmount, readBalance } from './readAmounts';
@@ -54,7 +54,8 @@ function classifyUndatedRecord(
 
   const isInTable = previous?.type !== 'other' || dateAbove?.isHeading === true;
   if (date) {
-    const isMalformedDate = (isGrid && isInTable) || /^\d+[-/.]\w+[-/.]\d+$/.test(date);
+    const isExpectedDate = isInTable && (isGrid || findDates(date).length > 0);
+    const isMalformedDate = isExpectedDate || /^\d+[-/.]\w+[-/.]\d+$/.test(date);
     return isMalformedDate ? failRecord(record, `“${date}” is not a date`) : OTHER;
   }
   const markerAbove = previous?.type === 'entry' ? previous.entry.amount.marker : null;
@@ -70,7 +71,7 @@ function classifyRecord(
   dateParts: DateParts | null,
   context: RecordContext,
 ): RecordResult {
-  const { fields, line } = record;
+  const { fields } = record;
   const label = fields.description ?? fields.date ?? '';
   if (OPENING_BALANCE_ROW.test(label))
     return { type: 'openingBalance', balance: readBalance(fields) };
@@ -88,8 +89,7 @@ function classifyRecord(
   }
   if (!dateParts) return classifyUndatedRecord(record, result.amount, context);
   // A figure of a summary under the table can look like a date that is written as a number.
-  const isSummary =
-    context.previous?.type === 'other' && line.cells.every(({ kind }) => kind === 'amount');
+  const isSummary = context.previous?.type === 'other' && Object.values(fields).every(isAmountText);
   return isSummary ? OTHER : acceptRecord(record, dateParts, result.amount);
 }
 

@@ -2,7 +2,7 @@ import { minBy } from 'es-toolkit';
 
 import { listIssuers } from '../../../../model/issuers';
 import { ISSUER_IDS_BY_IFSC_PREFIX } from '../../data/ifscPrefixes';
-import { findValueText, type WrittenSummary } from './readSummary';
+import { findValueText, type WrittenSummary } from './findWrittenSummary';
 
 /** What a file says about its account. A field that it does not state is null. */
 export interface DetectedAccount {

@@ -1,22 +1,10 @@
-import { partition } from 'es-toolkit';
-
 import { addDays, type DateRange, type IsoDate } from '../../../../model/dates';
 import { toPaise, type Paise } from '../../../../model/money';
 import type { SummaryField } from '../../data/summaryLabels';
-import { getLineText, type Line } from '../lines/document';
 import type { StatedBalances } from '../rows/checkBalances';
 import { parseAmount } from '../values/amountText';
 import { findDates, resolveDate, type DateOrder, type DateParts } from '../values/dateText';
-import { findLabelledValues, type LabelledValue } from './findLabelledValues';
-
-/** What a statement says outside its rows, as it is written. */
-export interface WrittenSummary {
-  lineTexts: string[];
-  values: LabelledValue[];
-  /** The values of the points table, whose labels repeat those of the rupee balances. */
-  pointsValues: LabelledValue[];
-  periodDates: DateParts[];
-}
+import { findValueText, type WrittenSummary } from './findWrittenSummary';
 
 /** A field that the file does not state is null. */
 export interface StatementSummary {
@@ -29,40 +17,6 @@ export interface StatementSummary {
   limit: Paise | null;
   points: number | null;
   expiringPoints: { points: number; expiresOn: IsoDate }[];
-}
-
-export function findValueText(values: readonly LabelledValue[], field: SummaryField): string {
-  return values.find((value) => value.field === field)?.text ?? '';
-}
-
-function findPeriodDates(lineTexts: readonly string[], values: readonly LabelledValue[]) {
-  const labelledRange = `${findValueText(values, 'periodStart')} to ${findValueText(values, 'periodEnd')}`;
-  for (const text of [labelledRange, ...lineTexts]) {
-    for (const separator of text.matchAll(/\s(?:to(?: date)?\b|-\s)/gi)) {
-      const start = findDates(text.slice(0, separator.index)).at(-1);
-      const [end] = findDates(text.slice(separator.index));
-      if (start && end?.year) return [start, end];
-    }
-  }
-  return [];
-}
-
-/** `lines` are the lines that are no transactions. */
-export function findWrittenSummary(lines: readonly Line[]): WrittenSummary {
-  const lineTexts = lines.map(getLineText);
-  const allValues = findLabelledValues(lines);
-  const [pointsValues, values] = partition(
-    allValues,
-    ({ field, line }) =>
-      field.startsWith('points') ||
-      allValues.some((other) => other.line === line && other.field === 'pointsActivity'),
-  );
-  return { lineTexts, values, pointsValues, periodDates: findPeriodDates(lineTexts, values) };
-}
-
-export function listSummaryDates({ values, periodDates }: WrittenSummary): DateParts[] {
-  const labelled = values.filter(({ field }) => field === 'statementDate' || field === 'dueDate');
-  return [...periodDates, ...labelled.flatMap(({ text }) => findDates(text))];
 }
 
 /** Reads a figure that is positive unless it has a minus or `negativeMarker`. */

@@ -21,7 +21,7 @@ export interface Header {
 /** How many lines above and below its amount title a header can extend. */
 const MAX_WRAPPED_LINE_COUNT = 3;
 const MAX_WRAPPED_LINE_GAP = 1.4;
-const AMOUNT_TITLE_HINT = /amount|amt|debit|withdraw|spent|out|\b(?:dr|inr|rs|rupees)\b/i;
+const AMOUNT_TITLE_HINT = /amount|amt|debit|withdraw|spent|out|value|\b(?:dr|inr|rs|rupees)\b/i;
 
 function normalizeTitle(title: string): string {
   const words = title.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase();
@@ -58,7 +58,11 @@ function stackTitles(lines: readonly Line[]): Cell[] | null {
 }
 
 function isWrappedTitleLine({ cells }: Line): boolean {
-  const isHeading = cells.length === 1 && cells.some((cell) => cell.text.split(' ').length > 2);
+  const isHeading =
+    cells.length === 1 &&
+    cells.some(
+      (cell) => normalizeTitle(cell.text).split(' ').length > 2 && !/date/i.test(cell.text),
+    );
   return !isHeading && cells.every((cell) => !/\d/.test(cell.text));
 }
 
@@ -79,10 +83,11 @@ function isTransactionHeader({ columns }: Header): boolean {
   );
 }
 
-/** Prefers the header with the most distinct known titles, then the one with the fewest lines. */
+/** Prefers the header with a date and the most known titles, then the one with the fewest lines. */
 function scoreHeader({ columns, startIndex, endIndex }: Header): number {
   const ruleCount = uniq(columns.flatMap((column) => findTitleRule(column.title) ?? [])).length;
-  return ruleCount + 1 / (endIndex - startIndex + 1);
+  const hasDate = columns.some(({ role }) => role === 'date');
+  return ruleCount + Number(hasDate) + 1 / (endIndex - startIndex + 1);
 }
 
 /** Finds the header of a transaction table that has an amount title in `lines[index]`. */

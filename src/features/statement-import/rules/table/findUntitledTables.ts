@@ -1,4 +1,4 @@
-import { groupBy, maxBy, sortBy } from 'es-toolkit';
+import { groupBy, maxBy, sortBy, takeRightWhile } from 'es-toolkit';
 
 import {
   hasCellOfKind,
@@ -43,7 +43,11 @@ export function findUntitledTables(document: StatementDocument): Table[] {
   if (!rowLines[0]) return [];
   const firstRowIndex = lines.indexOf(rowLines[0]);
   const columns = findColumns(rowLines, lines[firstRowIndex - 1]);
-  // The first lines of a grid may be malformed rows, which must be reported.
-  const tableLines = isGrid(document) ? lines : lines.slice(firstRowIndex);
+  // The lines just above the first row of a grid may be malformed rows, which must be reported.
+  const malformedLines = takeRightWhile(
+    lines.slice(0, firstRowIndex),
+    ({ cells }) => isGrid(document) && cells.some(({ kind }) => kind !== 'text'),
+  );
+  const tableLines = lines.slice(firstRowIndex - malformedLines.length);
   return findTables(tableLines, { columns, lines: [], hasHeader: false });
 }

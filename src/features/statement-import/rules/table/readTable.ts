@@ -33,12 +33,23 @@ export interface ParsedTable {
 
 const SAMPLE_LINE_COUNT = 200;
 
+function sampleRowLines(table: Table): Line[] {
+  const amountLines = table.lines
+    .slice(0, SAMPLE_LINE_COUNT)
+    .filter((line) => hasCellOfKind(line, 'amount'));
+  const datedLines = amountLines.filter(isRowCandidate);
+  // A date that wraps may never share a line with its amount.
+  return datedLines.length > 0 ? datedLines : amountLines;
+}
+
 function fitColumns(table: Table, mappings: ColumnMappings): { columns: Column[]; layout: Layout } {
-  const rowLines = table.lines.slice(0, SAMPLE_LINE_COUNT).filter(isRowCandidate);
+  const rowLines = sampleRowLines(table);
   const fitted = widenColumns(addDateColumn(table.columns, rowLines), rowLines);
   const sample = rowLines.map((line) => alignCells(line, fitted));
-  const id = computeDigest(fitted.map(({ title }) => title.toLowerCase()).join('|'));
-  const roles = mappings[id] ?? inferRoles(fitted, sample);
+  const inferredRoles = inferRoles(fitted, sample);
+  const columnKeys = fitted.map(({ title }, index) => title.toLowerCase() || inferredRoles[index]);
+  const id = computeDigest(columnKeys.join('|'));
+  const roles = mappings[id] ?? inferredRoles;
   const columns = fitted.map((column, index) => ({ ...column, role: roles[index] ?? 'ignored' }));
   const detectedSource = table.hasHeader ? 'header' : 'content';
   const layoutColumns = columns.map(({ title, role }, index) => {

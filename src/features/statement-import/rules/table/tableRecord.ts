@@ -3,7 +3,7 @@ import { PAYING_ACCOUNT_LINE, REFERENCE_LINE, TABLE_HEADING } from '../../data/w
 import { MAX_CELL_LENGTH } from '../limits';
 import type { Cell, Line } from '../lines/document';
 import { parseDirection } from '../values/amountText';
-import { isDateText } from '../values/dateText';
+import { isDateText, MONTH } from '../values/dateText';
 import { joinWrappedText } from '../values/joinWrappedText';
 
 export type Fields = Partial<Record<ColumnRole, string>>;
@@ -27,7 +27,10 @@ export interface TableRecord {
 
 export const MONEY_ROLES = ['amount', 'debit', 'credit', 'balance'] as const;
 /** A line of a wrapped date cell: a day, a month, a year, a time or a value date in brackets. */
-const DATE_FRAGMENT = /^(?:\(.*\)|[\d\s:,./'-]{0,10}(?:[a-z]{2,4}\b)?[\d\s,'-]{0,6})$/i;
+const DATE_FRAGMENT = new RegExp(
+  String.raw`^(?:\(.*\)|[\d\s:,./'-]{0,14}(?:${MONTH}|[ap]m|ist)?[\d\s,'-]{0,6})$`,
+  'i',
+);
 
 export function hasFigure({ fields }: TableRecord): boolean {
   return MONEY_ROLES.some((role) => /\d/.test(fields[role] ?? ''));
