@@ -25,7 +25,8 @@ function formatUtcDate(instant: Instant): IsoDate {
 }
 
 export function isValidDate(text: string): boolean {
-  const instant = /^\d{4}-\d\d-\d\d$/.test(text) ? Date.parse(text) : NaN;
+  // Hermes's Date.parse rolls a month over 12 into the next year, so the pattern checks the month.
+  const instant = /^\d{4}-(?:0[1-9]|1[0-2])-\d\d$/.test(text) ? Date.parse(text) : NaN;
   return new Date(instant).getUTCDate() === getDayOfMonth(text);
 }
 
