@@ -94,7 +94,11 @@ export function createSession(device: Device): Session {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    getDatabaseIfUnlocked: () => mutex.runExclusive(() => ensureOpen({ canPrompt: false })),
+    getDatabaseIfUnlocked: () =>
+      // Without a prompt a lost key looks like a locked one, which would close the recovery screen.
+      mutex.runExclusive(() =>
+        state.status === 'keyMissing' ? null : ensureOpen({ canPrompt: false }),
+      ),
     unlockLedger: () => mutex.runExclusive(() => ensureOpen({ canPrompt: true })),
     recoverLedger: (secret) =>
       mutex.runExclusive(async () => {

@@ -30,6 +30,18 @@ test('a return within a minute needs no prompt', async ({ page, phone }) => {
   expect(await phone.getBiometricPromptCount()).toBe(promptCount);
 });
 
+test('a new activity in a running process starts locked', async ({ page, phone }) => {
+  await enableLock(page);
+  // Unlike closeApp, this unmounts the UI and leaves the ledger open.
+  await phone.markAppClosed();
+  await expect(page.getByText('Lock the app')).toHaveCount(0);
+  await phone.queueBiometricResponses('cancel');
+
+  await phone.openApp();
+
+  await expect(page.getByRole('button', { name: 'Unlock' })).toBeVisible();
+});
+
 test('the lock hides the app in the app switcher', async ({ page, phone }) => {
   await enableLock(page);
 

@@ -1,11 +1,10 @@
-import { authenticateAsync } from 'expo-local-authentication';
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import { Platform } from 'react-native';
 import {
   ACCESS_CONTROL,
   ACCESSIBLE,
   getGenericPassword,
   hasGenericPassword,
-  isPasscodeAuthAvailable,
   resetGenericPassword,
   setGenericPassword,
   STORAGE_TYPE,
@@ -40,17 +39,22 @@ function getOptions({ name, requiresAuthentication }: KeychainEntry): SetOptions
   };
 }
 
+/** The keychain's own isPasscodeAuthAvailable is always false before Android 11. */
+async function hasScreenLock(): Promise<boolean> {
+  return (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
+}
+
 async function passSeparatePrompt(entry: KeychainEntry): Promise<boolean> {
   if (!entry.requiresAuthentication || !NEEDS_SEPARATE_PROMPT) return true;
-  // With no screen lock there is nothing to prompt for, and the keychain reports the lost key.
-  if (!(await isPasscodeAuthAvailable())) return true;
   return (await authenticateAsync({ promptMessage: PROMPT_TITLE })).success;
 }
 
 export const phoneKeychain: Keychain = {
-  canAuthenticate: isPasscodeAuthAvailable,
+  canAuthenticate: hasScreenLock,
   hasSecret: ({ name }) => hasGenericPassword({ service: name }),
   async readSecret(entry) {
+    // Removing the screen lock deletes the key, and the keychain then fails to generate a new one.
+    if (entry.requiresAuthentication && !(await hasScreenLock())) return { status: 'missing' };
     if (!(await passSeparatePrompt(entry))) return { status: 'denied' };
     try {
       const credentials = await getGenericPassword(getOptions(entry));

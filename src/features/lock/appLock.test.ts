@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { DEBIT_SMS } from '../../../test/fixtures/messages';
 import { createTestApp } from '../../../test/support/createTestApp';
@@ -84,6 +84,19 @@ describe('recovery', () => {
     const { app } = await createAppWithLostKey();
 
     await expect(recoverWithCode(app.session, 'A'.repeat(24))).rejects.toThrow('does not open');
+
+    expect(getStatus(app)).toBe('keyMissing');
+  });
+
+  it('stays in recovery when an alert arrives', async () => {
+    const app = await createTestApp();
+    await setLockEnabled(app.context, { isEnabled: true });
+    await app.restart();
+    // On a phone the entry still exists after its key is invalidated.
+    vi.spyOn(app.phone.device.keychain, 'readSecret').mockResolvedValueOnce({ status: 'missing' });
+    await app.session.unlockLedger();
+
+    await app.deliverSms(DEBIT_SMS);
 
     expect(getStatus(app)).toBe('keyMissing');
   });

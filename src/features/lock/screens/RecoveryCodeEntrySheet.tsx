@@ -5,10 +5,10 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { createTextInput } from '../../../model/inputs';
 import { Button } from '../../../ui/Button';
 import { getUserMessage } from '../../../ui/feedback/getUserMessage';
-import { useFeedback } from '../../../ui/feedback/useFeedback';
 import { TextField } from '../../../ui/fields/TextField';
 import { Block } from '../../../ui/layout';
 import { Sheet } from '../../../ui/Sheet';
+import { Text } from '../../../ui/Text';
 import { recoverWithCode } from '../appLock';
 
 const formSchema = type({ code: createTextInput({ requiredMessage: 'Enter your recovery code' }) });
@@ -20,13 +20,11 @@ interface RecoveryCodeEntrySheetProps {
 }
 
 export function RecoveryCodeEntrySheet({ session, isOpen, onClose }: RecoveryCodeEntrySheetProps) {
-  const { showSnackbar } = useFeedback();
   const form = useSchemaForm(formSchema, { code: '' });
 
   const submitCode = form.handleSubmit(async ({ code }) => {
     try {
       await recoverWithCode(session, code);
-      showSnackbar('Your ledger is open. The app lock is now off: turn it on again in Settings.');
     } catch (error) {
       form.setError('code', { message: getUserMessage(error) });
     }
@@ -42,6 +40,10 @@ export function RecoveryCodeEntrySheet({ session, isOpen, onClose }: RecoveryCod
       }
     >
       <Block>
+        <Text tone="muted">
+          The code opens your ledger and turns the app lock off. You can turn it on again in
+          Settings.
+        </Text>
         <TextField
           control={form.control}
           name="code"

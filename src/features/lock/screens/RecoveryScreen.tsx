@@ -50,7 +50,7 @@ export function RecoveryScreen({ session, state }: { session: Session; state: Le
         icon="backup-restore"
         iconTone="accent"
         title="Restore a backup"
-        subtitle="Brings back what the backup file holds"
+        subtitle="From a file that you saved"
         onPress={restore.pickBackup}
       />
       <Row icon="refresh" title="Try again" onPress={session.unlockLedger} />

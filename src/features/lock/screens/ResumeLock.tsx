@@ -20,17 +20,28 @@ interface LockSetting {
 
 export const LockSettingContext = createContext<LockSetting | null>(null);
 
+interface ResumeLockProps extends PropsWithChildren {
+  session: Session;
+  /** Whether an enabled lock prompts before `children` first show. */
+  startsLocked: boolean;
+}
+
 /**
  * Locks the open app after an absence. `children` stay mounted, so that a half-filled form or an
  * import survives a visit to another app.
  */
-export function ResumeLock({ session, children }: PropsWithChildren<{ session: Session }>) {
+export function ResumeLock({ session, startsLocked, children }: ResumeLockProps) {
   const { clock, keychain, lifecycle } = session.device;
   const [isEnabled, setIsEnabled] = useState<boolean>();
   const [visibility, setVisibility] = useState<ContentVisibility>('visible');
   const leftAtRef = useRef<ClockReading>(null);
 
-  useEffect(() => void isLockEnabled(keychain).then(setIsEnabled), [keychain]);
+  useEffect(() => {
+    void isLockEnabled(keychain).then((isEnabledAtMount) => {
+      if (isEnabledAtMount && startsLocked) setVisibility('hidden');
+      setIsEnabled(isEnabledAtMount);
+    });
+  }, [keychain, startsLocked]);
 
   useEffect(() => {
     if (!isEnabled) return;

@@ -18,6 +18,8 @@ export function SessionGate({ session, children }: SessionGateProps) {
   const state = useSyncExternalStore(session.subscribeToLedgerState, session.getLedgerState);
   const database = state.status === 'open' ? state.database : null;
   const [drainedDatabase, setDrainedDatabase] = useState<Database | null>(null);
+  // Android can destroy the activity and keep the process, so the ledger may be open with no prompt.
+  const [databaseAtMount] = useState(database);
 
   useEffect(() => void session.getDatabaseIfUnlocked(), [session]);
 
@@ -39,6 +41,10 @@ export function SessionGate({ session, children }: SessionGateProps) {
       return <RecoveryScreen session={session} state={state} />;
     case 'open':
       if (state.database !== drainedDatabase) return null;
-      return <ResumeLock session={session}>{children(state.database)}</ResumeLock>;
+      return (
+        <ResumeLock session={session} startsLocked={state.database === databaseAtMount}>
+          {children(state.database)}
+        </ResumeLock>
+      );
   }
 }
