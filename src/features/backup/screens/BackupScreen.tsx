@@ -1,5 +1,6 @@
 import { useAction } from '../../../hooks/useAction';
 import { useAppContext } from '../../../hooks/useAppContext';
+import { useCancellableWork } from '../../../hooks/useCancellableWork';
 import { useFeedback } from '../../../ui/feedback/useFeedback';
 import { Block } from '../../../ui/layout';
 import { ProgressView } from '../../../ui/ProgressView';
@@ -7,18 +8,27 @@ import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { recordBackupTime } from '../backupStatus';
+import type { DeliveryResult, FileDestination } from '../deliverFile';
 import { exportBackup } from '../exportBackup';
 import { RestoreSheet } from './RestoreSheet';
 import { useBackupStatus } from './useBackupStatus';
-import { useExport } from './useExport';
 import { useRestore } from './useRestore';
 
 export function BackupScreen() {
   const { requestConfirmation, showSnackbar } = useFeedback();
   const status = useBackupStatus();
-  const restore = useRestore(useAppContext().session);
+  const context = useAppContext();
+  const restore = useRestore(context.session);
   const recordTime = useAction(recordBackupTime);
-  const { fraction, startExport, cancelExport } = useExport(exportBackup, (result) => {
+  const { startWork, cancelWork, isRunning, progress } = useCancellableWork({
+    onSuccess: reportDelivery,
+  });
+
+  function startExport(destination: FileDestination): void {
+    startWork((controls) => exportBackup(context, { destination, ...controls }));
+  }
+
+  function reportDelivery(result: DeliveryResult): void {
     if (result === 'saved') showSnackbar('Backup saved');
     if (result !== 'shared') return;
     requestConfirmation({
@@ -28,19 +38,19 @@ export function BackupScreen() {
       cancelLabel: 'No',
       onConfirm: () => recordTime.run(),
     });
-  });
+  }
 
-  if (fraction !== null) {
+  if (isRunning) {
     return (
       <Screen title="Backup and restore">
-        <ProgressView title="Writing the backup" fraction={fraction} onCancel={cancelExport} />
+        <ProgressView title="Writing the backup" fraction={progress ?? 0} onCancel={cancelWork} />
       </Screen>
     );
   }
   return (
     <Screen title="Backup and restore">
       <Block gap="sm">
-        <Text variant="title">{status?.ageText ?? ' '}</Text>
+        <Text variant="heading">{status?.ageText ?? ' '}</Text>
         <Text tone="muted">
           Your data is only on this phone. A backup is one file that holds all of it. The file is
           not encrypted, so keep it somewhere private.
@@ -51,14 +61,14 @@ export function BackupScreen() {
         iconTone="accent"
         title="Save a backup"
         subtitle="To a folder that you choose"
-        onPress={() => startExport({ destination: 'directory' })}
+        onPress={() => startExport('directory')}
       />
       <Row
         icon="share-variant-outline"
         iconTone="accent"
         title="Share a backup"
         subtitle="To your cloud drive or another device"
-        onPress={() => startExport({ destination: 'shareSheet' })}
+        onPress={() => startExport('shareSheet')}
       />
       <Row
         icon="backup-restore"

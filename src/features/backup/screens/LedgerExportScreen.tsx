@@ -2,6 +2,8 @@ import { type } from 'arktype';
 import { isEqual, mapValues } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 
+import { useAppContext } from '../../../hooks/useAppContext';
+import { useCancellableWork } from '../../../hooks/useCancellableWork';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useToday } from '../../../hooks/useToday';
 import { dateInput } from '../../../model/inputs';
@@ -14,10 +16,9 @@ import { Block, Inline } from '../../../ui/layout';
 import { ProgressView } from '../../../ui/ProgressView';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
-import type { FileDestination } from '../deliverFile';
+import type { DeliveryResult, FileDestination } from '../deliverFile';
 import { exportLedger } from '../exportLedger';
 import { listExportPresets } from '../rules/exportPresets';
-import { useExport } from './useExport';
 
 const rangeSchema = type({ start: dateInput, end: dateInput }).narrow(
   ({ start, end }, context) =>
@@ -25,6 +26,7 @@ const rangeSchema = type({ start: dateInput, end: dateInput }).narrow(
 );
 
 export function LedgerExportScreen() {
+  const context = useAppContext();
   const { showSnackbar } = useFeedback();
   const presetOptions = listExportPresets(useToday()).map(({ label, range }) => ({
     label,
@@ -33,16 +35,20 @@ export function LedgerExportScreen() {
   }));
   const form = useSchemaForm(rangeSchema, presetOptions[0]?.range ?? {});
   const typedRange = useWatch({ control: form.control });
-  const { fraction, startExport, cancelExport } = useExport(exportLedger, (result) => {
-    if (result === 'saved') showSnackbar('Ledger saved');
+  const { startWork, cancelWork, isRunning, progress } = useCancellableWork({
+    onSuccess(result: DeliveryResult) {
+      if (result === 'saved') showSnackbar('Ledger saved');
+    },
   });
   const submitTo = (destination: FileDestination) =>
-    form.handleSubmit((range) => startExport({ range, destination }));
+    form.handleSubmit((range) =>
+      startWork((controls) => exportLedger(context, { range, destination, ...controls })),
+    );
 
-  if (fraction !== null) {
+  if (isRunning) {
     return (
       <Screen title="Export ledger">
-        <ProgressView title="Writing the ledger" fraction={fraction} onCancel={cancelExport} />
+        <ProgressView title="Writing the ledger" fraction={progress ?? 0} onCancel={cancelWork} />
       </Screen>
     );
   }

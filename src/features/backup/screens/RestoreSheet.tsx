@@ -38,13 +38,15 @@ export function RestoreSheet({ restore }: { restore: Restore }) {
     case 'idle':
       return null;
     case 'checking':
+      return (
+        <Sheet {...sheetProps}>
+          <ProgressView title="Checking the file" fraction={state.fraction} onCancel={close} />
+        </Sheet>
+      );
     case 'restoring':
       return (
         <Sheet {...sheetProps} onClose={noop}>
-          <ProgressView
-            title={state.step === 'checking' ? 'Checking the file' : 'Restoring'}
-            fraction={state.fraction}
-          />
+          <ProgressView title="Restoring" fraction={state.fraction} />
         </Sheet>
       );
     case 'confirming':

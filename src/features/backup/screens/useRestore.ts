@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Database } from '../../../db/database';
 import type { Session } from '../../../db/session';
-
+import { useCancellableWork } from '../../../hooks/useCancellableWork';
 import { getUserMessage } from '../../../ui/feedback/getUserMessage';
 import { useFeedback } from '../../../ui/feedback/useFeedback';
 import { readBackup, type Backup } from '../readBackup';
@@ -25,16 +25,21 @@ export interface Restore {
 export function useRestore(session: Session): Restore {
   const { showSnackbar } = useFeedback();
   const [state, setState] = useState<RestoreState>({ step: 'idle' });
-  const close = () => setState({ step: 'idle' });
+  const fileCheck = useCancellableWork({
+    onSuccess: (backup: Backup) => setState({ step: 'confirming', backup }),
+    onError: (message) => setState({ step: 'failed', message }),
+  });
   const showFailure = (error: unknown) =>
     setState({ step: 'failed', message: getUserMessage(error) });
 
+  function close(): void {
+    fileCheck.cancelWork();
+    setState({ step: 'idle' });
+  }
+
   async function pickBackup(): Promise<void> {
     const file = await session.device.files.pickFile();
-    if (!file) return;
-    const onProgress = (fraction: number) => setState({ step: 'checking', fraction });
-    onProgress(0);
-    setState({ step: 'confirming', backup: await readBackup(file, { onProgress }) });
+    if (file) fileCheck.startWork((controls) => readBackup(file, controls));
   }
 
   async function applyBackup(backup: Backup): Promise<void> {
@@ -50,7 +55,7 @@ export function useRestore(session: Session): Restore {
   }
 
   return {
-    state,
+    state: fileCheck.isRunning ? { step: 'checking', fraction: fileCheck.progress ?? 0 } : state,
     pickBackup: () => pickBackup().catch(showFailure),
     applyBackup: (backup) => applyBackup(backup).catch(showFailure),
     close,

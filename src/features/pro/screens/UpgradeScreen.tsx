@@ -23,7 +23,7 @@ const FEATURE_ROWS: Record<ProFeature, { icon: string; title: string; subtitle: 
   recurringDetection: {
     icon: 'autorenew',
     title: 'Find recurring payments',
-    subtitle: 'Subscriptions, their next dates and price rises',
+    subtitle: 'Subscriptions and their price rises',
   },
   unlimitedRules: {
     icon: 'percent-outline',
@@ -79,7 +79,7 @@ export function UpgradeScreen() {
       }
     >
       <Block gap="sm">
-        <Text variant="title">{isPro ? 'You have Pro. Thank you.' : 'Pay once, keep it'}</Text>
+        <Text variant="figure">{isPro ? 'You have Pro. Thank you.' : 'Pay once, keep it'}</Text>
         <Text tone="muted">Pro pays for an app that has no ads and sells no data.</Text>
       </Block>
       {message ? <Banner tone="dueSoon" message={message} /> : null}
