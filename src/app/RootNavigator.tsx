@@ -11,6 +11,7 @@ import { useEffect, useMemo, useState, type ComponentType } from 'react';
 import { useEntitlementRefresh } from '../features/pro/screens/useEntitlementRefresh';
 import { useReminderSync } from '../features/reminders/screens/useReminderSync';
 import { useInboxCatchUp } from '../features/sms/screens/useInboxCatchUp';
+import { useNotificationCleanup } from '../features/sms/screens/useNotificationCleanup';
 import { useAppContext } from '../hooks/useAppContext';
 import { createNavigationTheme } from '../ui/theme/libraryThemes';
 import { useTheme } from '../ui/theme/useTheme';
@@ -27,6 +28,7 @@ export function RootNavigator() {
   const [isReady, setIsReady] = useState(false);
 
   useInboxCatchUp();
+  useNotificationCleanup();
   useEntitlementRefresh();
   useReminderSync(REMINDER_SOURCES);
 

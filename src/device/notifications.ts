@@ -1,8 +1,6 @@
 import type { Instant } from '../model/dates';
 import type { AppNotification } from '../model/notification';
 
-export type { AppNotification };
-
 export interface ScheduledNotification extends AppNotification {
   showAt: Instant;
 }
@@ -18,6 +16,7 @@ export interface Notifications {
   showNotification: (notification: AppNotification) => Promise<void>;
   /** A scheduled notification survives a restart of the phone. */
   scheduleNotification: (notification: ScheduledNotification) => Promise<void>;
+  listVisibleIds: (channel: AppNotification['channel']) => Promise<string[]>;
   listScheduledIds: () => Promise<string[]>;
   /** Cancels visible and scheduled notifications. */
   cancelNotifications: (ids: readonly string[]) => Promise<void>;

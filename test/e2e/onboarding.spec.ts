@@ -1,6 +1,6 @@
 import { DAY_MS } from '../../src/model/dates';
 import { DEFAULT_START_TIME } from '../fakes/fakeClock';
-import { buildCardSms } from '../fixtures/messages';
+import { buildCardSms, DEBIT_SMS } from '../fixtures/messages';
 import { expect, test } from '../support/browserTest';
 import { expectAccessible } from '../support/expectAccessible';
 
@@ -24,15 +24,29 @@ test('the disclosure comes before any permission request', async ({ page, phone 
   await expectAccessible(page);
 });
 
-test('a denied permission leads to Home with a banner that asks again', async ({ page, phone }) => {
+test('a denied permission leads to Home with a banner', async ({ page, phone }) => {
   await phone.queuePermissionResponse('sms', 'denied');
   await page.getByRole('button', { name: 'Agree and allow SMS' }).click();
-  await expect(page.getByText('SMS access is off')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Allow SMS' }).click();
+  await expect(page.getByText('SMS access is off')).toBeVisible();
+});
+
+test('granting SMS from the banner offers the history scan', async ({ page }) => {
+  await page.getByRole('button', { name: 'Not now' }).click();
+
+  await page.getByRole('button', { name: 'Allow SMS', exact: true }).click();
   await page.getByRole('button', { name: 'Agree and continue' }).click();
 
-  await expect(page.getByText('SMS access is off')).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Read past messages' })).toBeVisible();
+});
+
+test('an alert that arrives during onboarding is captured', async ({ page, phone }) => {
+  await page.getByRole('button', { name: 'Agree and allow SMS' }).click();
+  await expect(page.getByRole('button', { name: 'Read past messages' })).toBeVisible();
+
+  await phone.deliverSms(DEBIT_SMS);
+
+  expect(await phone.listRecords('transactions')).toHaveLength(1);
 });
 
 test('a blocked permission points to the settings', async ({ page, phone }) => {

@@ -1,3 +1,4 @@
+import { approveTransactions } from '../../src/features/ledger/actions/reviewTransactions';
 import { HOUR_MS } from '../../src/model/dates';
 import { DEBIT_SMS, ONE_TIME_CODE_SMS } from '../fixtures/messages';
 import { expect, test } from '../support/browserTest';
@@ -17,8 +18,19 @@ test('an alert missed without permission appears when permission returns', async
 
   await page.getByRole('button', { name: 'Allow SMS' }).click();
   await page.getByRole('button', { name: 'Agree and continue' }).click();
+  await page.getByRole('button', { name: 'Not now' }).click();
 
   await expect(page.getByText('₹450').first()).toBeVisible();
+});
+
+test('reviewing a transaction in the app removes its notification', async ({ page, phone }) => {
+  await phone.deliverSms(DEBIT_SMS);
+  await expect(page.getByText('1 to review')).toBeVisible();
+  const [{ id }] = await phone.listNotifications();
+
+  await phone.runAction(approveTransactions, [id]);
+
+  await expect.poll(() => phone.listNotifications()).toEqual([]);
 });
 
 test.describe('Paste a message', () => {

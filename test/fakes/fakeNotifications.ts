@@ -2,11 +2,11 @@ import { omit, partition, sortBy } from 'es-toolkit';
 
 import type { Clock } from '../../src/device/clock';
 import type {
-  AppNotification,
   NotificationPress,
   Notifications,
   ScheduledNotification,
 } from '../../src/device/notifications';
+import type { AppNotification } from '../../src/model/notification';
 import type { StateStore } from './stateStore';
 
 const MAX_VISIBLE_ACTIONS = 3;
@@ -71,6 +71,10 @@ export function createFakeNotifications(store: StateStore, dependencies: Notific
       }
       const others = excludeIds(state.get().scheduled, [notification.id]);
       state.update({ scheduled: sortBy([...others, notification], ['showAt']) });
+    },
+    async listVisibleIds(channel) {
+      const { visible } = state.get();
+      return visible.filter((notification) => notification.channel === channel).map(({ id }) => id);
     },
     listScheduledIds: async () => state.get().scheduled.map(({ id }) => id),
     async cancelNotifications(ids) {

@@ -7,6 +7,7 @@ export const BODY_PRESS_ID = 'default';
 
 let openingPressListener: ((press: NotificationPress) => void) | null = null;
 let pendingOpeningPress: NotificationPress | null = null;
+const reportedNotificationIds = new Set<string>();
 
 function toPress({ notification, pressAction }: EventDetail): NotificationPress {
   const actionId = pressAction?.id ?? BODY_PRESS_ID;
@@ -22,6 +23,7 @@ function isOpeningPress({ pressAction }: EventDetail): boolean {
 }
 
 async function reportOpeningPress(press: NotificationPress): Promise<void> {
+  reportedNotificationIds.add(press.notificationId);
   if (openingPressListener) openingPressListener(press);
   else pendingOpeningPress = press;
   await notifee.cancelDisplayedNotification(press.notificationId);
@@ -30,7 +32,10 @@ async function reportOpeningPress(press: NotificationPress): Promise<void> {
 /** The event of a press that launches the app can fire before JavaScript listens. */
 async function reportLaunchPress(): Promise<void> {
   const launchPress = await notifee.getInitialNotification();
-  if (launchPress && isOpeningPress(launchPress)) await reportOpeningPress(toPress(launchPress));
+  if (!launchPress || !isOpeningPress(launchPress)) return;
+  const press = toPress(launchPress);
+  // The library also returns a press whose event has fired, and the activity's intent on each call.
+  if (!reportedNotificationIds.has(press.notificationId)) await reportOpeningPress(press);
 }
 
 export const subscribeToOpeningPresses: Notifications['subscribeToOpeningPresses'] = (listener) => {

@@ -9,7 +9,8 @@ import notifee, {
   type Notification,
 } from 'react-native-notify-kit';
 
-import type { AppNotification, Notifications } from '../notifications';
+import type { AppNotification } from '../../model/notification';
+import type { Notifications } from '../notifications';
 import { BODY_PRESS_ID, subscribeToOpeningPresses } from './notificationEvents';
 
 const CHANNEL_NAMES: Record<AppNotification['channel'], string> = {
@@ -62,6 +63,11 @@ export const phoneNotifications: Notifications = {
       // An inexact alarm needs no SCHEDULE_EXACT_ALARM permission.
       alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
     });
+  },
+  async listVisibleIds(channel) {
+    return (await notifee.getDisplayedNotifications())
+      .filter(({ notification }) => notification.android?.channelId === channel)
+      .flatMap(({ notification }) => notification.id ?? []);
   },
   listScheduledIds: () => notifee.getTriggerNotificationIds(),
   async cancelNotifications(ids) {

@@ -4,7 +4,7 @@ import { isEqual } from 'es-toolkit';
 import type { AppContext } from '../../db/appContext';
 import { getSettings, updateSettings } from '../../db/settings';
 import { getToday } from '../../device/clock';
-import type { AppNotification } from '../../device/notifications';
+import type { AppNotification } from '../../model/notification';
 import type { Reminder } from '../../model/reminder';
 import type { ReminderSource } from './reminderSource';
 import { getNotificationId, getShowTime, planReminders } from './rules/planReminders';

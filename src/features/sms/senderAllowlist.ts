@@ -7,7 +7,7 @@ import { DAY_MS } from '../../model/dates';
 import { findIssuerByHeader, listIssuerHeaders, listIssuers } from '../../model/issuers';
 import type { SmsSettings } from '../../model/settings/smsSettings';
 import { UserError } from '../../model/userError';
-import { getAllowedHeaders } from './capture/captureConfig';
+import { publishAllowedHeaders } from './capture/captureConfig';
 import { BILLER_SENDERS } from './data/billerSenders';
 import { scanInbox } from './inbox/scanInbox';
 import { parseSenderHeader } from './rules/senders';
@@ -37,14 +37,13 @@ export async function listSenderGroups(reader: Reader): Promise<SenderGroup[]> {
 }
 
 async function changeAllowlist(
-  { database, device }: AppContext,
+  context: AppContext,
   getChanges: (settings: SmsSettings) => Partial<SmsSettings>,
 ): Promise<void> {
-  const allowedHeaders = await database.write(async (writer) => {
+  await context.database.write(async (writer) => {
     await updateSettings(writer, 'sms', getChanges(await getSettings(writer, 'sms')));
-    return getAllowedHeaders(writer);
   });
-  await device.sms.setAllowedHeaders(allowedHeaders);
+  await publishAllowedHeaders(context);
 }
 
 export function setIssuerHeadersAllowed(

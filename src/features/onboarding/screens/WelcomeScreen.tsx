@@ -42,11 +42,14 @@ export function WelcomeScreen({ onAccept, onDecline }: WelcomeScreenProps) {
       }
     >
       <View style={styles.introduction}>
-        <Image source={appIcon} style={styles.icon} aria-hidden />
+        <Inline gap="md">
+          <Image source={appIcon} style={styles.icon} aria-hidden />
+          <Text variant="heading">Card Expenses</Text>
+        </Inline>
         <Text variant="figure" role="heading">
           Every card, right to the paisa
         </Text>
-        <Text tone="muted">Spends, dues, rewards and hidden fees in one place.</Text>
+        <Text tone="muted">Spends, dues, rewards and hidden fees.</Text>
       </View>
       {sms.isSupported ? (
         <SmsDisclosure />
@@ -64,6 +67,6 @@ export function WelcomeScreen({ onAccept, onDecline }: WelcomeScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xl },
-  icon: { width: 56, height: 56, borderRadius: RADIUS },
+  introduction: { gap: SPACING.sm, padding: SPACING.lg, paddingBottom: SPACING.sm },
+  icon: { width: 40, height: 40, borderRadius: RADIUS },
 });

@@ -1,8 +1,15 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { describe, expect, it, vi } from 'vitest';
 
 import { buildCardSms, DEBIT_SMS } from '../../../../test/fixtures/messages';
 import { createTestApp } from '../../../../test/support/createTestApp';
 import { updateSettings } from '../../../db/settings';
+import { UserError } from '../../../model/userError';
+import { approveTransactions } from '../../ledger/actions/reviewTransactions';
+import { cancelReviewedNotifications } from './cancelReviewedNotifications';
+import { withCaptureQueue } from './captureQueue';
 
 const listTransactions = (reader) => reader.findRecords('transactions');
 
@@ -74,10 +81,48 @@ it('notifies of each of several messages that arrive at once', async () => {
 it('records an alert whose ledger write failed along with the next alert', async () => {
   const app = await createTestApp();
   const receivedAt = app.phone.device.clock.getNow();
-  vi.spyOn(app.database, 'write').mockRejectedValueOnce(new Error('injected failure'));
+  vi.spyOn(app.database, 'write').mockRejectedValueOnce(new UserError('injected failure'));
 
   await app.deliverSms(buildCardSms({ rupees: 100, receivedAt }));
   await app.deliverSms(buildCardSms({ rupees: 200, receivedAt }));
 
   expect(await app.runQuery(listTransactions)).toHaveLength(2);
+});
+
+it('captures an alert after the capture file is corrupted', async () => {
+  const { app } = await createAppWithNotification();
+  await app.restart();
+  writeFileSync(join(app.directory, 'capture.db'), 'corrupt'.repeat(1000));
+
+  await app.deliverSms(buildCardSms({ rupees: 100, receivedAt: app.phone.getTime() }));
+
+  expect(await app.runQuery(listTransactions)).toHaveLength(2);
+});
+
+it('captures an alert that follows an invalid queue entry', async () => {
+  const app = await createTestApp();
+  await withCaptureQueue(app.session, (queue) => queue.addEntry(JSON.parse('{"type":"obsolete"}')));
+
+  await app.deliverSms(DEBIT_SMS);
+
+  expect(await app.runQuery(listTransactions)).toHaveLength(1);
+});
+
+describe('cancelReviewedNotifications', () => {
+  it('keeps the notification of a pending transaction', async () => {
+    const { app } = await createAppWithNotification();
+
+    await cancelReviewedNotifications(app.context);
+
+    expect(app.phone.listNotifications()).toHaveLength(1);
+  });
+
+  it('cancels the notification of an approved transaction', async () => {
+    const { app } = await createAppWithNotification();
+    await approveTransactions(app.context, [app.phone.listNotifications()[0].id]);
+
+    await cancelReviewedNotifications(app.context);
+
+    expect(app.phone.listNotifications()).toEqual([]);
+  });
 });

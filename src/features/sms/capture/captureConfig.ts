@@ -1,3 +1,4 @@
+import type { AppContext } from '../../../db/appContext';
 import type { Reader } from '../../../db/reader';
 import type { Session } from '../../../db/session';
 import { getSettings } from '../../../db/settings';
@@ -14,8 +15,13 @@ export interface CaptureConfig {
   notificationOptions: NotificationOptions;
 }
 
-export async function getAllowedHeaders(reader: Reader): Promise<string[]> {
+async function getAllowedHeaders(reader: Reader): Promise<string[]> {
   return listAllowedHeaders(await getSettings(reader, 'sms'));
+}
+
+/** Copies the sender allowlist to the native module, which passes on no message until it has one. */
+export async function publishAllowedHeaders({ database, device }: AppContext): Promise<void> {
+  await device.sms.setAllowedHeaders(await database.read(getAllowedHeaders));
 }
 
 export async function getNotificationOptions(

@@ -37,8 +37,11 @@ function createQueue(connection: SqlConnection): CaptureQueue {
   return {
     addEntry: (entry) =>
       connection.run('INSERT INTO entries (data) VALUES (?)', [JSON.stringify(entry)]),
+    // An entry from an earlier release may be invalid. The inbox catch-up reads its message again.
     listEntries: async () =>
-      (await selectValues('entries')).map((value) => entrySchema.assert(value)),
+      (await selectValues('entries')).filter((value): value is QueueEntry =>
+        entrySchema.allows(value),
+      ),
     clearEntries: () => connection.run('DELETE FROM entries'),
     async getNotificationOptions() {
       const [options] = await selectValues('options');

@@ -1,8 +1,8 @@
 import type { Database } from '../../../db/database';
 import type { Session } from '../../../db/session';
 import { answerNotification } from '../../ledger/actions/answerNotification';
-import { recordAlerts } from '../../ledger/actions/recordAlerts';
 import type { AlertOutcome } from '../../ledger/rules/capturedAlert';
+import { commitAlerts } from '../commitAlerts';
 import { withCaptureQueue, type CaptureQueue } from './captureQueue';
 
 /**
@@ -17,11 +17,9 @@ export async function applyQueueEntries(
   if (entries.length === 0) return [];
   const alerts = entries.filter((entry) => entry.type === 'alert');
   const answers = entries.filter((entry) => entry.type === 'answer');
-  const outcomes = await database.write(async (writer) => {
-    const alertOutcomes = await recordAlerts(writer, alerts, { status: 'pending' });
-    for (const answer of answers) await answerNotification(writer, answer);
-    return alertOutcomes;
-  });
+  const outcomes = await commitAlerts(database, alerts, { status: 'pending' });
+  for (const answer of answers)
+    await database.write((writer) => answerNotification(writer, answer));
   await queue.clearEntries();
   return outcomes;
 }

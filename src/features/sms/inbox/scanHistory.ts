@@ -3,7 +3,6 @@ import { clamp } from 'es-toolkit';
 import type { AppContext } from '../../../db/appContext';
 import type { Reader } from '../../../db/reader';
 import { getSettings, updateSettings } from '../../../db/settings';
-import type { Writer } from '../../../db/writer';
 import { addMonthsToDate, getStartOfDay, toLedgerDate, type Instant } from '../../../model/dates';
 import { SCAN_OVERLAP_MS, scanInbox } from './scanInbox';
 
@@ -42,22 +41,26 @@ export async function scanHistory(
 ): Promise<number> {
   const now = context.device.clock.getNow();
   const scan = await context.database.read((reader) => getScanToRun(reader, now, monthCount));
-  const savePosition = (writer: Writer, scannedUntil: Instant) =>
-    updateSettings(writer, 'sms', { historyScan: { ...scan, scannedUntil } });
+  const savePosition = (scannedUntil: Instant) =>
+    context.database.write((writer) =>
+      updateSettings(writer, 'sms', { historyScan: { ...scan, scannedUntil } }),
+    );
 
+  // Marks the scan as unfinished, so that Home offers it again if it stops before its first page.
+  await savePosition(scan.scannedUntil);
   const totalCreatedCount = await scanInbox(context, {
     since: Math.max(scan.since, scan.scannedUntil - SCAN_OVERLAP_MS),
     until: scan.until,
     status: 'saved',
     signal,
-    async onPage(writer, lastReceivedAt, createdCount) {
+    async onPage(lastReceivedAt, createdCount) {
       // Only the write after the last page may mark the scan complete.
       const scannedUntil = clamp(lastReceivedAt, scan.since, scan.until - 1);
-      await savePosition(writer, scannedUntil);
+      await savePosition(scannedUntil);
       const fraction = (scannedUntil - scan.since) / (scan.until - scan.since);
       onProgress?.({ fraction, scannedUntil, createdCount });
     },
   });
-  await context.database.write((writer) => savePosition(writer, scan.until));
+  await savePosition(scan.until);
   return totalCreatedCount;
 }

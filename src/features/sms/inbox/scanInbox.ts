@@ -1,10 +1,9 @@
 import type { AppContext } from '../../../db/appContext';
-import type { Writer } from '../../../db/writer';
 import { DAY_MS, type Instant } from '../../../model/dates';
 import { yieldToEventLoop } from '../../../model/progress';
 import { smsMessageSchema, type SmsMessage } from '../../../model/smsMessage';
-import { recordAlerts } from '../../ledger/actions/recordAlerts';
-import { getAllowedHeaders } from '../capture/captureConfig';
+import { publishAllowedHeaders } from '../capture/captureConfig';
+import { commitAlerts } from '../commitAlerts';
 import { captureAlert } from '../rules/captureAlert';
 
 /** A scan starts this long before the previous one ended, for messages that were held back. */
@@ -18,17 +17,15 @@ interface InboxScan {
   status: 'pending' | 'saved';
   includesMessage?: (message: SmsMessage) => boolean;
   signal?: AbortSignal;
-  /** Runs inside the write of each page, so that a stored position is never ahead of its rows. */
-  onPage?: (writer: Writer, scannedUntil: Instant, createdCount: number) => Promise<void>;
+  /** Runs after the commit of each page, so that a stored position is never ahead of its rows. */
+  onPage?: (scannedUntil: Instant, createdCount: number) => Promise<void>;
 }
 
 /** Records the inbox's alerts, one commit for each page. Returns the count of new transactions. */
-export async function scanInbox(
-  { database, device }: AppContext,
-  scan: InboxScan,
-): Promise<number> {
+export async function scanInbox(context: AppContext, scan: InboxScan): Promise<number> {
+  const { database, device } = context;
   const { since, until, status, includesMessage = () => true, signal, onPage } = scan;
-  await device.sms.setAllowedHeaders(await database.read(getAllowedHeaders));
+  await publishAllowedHeaders(context);
   let createdCount = 0;
   let cursor: string | null = null;
   do {
@@ -41,11 +38,9 @@ export async function scanInbox(
     if (!lastMessage) continue;
     const alerts = messages.map(captureAlert).filter((alert) => alert !== null);
     await yieldToEventLoop({ signal }, 0);
-    await database.write(async (writer) => {
-      const outcomes = await recordAlerts(writer, alerts, { status });
-      createdCount += outcomes.filter(({ result }) => result === 'created').length;
-      await onPage?.(writer, lastMessage.receivedAt, createdCount);
-    });
+    const outcomes = await commitAlerts(database, alerts, { status });
+    createdCount += outcomes.filter(({ result }) => result === 'created').length;
+    await onPage?.(lastMessage.receivedAt, createdCount);
   } while (cursor !== null);
   return createdCount;
 }

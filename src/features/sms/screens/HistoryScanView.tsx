@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
-import { useAction } from '../../../hooks/useAction';
+import { useAppContext } from '../../../hooks/useAppContext';
+import { useCancellableWork } from '../../../hooks/useCancellableWork';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { formatMonth } from '../../../model/dateFormats';
 import { getMonth, toLedgerDate } from '../../../model/dates';
@@ -28,30 +29,26 @@ function describeProgress({ scannedUntil, createdCount }: ScanProgress): string 
 
 /** Offers the scan of past messages and runs it. `onClose` follows its end, a pause or a refusal. */
 export function HistoryScanView({ onClose }: { onClose: () => void }) {
+  const context = useAppContext();
   const { showSnackbar } = useFeedback();
   const isResuming = useDatabaseQuery(getHistoryScanState).data === 'unfinished';
   const [period, setPeriod] = useState('24');
-  const [progress, setProgress] = useState<ScanProgress>();
-  const abortControllerRef = useRef<AbortController>(null);
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
-
-  const scan = useAction(scanHistory, {
+  const { startWork, isRunning, progress } = useCancellableWork<number, ScanProgress>({
     onSuccess(createdCount) {
-      showSnackbar(`${formatQuantity(createdCount, 'transaction')} added`);
+      showSnackbar(
+        createdCount === 0
+          ? 'No new transactions were found'
+          : `${formatQuantity(createdCount, 'transaction')} added`,
+      );
       onClose();
-    },
-    onError(message) {
-      if (!abortControllerRef.current?.signal.aborted) showSnackbar(message);
     },
   });
 
   function startScan(): void {
-    abortControllerRef.current = new AbortController();
-    const { signal } = abortControllerRef.current;
-    scan.run({ monthCount: Number(period), signal, onProgress: setProgress });
+    startWork((controls) => scanHistory(context, { monthCount: Number(period), ...controls }));
   }
 
-  if (scan.isPending) {
+  if (isRunning) {
     return (
       <Screen title="Past messages">
         <ProgressView
@@ -79,17 +76,8 @@ export function HistoryScanView({ onClose }: { onClose: () => void }) {
     >
       <Block>
         <Text tone="muted">
-          The bank alerts already in your inbox can fill the app, so that you start with your real
-          history.
+          Start with your real history, from the bank alerts that are already in your inbox.
         </Text>
-        {isResuming ? null : (
-          <SegmentedChoice
-            label="How far back"
-            options={PERIOD_OPTIONS}
-            value={period}
-            onChange={setPeriod}
-          />
-        )}
       </Block>
       <Row
         icon="credit-card-outline"
@@ -101,7 +89,7 @@ export function HistoryScanView({ onClose }: { onClose: () => void }) {
         icon="chart-donut"
         iconTone="accent"
         title="Spend, month by month"
-        subtitle="Sorted into categories, with nothing to review"
+        subtitle="Already sorted into categories"
       />
       <Row
         icon="lightning-bolt-outline"
@@ -109,6 +97,17 @@ export function HistoryScanView({ onClose }: { onClose: () => void }) {
         title="Utility payments"
         subtitle="Ready to turn into bills with one tap"
       />
+      {isResuming ? null : (
+        <Block gap="sm">
+          <Text variant="label">How far back</Text>
+          <SegmentedChoice
+            label="How far back"
+            options={PERIOD_OPTIONS}
+            value={period}
+            onChange={setPeriod}
+          />
+        </Block>
+      )}
     </Screen>
   );
 }

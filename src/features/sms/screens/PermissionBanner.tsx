@@ -5,6 +5,7 @@ import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { Sheet } from '../../../ui/Sheet';
 import { SmsDisclosure } from './SmsDisclosure';
+import { useHistoryScanOffer } from './useHistoryScanOffer';
 import { usePermission } from './usePermission';
 
 export function SmsPermissionBanner() {
@@ -52,6 +53,7 @@ export function PermissionBanner() {
   const { permissions, sms } = useAppContext().device;
   const smsPermission = usePermission('sms');
   const { isGranted, isBlocked, requestPermission } = usePermission('notifications');
+  useHistoryScanOffer();
 
   if (sms.isSupported && smsPermission.isGranted === false) return <SmsPermissionBanner />;
   if (isGranted !== false) return null;

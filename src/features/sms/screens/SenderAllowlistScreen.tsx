@@ -62,7 +62,7 @@ export function SenderAllowlistScreen() {
     >
       <Block gap="sm">
         <Text variant="detail" tone="muted">
-          Only these senders are read. Phone numbers never are.
+          Only these are read, never a phone number.
         </Text>
         <SearchInput label="Search banks and senders" value={searchText} onChange={setSearchText} />
       </Block>

@@ -38,7 +38,7 @@ export function UnreadAlertSheet({
       footer={
         <Stack>
           <Button label="Enter by hand" onPress={onEnter} />
-          <Button label="Not a transaction" variant="text" onPress={onDismiss} />
+          <Button label="Dismiss" variant="text" onPress={onDismiss} />
         </Stack>
       }
     >

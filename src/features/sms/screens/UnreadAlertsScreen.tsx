@@ -11,9 +11,11 @@ import { formatQuantity } from '../../../model/text';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { useFeedback } from '../../../ui/feedback/useFeedback';
+import { Block } from '../../../ui/layout';
 import { QueryResult } from '../../../ui/QueryResult';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
+import { Text } from '../../../ui/Text';
 import { parseSenderHeader } from '../rules/senders';
 import { listUnreadAlerts, setUnreadAlertsHandled, type UnreadAlert } from '../unreadAlerts';
 import { UnreadAlertSheet } from './UnreadAlertSheet';
@@ -58,6 +60,13 @@ export function UnreadAlertsScreen({ navigation }: ScreenProps<'UnreadAlerts'>) 
         ) : null
       }
     >
+      {allAlerts.length > 0 ? (
+        <Block>
+          <Text tone="muted">
+            The app could not read these with certainty, so they are not in your totals.
+          </Text>
+        </Block>
+      ) : null}
       <QueryResult query={alertsQuery}>
         {(alerts) => (
           <FlashList
