@@ -86,3 +86,10 @@ body:has(.system-bars) > [style*='safe-area-inset'] {
   min-height: 48px;
   margin-top: 6px;
 }
+
+/* React Navigation hides a covered screen with display: none, which resets a list's scroll
+   position. A phone keeps the layout. */
+.app-window [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
