@@ -6,6 +6,7 @@ import { SPACING } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Touchable } from '../Touchable';
 import { BarCanvas, DeferredCanvas } from './DeferredCanvas';
+import { hasValueLabel } from './hasValueLabel';
 import { LegendItem } from './LegendItem';
 import { Plot, PlotLabel, ReferenceLine } from './Plot';
 import { createAmountScale, formatCompactAmount, toPercentLength } from './scale';
@@ -77,7 +78,7 @@ export function BarChart({ label, bars, mean, highlightLabel, onPressBar }: BarC
       </DeferredCanvas>
       {mean ? <ReferenceLine fraction={scale.getFraction(mean)} /> : null}
       <View style={[styles.columns, styles.fill]}>
-        {bars.map((bar) => (
+        {bars.map((bar, index) => (
           <Touchable
             key={bar.key}
             aria-label={
@@ -88,7 +89,7 @@ export function BarChart({ label, bars, mean, highlightLabel, onPressBar }: BarC
             onPress={() => (onPressBar ?? setSelectedKey)(bar.key)}
             style={styles.column}
           >
-            {bar.isHighlighted ? (
+            {hasValueLabel(bars, index) ? (
               <PlotLabel
                 text={formatCompactAmount(bar.value)}
                 tone="accent"
