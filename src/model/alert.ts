@@ -29,6 +29,8 @@ const transactionAlertSchema = type({
   foreign: foreignMoneySchema.or('null'),
   /** The other party, as written. */
   merchant: 'string | null',
+  /** A number that directly follows the other party's name. */
+  consumerNo: 'string | null',
   /** The last digits of the other party's account or card. */
   counterpartyDigits: 'string | null',
   ref: 'string | null',

@@ -27,6 +27,7 @@ export async function createBillsApp(startDate: string) {
 
   return {
     context,
+    phone,
     runQuery,
     getBill,
     getOverview: () => runQuery(getBillsOverview),

@@ -37,6 +37,7 @@ export function buildAlert(overrides = {}) {
     amount: 450_00,
     foreign: null,
     merchant: 'SWIGGY',
+    consumerNo: null,
     counterpartyDigits: null,
     ref: null,
     balance: null,

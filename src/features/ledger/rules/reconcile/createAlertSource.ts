@@ -42,7 +42,7 @@ export function createAlertSource(
     foreign: alert.foreign,
     date: alert.statedDate ?? toLedgerDate(receivedAt),
     occurredAt: estimateInstant(receivedAt, alert.statedDate, alert.statedTime),
-    description: alert.merchant ?? '',
+    description: [alert.merchant, alert.consumerNo].filter(Boolean).join(' '),
     ref: normalizeReference(alert.ref),
     balance: alert.balance,
     kind: alert.statedKind,

@@ -14,6 +14,7 @@ test('reads every field of a transfer', () => {
     amount: 1_840_50,
     foreign: null,
     merchant: 'TULSI GROCERS',
+    consumerNo: null,
     counterpartyDigits: null,
     ref: '613800417265',
     balance: 9_159_50,

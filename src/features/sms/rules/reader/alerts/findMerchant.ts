@@ -53,3 +53,12 @@ export function findMerchant(
   });
   return minBy(candidates, ({ role }) => roles.indexOf(role))?.name ?? null;
 }
+
+/** The number in "To ACME POWER 1108442". Elsewhere in an alert, one may be an account number. */
+export function findNumberAfterMerchant(
+  { parties, reference }: ParsedMessage,
+  merchant: string | null,
+): string | null {
+  const text = parties.find(({ name }) => name === merchant)?.last.next.text ?? '';
+  return /^\d{6,18}$/.test(text) && text !== reference ? text : null;
+}

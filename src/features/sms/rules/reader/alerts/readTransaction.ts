@@ -11,7 +11,7 @@ import type { Money } from '../spans/money';
 import { TagSet } from '../tokens/token';
 import { createAccountHint, findOwnAccount } from './accountHint';
 import { classifyTransaction } from './classifyTransaction';
-import { findMerchant } from './findMerchant';
+import { findMerchant, findNumberAfterMerchant } from './findMerchant';
 import { findStatedMoment } from './findStatedMoment';
 import { findBalances } from './readBalance';
 
@@ -88,6 +88,7 @@ export function readTransaction(message: ParsedMessage, movement: Movement): Rea
     foreign:
       foreign === undefined ? null : { currency: foreign.currency, amount: foreign.hundredths },
     merchant,
+    consumerNo: findNumberAfterMerchant(message, merchant),
     counterpartyDigits: findCounterpartyDigits(message, direction, mention),
     ref: message.reference,
     balance,
