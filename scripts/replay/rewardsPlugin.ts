@@ -3,8 +3,7 @@ import { sumBy } from 'es-toolkit';
 
 import { listCards } from '../../src/features/cards/queries/listCards';
 import { hasDigits } from '../../src/features/ledger/rules/findFittingAccounts';
-import { deleteRewardRule, saveRewardRule } from '../../src/features/rewards/actions/rewardRules';
-import { listRewardCards } from '../../src/features/rewards/queries/listRewardCards';
+import { replaceProductRules } from '../../src/features/rewards/actions/rewardRules';
 import { listTransactionRewards } from '../../src/features/rewards/queries/listTransactionRewards';
 import { CENTIPOINTS_PER_POINT } from '../../src/features/rewards/rules/rewardRate';
 import { toLedgerDate } from '../../src/model/dates';
@@ -48,13 +47,12 @@ export const rewardsPlugin: ReplayPlugin = {
     async card(context, payload) {
       const { last4, rules } = cardEventSchema.assert(payload);
       if (!rules) return;
-      const cards = await context.database.read(listRewardCards);
+      const cards = await context.database.read(listCards);
       const card = cards.find(({ account }) => hasDigits(account, last4));
       if (!card) throw new Error(`no card has last4 "${last4}"`);
-      for (const { id } of card.rules) await deleteRewardRule(context, id);
-      for (const rule of rules) {
-        await saveRewardRule(context, { cardId: card.id, definition: toDefinition(rule) });
-      }
+      await context.database.write((writer) =>
+        replaceProductRules(writer, card.id, rules.map(toDefinition)),
+      );
     },
   },
   async getSummary(reader, today) {

@@ -1,4 +1,5 @@
 import { saveRewardRule } from '../../src/features/rewards/actions/rewardRules';
+import { saveRewardProgram } from '../../src/features/rewards/actions/saveRewardProgram';
 import { defineCashback } from '../../src/features/rewards/data/termBuilders';
 import { addBillByForm, openBillsTab } from '../support/billsPage';
 import { expect, test } from '../support/browserTest';
@@ -112,6 +113,7 @@ test.describe('the rule editor', () => {
 
 test('redeeming expiring points clears the warning on Home', async ({ page, phone }) => {
   await addCatalogueCard(phone, 'Neu', 'tata-neu-plus-hdfc');
+  await phone.runAction(saveRewardProgram, { cardId: 'Neu', changes: { pointValidityMonths: 12 } });
   await phone.upsertRecords('transactions', [
     buildTransaction({ accountId: 'Neu', date: '2026-01-10', amount: 30_000_00 }),
     buildTransaction({ accountId: 'Neu', date: '2026-06-10', amount: 70_000_00 }),

@@ -12,6 +12,7 @@ import { listPointsReminders } from '../listPointsReminders';
 import { getCardPoints } from '../queries/getCardPoints';
 import { listExpiringPoints } from '../queries/listExpiringPoints';
 import { addPoints, redeemPoints, setPointsBalance } from './adjustPoints';
+import { saveRewardProgram } from './saveRewardProgram';
 
 const TODAY = '2027-01-15';
 const cardId = 'neu';
@@ -20,6 +21,7 @@ const cardId = 'neu';
 async function createAppWithPoints() {
   const app = await createTestApp();
   await insertCatalogueCard(app, cardId, 'tata-neu-plus-hdfc');
+  await saveRewardProgram(app.context, { cardId, changes: { pointValidityMonths: 12 } });
   await insertCardTransactions(app, cardId, [
     { date: '2026-01-10', amount: 30_000_00 },
     { date: '2026-06-10', amount: 70_000_00 },

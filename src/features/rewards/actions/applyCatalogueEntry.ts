@@ -1,11 +1,10 @@
 import type { AppContext } from '../../../db/appContext';
 import { getToday } from '../../../device/clock';
 import type { IsoDate } from '../../../model/dates';
-import { createId } from '../../../model/identifiers';
 import { UserError } from '../../../model/userError';
 import { getCardRecord, updateCard } from '../../cards/actions/updateCard';
-import { listCardRules } from '../queries/listRewardCards';
 import { applyEntryTerms, findCatalogueEntry } from '../rules/catalogue';
+import { replaceProductRules } from './rewardRules';
 
 /** Replaces the card's terms and rules with those of a product. Custom rules stay. */
 export async function applyCatalogueEntry(
@@ -16,15 +15,7 @@ export async function applyCatalogueEntry(
   if (!entry) throw new Error(`catalogueId "${catalogueId}" is not in the catalogue`);
   await database.write(async (writer) => {
     await updateCard(writer, cardId, applyEntryTerms(await getCardRecord(writer, cardId), entry));
-    const replacedRules = (await listCardRules(writer, cardId)).filter(({ isCustom }) => !isCustom);
-    await writer.removeRecords(
-      'rewardRules',
-      replacedRules.map(({ id }) => id),
-    );
-    await writer.insertRecords(
-      'rewardRules',
-      entry.rules.map((rule) => ({ ...rule, id: createId(), cardId, isCustom: false })),
-    );
+    await replaceProductRules(writer, cardId, entry.rules);
   });
 }
 

@@ -1,4 +1,5 @@
 import type { AppContext } from '../../../db/appContext';
+import type { Writer } from '../../../db/writer';
 import { createId } from '../../../model/identifiers';
 import type { RewardRule, RuleDefinition } from '../../../model/records/rewardRule';
 import { UserError } from '../../../model/userError';
@@ -52,4 +53,21 @@ export function deleteRewardRule({ database }: AppContext, ruleId: string): Prom
 /** Undoes `deleteRewardRule`, also for a rule past the free limit that was added under Pro. */
 export function restoreRewardRule({ database }: AppContext, rule: RewardRule): Promise<void> {
   return database.write((writer) => writer.upsertRecords('rewardRules', [rule]));
+}
+
+/** Replaces the rules that come with the card, which the free limit ignores. Custom rules stay. */
+export async function replaceProductRules(
+  writer: Writer,
+  cardId: string,
+  definitions: readonly RuleDefinition[],
+): Promise<void> {
+  const replacedRules = (await listCardRules(writer, cardId)).filter(({ isCustom }) => !isCustom);
+  await writer.removeRecords(
+    'rewardRules',
+    replacedRules.map(({ id }) => id),
+  );
+  await writer.insertRecords(
+    'rewardRules',
+    definitions.map((rule) => ({ ...rule, id: createId(), cardId, isCustom: false })),
+  );
 }

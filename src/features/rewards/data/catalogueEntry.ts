@@ -1,6 +1,5 @@
 import type { BuiltInCategoryId } from '../../../model/categories';
 import type { IsoDate } from '../../../model/dates';
-import type { Card } from '../../../model/records/card';
 import type { LoungeQuota } from '../../../model/records/lounge';
 import type { Milestone, ProgramCap } from '../../../model/records/rewardProgram';
 import type { RuleDefinition } from '../../../model/records/rewardRule';
@@ -19,8 +18,8 @@ export interface CatalogueEntry {
   waiverSpendTarget?: number;
   waiverExcludedCategories?: BuiltInCategoryId[];
   forexMarkupPercent?: number;
-  dccMarkupPercent?: number;
-  fuelWaiver?: Card['fuelWaiver'];
+  /** The card may have no fuel waiver, so its issuer's entry in `DEFAULT_FUEL_BANDS` is not used. */
+  skipsDefaultFuelWaiver?: true;
   domesticLounge?: LoungeQuota;
   internationalLounge?: LoungeQuota;
   /** The card, or its RuPay variant, can be linked to UPI. */

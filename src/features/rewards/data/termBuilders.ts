@@ -3,7 +3,6 @@
 import type { CardPeriod } from '../../../model/cardPeriod';
 import type { BuiltInCategoryId } from '../../../model/categories';
 import { convertRupeesToPaise } from '../../../model/money';
-import type { Card } from '../../../model/records/card';
 import type { LoungeQuota, LoungeUnlock, UnlockWindow } from '../../../model/records/lounge';
 import type { RewardCap } from '../../../model/records/rewardCap';
 import type { Milestone, ProgramCap } from '../../../model/records/rewardProgram';
@@ -104,19 +103,5 @@ export function defineUnlock(
     newCardExemptMonths: 0,
     isVoucher: false,
     ...options,
-  };
-}
-
-export function defineFuelWaiver(
-  minimumAmount: number,
-  maximumAmount: number,
-  cap: number | null = null,
-  capPeriod: CardPeriod = 'cycle',
-): Card['fuelWaiver'] {
-  return {
-    minimumAmount: convertRupeesToPaise(minimumAmount),
-    maximumAmount: convertRupeesToPaise(maximumAmount),
-    cap: cap === null ? null : convertRupeesToPaise(cap),
-    capPeriod,
   };
 }

@@ -1,4 +1,4 @@
-import { sortBy, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
 import type { Reader } from '../../../db/reader';
 import type { Category } from '../../../model/categories';
@@ -31,7 +31,7 @@ export async function getRewardFormData(
     ...card.rules.flatMap(({ merchants }) => merchants),
     ...card.rewardProgram.excludedMerchants,
     ...recentRows.map(({ merchant }) => merchant),
-    ...sortBy(listKnownMerchants(), ['key']).map(({ name }) => name),
+    ...listKnownMerchants().map(({ name }) => name),
   ]);
   return { card, categories: await listCategories(reader), merchantNames };
 }

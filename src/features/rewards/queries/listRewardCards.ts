@@ -2,21 +2,20 @@ import type { Reader } from '../../../db/reader';
 import type { RewardRule } from '../../../model/records/rewardRule';
 import { UserError } from '../../../model/userError';
 import { getCard, listCards } from '../../cards/queries/listCards';
-import type { ResolvedCard } from '../../cards/rules/resolveCard';
 import type { RewardCard } from '../rules/rewardTerms';
 
 export function listCardRules(reader: Reader, cardId: string): Promise<RewardRule[]> {
   return reader.findRecords('rewardRules', { selector: { cardId } });
 }
 
-async function loadRules(reader: Reader, card: ResolvedCard): Promise<RewardCard> {
-  return { ...card, rules: await listCardRules(reader, card.id) };
-}
-
 /** Every card that is not archived. */
 export async function listRewardCards(reader: Reader): Promise<RewardCard[]> {
   const cards = await listCards(reader);
-  return Promise.all(cards.map((card) => loadRules(reader, card)));
+  const rules = await reader.findRecords('rewardRules');
+  return cards.map((card) => ({
+    ...card,
+    rules: rules.filter(({ cardId }) => cardId === card.id),
+  }));
 }
 
 export async function listCardsWithRules(reader: Reader): Promise<RewardCard[]> {
@@ -29,7 +28,7 @@ export async function findRewardCard(
   accountId: string,
 ): Promise<RewardCard | null> {
   const card = await getCard(reader, accountId);
-  return card && loadRules(reader, card);
+  return card && { ...card, rules: await listCardRules(reader, card.id) };
 }
 
 export async function getRewardCard(reader: Reader, cardId: string): Promise<RewardCard> {

@@ -82,6 +82,22 @@ describe('applyEntryTerms', () => {
     expect(applyEntryTerms({ ...EMPTY_CARD, isLifetimeFree: true }, neo).isLifetimeFree).toBe(true);
   });
 
+  it('fills in the default fuel band of the issuer', () => {
+    const { fuelWaiver } = applyEntryTerms(EMPTY_CARD, findCatalogueEntry('axis-magnus'));
+    expect(fuelWaiver).toMatchObject({ minimumAmount: 400_00, maximumAmount: 4_000_00, cap: null });
+  });
+
+  it('prefers the fuel waiver that the user entered to the default', () => {
+    const fuelWaiver = {
+      minimumAmount: null,
+      maximumAmount: null,
+      cap: 300_00,
+      capPeriod: 'cycle',
+    };
+    const card = applyEntryTerms({ ...EMPTY_CARD, fuelWaiver }, findCatalogueEntry('axis-magnus'));
+    expect(card.fuelWaiver).toEqual(fuelWaiver);
+  });
+
   it('keeps nothing of a product that was picked by mistake', () => {
     const mistaken = applyEntryTerms(EMPTY_CARD, findCatalogueEntry('axis-magnus'));
     expect(applyEntryTerms(mistaken, neo)).toEqual(applyEntryTerms(EMPTY_CARD, neo));

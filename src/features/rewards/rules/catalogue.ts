@@ -7,6 +7,7 @@ import type { ResolvedCard } from '../../cards/rules/resolveCard';
 import { splitWords, toMerchantKey } from '../../merchants/rules/words';
 import { CARD_CATALOGUE } from '../data/cardCatalogue';
 import type { CatalogueEntry } from '../data/catalogueEntry';
+import { DEFAULT_FUEL_BANDS } from '../data/defaultFuelBands';
 
 /** Alerts from these banks concern the cards of their subsidiaries. */
 const CARD_SUBSIDIARIES: Record<string, string> = { sbi: 'sbi-card', bob: 'bobcard' };
@@ -38,6 +39,17 @@ export function getCardLabel({ account, catalogueId }: ResolvedCard): string {
   return `${entry.name.replace(/ \(.*\)$/, '')} ${digits}`;
 }
 
+export function findDefaultFuelWaiver({ issuerId, skipsDefaultFuelWaiver }: CatalogueEntry) {
+  const band = DEFAULT_FUEL_BANDS[issuerId];
+  if (!band || skipsDefaultFuelWaiver) return null;
+  return {
+    minimumAmount: convertRupeesToPaise(band.minimum),
+    maximumAmount: convertRupeesToPaise(band.maximum),
+    cap: null,
+    capPeriod: 'cycle',
+  } satisfies Card['fuelWaiver'];
+}
+
 /**
  * `card` with the terms of `entry`. A term that the entry lacks keeps what the user entered, but
  * not what another entry filled in.
@@ -57,8 +69,7 @@ export function applyEntryTerms(card: Card, entry: CatalogueEntry): Card {
       : fallback.waiverSpendTarget,
     waiverExcludedCategories: entry.waiverExcludedCategories ?? fallback.waiverExcludedCategories,
     forexMarkupPercent: entry.forexMarkupPercent ?? fallback.forexMarkupPercent,
-    dccMarkupPercent: entry.dccMarkupPercent ?? fallback.dccMarkupPercent,
-    fuelWaiver: entry.fuelWaiver ?? fallback.fuelWaiver,
+    fuelWaiver: fallback.fuelWaiver ?? findDefaultFuelWaiver(entry),
     loungeQuotas: {
       domestic: entry.domesticLounge ?? fallback.loungeQuotas.domestic,
       international: entry.internationalLounge ?? fallback.loungeQuotas.international,

@@ -3,7 +3,7 @@ import { isInRange, type DateRange, type IsoDate } from '../../../model/dates';
 import { getPeriodRange, type CardCalendar } from '../../cards/rules/periods';
 
 /** A cap or a milestone. */
-interface Counted {
+interface PeriodicLimit {
   id: string;
   period: CardPeriod;
 }
@@ -15,14 +15,14 @@ interface Counter {
 
 /** A running total for each cap or milestone in each of its periods. A total is never negative. */
 interface PeriodTotals {
-  getTotal: (counted: Counted, date: IsoDate) => number;
-  addToTotal: (counted: Counted, date: IsoDate, change: number) => void;
+  getTotal: (limit: PeriodicLimit, date: IsoDate) => number;
+  addToTotal: (limit: PeriodicLimit, date: IsoDate, change: number) => void;
 }
 
 export function createPeriodTotals(calendar: CardCalendar): PeriodTotals {
   const countersById = new Map<string, Counter[]>();
 
-  function getCounter({ id, period }: Counted, date: IsoDate): Counter {
+  function getCounter({ id, period }: PeriodicLimit, date: IsoDate): Counter {
     const counters = countersById.get(id) ?? [];
     const existing = counters.find(({ range }) => isInRange(date, range));
     if (existing) return existing;
@@ -33,9 +33,9 @@ export function createPeriodTotals(calendar: CardCalendar): PeriodTotals {
   }
 
   return {
-    getTotal: (counted, date) => getCounter(counted, date).total,
-    addToTotal(counted, date, change) {
-      const counter = getCounter(counted, date);
+    getTotal: (limit, date) => getCounter(limit, date).total,
+    addToTotal(limit, date, change) {
+      const counter = getCounter(limit, date);
       counter.total = Math.max(counter.total + change, 0);
     },
   };

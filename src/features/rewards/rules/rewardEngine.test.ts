@@ -135,13 +135,15 @@ describe('rule matching', () => {
     expect(calculateTotal('indianoil-axis', fill).rupees).toBe(expected);
   });
 
-  it('uses the terms in force on the date of the purchase', () => {
-    expect(
-      calculateTotal('hdfc-regalia-gold', buildPurchase(3_000, { date: '2026-05-14' })).points,
-    ).toBe(80);
-    expect(
-      calculateTotal('hdfc-regalia-gold', buildPurchase(3_000, { date: '2026-05-15' })).points,
-    ).toBe(75);
+  it.each([
+    ['2026-05-14', 80],
+    ['2026-05-15', 75],
+  ])('uses the terms in force on %s', (date, expectedPoints) => {
+    const terms = buildRewardTerms([
+      definePoints(4, 150, { validUntil: '2026-05-14' }),
+      definePoints(5, 200, { validFrom: '2026-05-15' }),
+    ]);
+    expect(calculateTotal(terms, buildPurchase(3_000, { date })).points).toBe(expectedPoints);
   });
 
   it('treats a membership as a separate card', () => {

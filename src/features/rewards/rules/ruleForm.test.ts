@@ -1,12 +1,14 @@
 import { describe, expect, it } from 'vitest';
 
+import { DEFAULT_REWARD_PROGRAM } from '../../../model/records/rewardProgram';
 import { EMPTY_RULE } from '../../../model/records/rewardRule';
 import { CARD_CATALOGUE } from '../data/cardCatalogue';
 import { isBaseRule } from './rewardTerms';
 import { createRuleFormSchema, toRuleFormValues } from './ruleForm';
 
-const ruleSchema = createRuleFormSchema({ isBaseRate: false, pointValue: 100 });
-const baseRateSchema = createRuleFormSchema({ isBaseRate: true, pointValue: 100 });
+const program = { ...DEFAULT_REWARD_PROGRAM, pointValue: 100 };
+const ruleSchema = createRuleFormSchema({ isBaseRate: false, program });
+const baseRateSchema = createRuleFormSchema({ isBaseRate: true, program });
 const DINING_VALUES = { ...toRuleFormValues(EMPTY_RULE, 'cap'), categories: ['dining'], rate: '5' };
 
 describe('the rule form', () => {
@@ -39,5 +41,16 @@ describe('the rule form', () => {
     ['validUntil', { validFrom: '02/01/2027', validUntil: '01/01/2027' }],
   ])('reports an error at %s for %o', (field, changes) => {
     expect(Object.keys(ruleSchema({ ...DINING_VALUES, ...changes }).byPath)).toEqual([field]);
+  });
+
+  it.each([
+    ['categories', { categories: ['utilities'] }],
+    ['merchants', { categories: [], merchants: ['Airtel'] }],
+  ])('reports an error at %s when an exclusion cancels the rule', (field, changes) => {
+    const schema = createRuleFormSchema({
+      isBaseRate: false,
+      program: { ...program, excludedCategories: ['utilities'] },
+    });
+    expect(Object.keys(schema({ ...DINING_VALUES, ...changes }).byPath)).toEqual([field]);
   });
 });

@@ -9,8 +9,10 @@ import {
 } from '../../../model/inputs';
 import { toPaise } from '../../../model/money';
 import { rewardCapSchema } from '../../../model/records/rewardCap';
+import type { RewardProgram } from '../../../model/records/rewardProgram';
 import { rewardKindSchema, type RuleDefinition } from '../../../model/records/rewardRule';
 import { formatDateInput } from '../../../model/typedDates';
+import { findMerchantCategory } from './merchantDefaults';
 import { isBaseRule } from './rewardTerms';
 import { describeBounds } from './rewardText';
 
@@ -52,20 +54,45 @@ function toDefinition(fields: typeof fieldsSchema.infer): RuleDefinition {
 
 interface RuleContext {
   isBaseRate: boolean;
-  /** In paise. */
-  pointValue: number;
+  program: RewardProgram;
+}
+
+/** An exclusion wins over every rule, so such a rule would never apply. */
+function isFullyExcluded(
+  { categories, merchants }: RuleDefinition,
+  program: RewardProgram,
+): boolean {
+  const isCategoryExcluded = (category: string | null) =>
+    category !== null && program.excludedCategories.includes(category);
+  const isMerchantExcluded = (merchant: string) =>
+    program.excludedMerchants.includes(merchant) ||
+    isCategoryExcluded(findMerchantCategory(merchant));
+  return (
+    categories.length + merchants.length > 0 &&
+    categories.every(isCategoryExcluded) &&
+    merchants.every(isMerchantExcluded)
+  );
 }
 
 function findConflict(
   rule: RuleDefinition,
-  { isBaseRate, pointValue }: RuleContext,
+  { isBaseRate, program }: RuleContext,
 ): [field: keyof RuleFormValues, message: string] | null {
   const { minimumAmount, maximumAmount, validFrom, validUntil } = rule;
   if (!isBaseRate && isBaseRule(rule) && describeBounds(rule).length === 0) {
     return ['categories', 'Choose a category, or a merchant or a way of paying under More'];
   }
+  if (isFullyExcluded(rule, program)) {
+    return [
+      rule.categories.length > 0 ? 'categories' : 'merchants',
+      'This card is set to earn nothing here. Change that first, under Point value and exclusions',
+    ];
+  }
   if (rule.blockSize === 0) return ['blockSize', 'Enter an amount above ₹0'];
-  if (rule.kind === 'points' && rule.rate * pointValue > (rule.blockSize ?? DEFAULT_BLOCK_SIZE)) {
+  if (
+    rule.kind === 'points' &&
+    rule.rate * program.pointValue > (rule.blockSize ?? DEFAULT_BLOCK_SIZE)
+  ) {
     return ['rate', 'These points would be worth over 100% of the spend'];
   }
   if (rule.cap?.limit === 0) return ['capLimit', 'Enter a cap above 0, or leave it empty'];

@@ -6,7 +6,6 @@ import {
   defineCap,
   defineCashback,
   defineCategoryCaps,
-  defineFuelWaiver,
   defineLounge,
   defineMilestone,
   definePoints,
@@ -19,8 +18,6 @@ const AXIS = {
   issuerId: 'axis',
   checkedOn: '2026-10-19',
   forexMarkupPercent: 3.5,
-  dccMarkupPercent: 3.5,
-  fuelWaiver: defineFuelWaiver(400, 4_000, 400),
   supportsUpi: false,
   excludedCategories: [
     'fuel',
@@ -52,7 +49,6 @@ const MAGNUS = {
     'cash',
   ],
   forexMarkupPercent: 2,
-  dccMarkupPercent: 2,
   domesticLounge: defineLounge('unlimited', 'quarter', LOUNGE_UNLOCK),
   internationalLounge: defineLounge('unlimited', 'year'),
   rules: [definePoints(12, 200)],
@@ -112,7 +108,6 @@ export const AXIS_CARDS: CatalogueEntry[] = [
     annualFee: 500,
     waiverSpendTarget: 2_00_000,
     waiverExcludedCategories: ['rent', 'wallet'],
-    fuelWaiver: defineFuelWaiver(400, 4_000, 500),
     supportsUpi: true,
     rules: [
       defineCashback(10, {
@@ -157,7 +152,7 @@ export const AXIS_CARDS: CatalogueEntry[] = [
     sourceUrl: `${SITE}/axis-bank-neo-credit-card`,
     checkedOn: '2026-10-18',
     annualFee: 250,
-    fuelWaiver: null,
+    skipsDefaultFuelWaiver: true,
     supportsUpi: true,
     rules: [definePoints(1, 200)],
     excludedCategories: without(AXIS.excludedCategories, 'loans'),

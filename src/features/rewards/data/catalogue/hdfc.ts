@@ -3,7 +3,6 @@ import {
   defineCap,
   defineCashback,
   defineCategoryCaps,
-  defineFuelWaiver,
   defineLounge,
   defineMilestone,
   definePoints,
@@ -19,8 +18,6 @@ const HDFC = {
   issuerId: 'hdfc',
   checkedOn: '2026-10-19',
   forexMarkupPercent: 3.5,
-  dccMarkupPercent: 1.75,
-  fuelWaiver: defineFuelWaiver(400, 5_000),
   supportsUpi: false,
   excludedCategories: ['fuel', 'wallet', 'rent', 'government', 'loans'],
 } satisfies Partial<CatalogueEntry>;
@@ -45,7 +42,6 @@ const TATA_NEU = {
   checkedOn: '2026-10-18',
   supportsUpi: true,
   pointValuesByUse: { 'Tata Neu': 100 },
-  pointValidityMonths: 12,
   omissions:
     'Leaves out the spend limit at each Tata brand and the fair-usage cap. The UPI rate is the highest one, on the RuPay card.',
 };
@@ -83,7 +79,6 @@ export const HDFC_CARDS: CatalogueEntry[] = [
     ],
     milestones: [defineMilestone(1_00_000, 'quarter', 1_000, 'cashback')],
     pointValuesByUse: { 'Statement credit': 100 },
-    pointValidityMonths: 24,
     omissions: 'The quarterly bonus is a gift voucher. A lounge visit is taken instead of it.',
   },
   {
@@ -94,7 +89,6 @@ export const HDFC_CARDS: CatalogueEntry[] = [
     annualFee: 2_500,
     waiverSpendTarget: 4_00_000,
     forexMarkupPercent: 2,
-    fuelWaiver: defineFuelWaiver(400, 5_000, 500),
     domesticLounge: defineLounge(3, 'quarter', defineUnlock(60_000, 'previousQuarter')),
     internationalLounge: defineLounge(6, 'year'),
     rules: [
@@ -102,8 +96,7 @@ export const HDFC_CARDS: CatalogueEntry[] = [
         merchants: ['Myntra', 'Nykaa', 'Reliance Digital', 'Marks & Spencer'],
         cap: defineCap(5_000, 'points', 'month', { mode: 'bonusOnly' }),
       }),
-      definePoints(5, 200, { validFrom: '2026-05-15' }),
-      definePoints(4, 150, { validUntil: '2026-05-14' }),
+      definePoints(5, 200),
     ],
     caps: [
       ...defineCategoryCaps('points', 'month', {
@@ -114,7 +107,6 @@ export const HDFC_CARDS: CatalogueEntry[] = [
       defineProgramCap(50_000, 'points', 'cycle'),
     ],
     pointValuesByUse: { 'Flights and hotels': 50, 'Statement credit': 15 },
-    pointValidityMonths: 36,
   },
   {
     ...HDFC,
@@ -140,7 +132,6 @@ export const HDFC_CARDS: CatalogueEntry[] = [
     ],
     milestones: [defineMilestone(50_000, 'quarter', 500, 'cashback')],
     pointValuesByUse: { 'Statement credit': 20 },
-    pointValidityMonths: 24,
   },
   {
     ...HDFC,
@@ -149,7 +140,7 @@ export const HDFC_CARDS: CatalogueEntry[] = [
     sourceUrl: `${DOCUMENTS}/swiggy-blck-hdfc-bank-credit-card/pdf/combined-tncs-ornge-and-blck.pdf`,
     annualFee: 1_000,
     waiverSpendTarget: 2_00_000,
-    fuelWaiver: null,
+    skipsDefaultFuelWaiver: true,
     rules: [
       defineCashback(10, {
         merchants: ['Swiggy', 'Swiggy Instamart', 'Swiggy Dineout'],
@@ -222,7 +213,6 @@ export const HDFC_CARDS: CatalogueEntry[] = [
     annualFee: 12_500,
     waiverSpendTarget: 10_00_000,
     forexMarkupPercent: 2,
-    fuelWaiver: defineFuelWaiver(400, 5_000, 1_000),
     rules: [definePoints(5, 150)],
     caps: [
       ...defineCategoryCaps('points', 'month', {
@@ -233,7 +223,6 @@ export const HDFC_CARDS: CatalogueEntry[] = [
       defineProgramCap(2_00_000, 'points', 'cycle'),
     ],
     pointValuesByUse: { 'Flights and hotels': 100, 'Statement credit': 30 },
-    pointValidityMonths: 36,
     omissions: 'Leaves out the extra points on SmartBuy and the points for paying the fee.',
   },
   {
@@ -257,7 +246,6 @@ export const HDFC_CARDS: CatalogueEntry[] = [
     ],
     milestones: [defineMilestone(4_00_000, 'quarter', 10_000, 'points')],
     pointValuesByUse: { 'Flights and hotels': 100, 'Statement credit': 30 },
-    pointValidityMonths: 36,
     omissions:
       'Leaves out double points at restaurants on weekends, and the extra points on SmartBuy.',
   },
@@ -297,7 +285,6 @@ export const HDFC_CARDS: CatalogueEntry[] = [
     ],
     milestones: [defineMilestone(1_50_000, 'quarter', 1_500, 'cashback')],
     pointValuesByUse: { 'Flights and hotels': 50, Products: 35, 'Statement credit': 20 },
-    pointValidityMonths: 36,
     omissions: 'The point values are not confirmed on HDFC’s own page.',
   },
   {
@@ -308,7 +295,7 @@ export const HDFC_CARDS: CatalogueEntry[] = [
     annualFee: 99,
     waiverSpendTarget: 25_000,
     waiverExcludedCategories: ['loans', 'cash'],
-    fuelWaiver: null,
+    skipsDefaultFuelWaiver: true,
     supportsUpi: true,
     rules: [
       definePoints(3, 100, {
@@ -323,7 +310,6 @@ export const HDFC_CARDS: CatalogueEntry[] = [
     ],
     excludedCategories: [...HDFC.excludedCategories, 'insurance', 'education'],
     pointValuesByUse: { CashPoints: 25 },
-    pointValidityMonths: 24,
     omissions:
       'Leaves out the higher rate through PayZapp, and a possible cap of 500 points a month on all UPI spend.',
   },
@@ -342,7 +328,6 @@ export const HDFC_CARDS: CatalogueEntry[] = [
     ],
     caps: defineCategoryCaps('points', 'month', { insurance: 2_000 }),
     pointValuesByUse: { CashPoints: 100 },
-    pointValidityMonths: 24,
     omissions:
       'Leaves out 5% on the two packs and 3% on the shopping site that you chose, and 5% on SmartBuy. Add your choices as rules.',
   },
@@ -353,7 +338,7 @@ export const HDFC_CARDS: CatalogueEntry[] = [
     sourceUrl: `${SITE}/credit-cards/marriott-bonvoy-credit-card/fees-and-charges`,
     checkedOn: '2026-10-20',
     annualFee: 3_000,
-    fuelWaiver: null,
+    skipsDefaultFuelWaiver: true,
     domesticLounge: defineLounge(12, 'year'),
     internationalLounge: defineLounge(12, 'year'),
     rules: [

@@ -18,10 +18,8 @@ const ICICI = {
   checkedOn: '2026-10-19',
   waiverExcludedCategories: ['loans', 'rent', 'government', 'education'],
   forexMarkupPercent: 3.5,
-  dccMarkupPercent: 3.5,
   supportsUpi: false,
   excludedCategories: ['fuel', 'rent', 'wallet', 'loans'],
-  pointValidityMonths: 36,
 } satisfies Partial<CatalogueEntry>;
 
 const AMAZON_PAY = {
@@ -31,7 +29,6 @@ const AMAZON_PAY = {
   isLifetimeFree: true,
   waiverExcludedCategories: [],
   forexMarkupPercent: 1.99,
-  dccMarkupPercent: 1.99,
   excludedCategories: ['fuel', 'rent', 'education', 'government', 'jewellery', 'loans'],
   excludesAbroad: true,
   omissions: 'A bill paid through Amazon Pay shows 2% only when the bank’s alert names Amazon Pay.',
@@ -151,7 +148,6 @@ export const ICICI_CARDS: CatalogueEntry[] = [
     annualFee: 12_000,
     waiverSpendTarget: 10_00_000,
     forexMarkupPercent: 2,
-    dccMarkupPercent: 2,
     rules: [UTILITY_RULE, definePoints(4, 100)],
     caps: PREMIUM_SPEND_CAPS,
     omissions: 'Leaves out the birthday voucher.',
@@ -165,7 +161,6 @@ export const ICICI_CARDS: CatalogueEntry[] = [
     annualFee: 12_499,
     waiverSpendTarget: 10_00_000,
     forexMarkupPercent: 2,
-    dccMarkupPercent: 2,
     rules: [definePoints(6, 200)],
     caps: defineCategoryCaps('points', 'cycle', {
       grocery: 1_000,
@@ -188,7 +183,6 @@ export const ICICI_CARDS: CatalogueEntry[] = [
     annualFee: 20_000,
     waiverSpendTarget: 25_00_000,
     forexMarkupPercent: 1.49,
-    dccMarkupPercent: undefined,
     rules: [definePoints(2.5, null, { channel: 'abroad' }), definePoints(2, null)],
     caps: [
       defineProgramCap(5_000, 'points', 'cycle', [

@@ -2,7 +2,6 @@ import type { CatalogueEntry } from '../catalogueEntry';
 import {
   defineCap,
   defineCashback,
-  defineFuelWaiver,
   defineLounge,
   definePoints,
   defineUnlock,
@@ -15,7 +14,6 @@ const IDFC_FIRST = {
   sourceUrl: `${SITE}/content/dam/idfcfirstbank/pdf/credit-card/MITC-Document-Customer.pdf`,
   checkedOn: '2026-10-18',
   forexMarkupPercent: 0,
-  fuelWaiver: defineFuelWaiver(200, 5_000),
   supportsUpi: false,
   excludedCategories: ['fuel', 'loans'],
 } satisfies Partial<CatalogueEntry>;

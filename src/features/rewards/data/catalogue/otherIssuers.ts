@@ -4,7 +4,6 @@ import {
   defineCap,
   defineCashback,
   defineCategoryCaps,
-  defineFuelWaiver,
   defineLounge,
   definePoints,
   defineProgramCap,
@@ -18,7 +17,6 @@ const INDUSIND = {
   issuerId: 'indusind',
   annualFee: 0,
   forexMarkupPercent: 3.5,
-  dccMarkupPercent: 2,
   supportsUpi: true,
   excludedCategories: ['fuel'],
 } satisfies Partial<CatalogueEntry>;
@@ -28,7 +26,6 @@ const RBL = {
   checkedOn: '2026-10-18',
   waiverExcludedCategories: ['utilities', 'insurance', 'rent', 'education'],
   forexMarkupPercent: 3.5,
-  fuelWaiver: defineFuelWaiver(500, 4_000),
   supportsUpi: true,
   excludedCategories: [
     'utilities',
@@ -55,8 +52,6 @@ export const OTHER_CARDS: CatalogueEntry[] = [
     annualFee: 499,
     waiverSpendTarget: 50_000,
     forexMarkupPercent: 3.5,
-    dccMarkupPercent: 3.5,
-    fuelWaiver: defineFuelWaiver(500, 4_000, 3_500, 'year'),
     supportsUpi: false,
     rules: [definePoints(8, 150, { categories: ['travel'] }), definePoints(4, 150)],
     caps: defineCategoryCaps('spend', 'cycle', { utilities: 35_000 }),
@@ -178,7 +173,6 @@ export const OTHER_CARDS: CatalogueEntry[] = [
     checkedOn: '2026-10-18',
     isLifetimeFree: true,
     forexMarkupPercent: 1.5,
-    dccMarkupPercent: undefined,
     domesticLounge: defineLounge(2, 'quarter'),
     internationalLounge: defineLounge(2, 'year'),
     supportsUpi: false,
@@ -268,7 +262,6 @@ export const OTHER_CARDS: CatalogueEntry[] = [
     annualFee: 2_499,
     waiverSpendTarget: 2_50_000,
     forexMarkupPercent: 2,
-    fuelWaiver: defineFuelWaiver(400, 5_000, 250),
     supportsUpi: false,
     rules: [
       definePoints(15, 100, { categories: ['dining', 'travel'], cap: ETERNA_CAP }),
@@ -304,7 +297,6 @@ export const OTHER_CARDS: CatalogueEntry[] = [
     annualFee: 4_999,
     waiverSpendTarget: 10_00_000,
     forexMarkupPercent: 1,
-    fuelWaiver: defineFuelWaiver(400, 5_000, 1_000),
     supportsUpi: false,
     rules: [
       definePoints(36, 200, { channel: 'online' }),

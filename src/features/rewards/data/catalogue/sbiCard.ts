@@ -3,7 +3,6 @@ import {
   CINEMA_MERCHANTS,
   defineCap,
   defineCashback,
-  defineFuelWaiver,
   defineLounge,
   definePoints,
   defineProgramCap,
@@ -15,11 +14,8 @@ const SBI_CARD = {
   issuerId: 'sbi-card',
   checkedOn: '2026-10-18',
   forexMarkupPercent: 3.5,
-  dccMarkupPercent: 3.5,
-  fuelWaiver: defineFuelWaiver(500, 4_000),
   supportsUpi: false,
   excludedCategories: ['fuel', 'wallet', 'rent', 'government', 'loans'],
-  pointValidityMonths: 24,
 } satisfies Partial<CatalogueEntry>;
 
 const PHONEPE = {
@@ -77,7 +73,6 @@ export const SBI_CARDS: CatalogueEntry[] = [
     sourceUrl: `${SITE}/simplysave-sbi-card.html`,
     annualFee: 499,
     waiverSpendTarget: 1_00_000,
-    fuelWaiver: defineFuelWaiver(500, 4_000, 100),
     rules: [
       definePoints(10, 150, {
         categories: ['dining', 'grocery'],
@@ -118,8 +113,6 @@ export const SBI_CARDS: CatalogueEntry[] = [
     annualFee: 4_999,
     waiverSpendTarget: 10_00_000,
     forexMarkupPercent: 1.99,
-    dccMarkupPercent: 1.99,
-    fuelWaiver: defineFuelWaiver(500, 4_000, 250),
     domesticLounge: defineLounge(2, 'quarter'),
     internationalLounge: defineLounge(6, 'year'),
     rules: [
@@ -141,7 +134,6 @@ export const SBI_CARDS: CatalogueEntry[] = [
     checkedOn: '2026-11-02',
     annualFee: 499,
     waiverSpendTarget: 1_00_000,
-    fuelWaiver: defineFuelWaiver(500, 4_000, 100),
     rules: [
       definePoints(13, 100, { merchants: ['BPCL'], cap: defineCap(1_300, 'points', 'cycle') }),
       definePoints(5, 100, {
@@ -221,7 +213,6 @@ export const SBI_CARDS: CatalogueEntry[] = [
     sourceUrl: `${SITE}/sbi-card-pulse.html`,
     annualFee: 1_499,
     waiverSpendTarget: 2_00_000,
-    fuelWaiver: defineFuelWaiver(500, 4_000, 250),
     domesticLounge: defineLounge(1, 'quarter'),
     rules: [
       definePoints(10, 100, {
@@ -249,7 +240,6 @@ export const SBI_CARDS: CatalogueEntry[] = [
     annualFee: 4_999,
     waiverSpendTarget: 15_00_000,
     forexMarkupPercent: 1.99,
-    dccMarkupPercent: undefined,
     domesticLounge: defineLounge(2, 'quarter'),
     internationalLounge: defineLounge(6, 'year'),
     supportsUpi: true,

@@ -50,7 +50,7 @@ export function CardRanking({
             isRounded={false}
             tone={best.value > 0 ? 'moneyIn' : 'ink'}
           >
-            <Text variant="heading">
+            <Text variant="title">
               {hasAnyValue ? `Use ${best.cardName}` : 'None of these cards earns on this'}
             </Text>
           </Headline>

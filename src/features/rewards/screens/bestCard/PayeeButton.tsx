@@ -1,4 +1,3 @@
-import { sortBy } from 'es-toolkit';
 import { useState } from 'react';
 
 import { useDatabaseQuery } from '../../../../hooks/useDatabaseQuery';
@@ -30,7 +29,7 @@ export function toBillPayee({ provider, category, amount }: BillPurchase): Payee
 }
 
 function listPayeeOptions(bills: readonly BillPurchase[]): (Option & { payee: Payee | null })[] {
-  const merchants = sortBy(listKnownMerchants(), ['key']).flatMap(({ name, category }) =>
+  const merchants = listKnownMerchants().flatMap(({ name, category }) =>
     category ? { value: name, label: name, payee: { merchant: name, category } } : [],
   );
   return [

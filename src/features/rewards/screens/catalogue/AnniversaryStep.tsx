@@ -35,8 +35,7 @@ export function AnniversaryStep({ cardId, onDone }: { cardId: string; onDone: ()
     >
       <Block>
         <Text>
-          The terms are filled in. One date is left: the annual fee and the spend that waives it are
-          counted from the day your card was issued.
+          Terms saved. The annual fee and its waiver count from the day your card was issued.
         </Text>
         <DateField
           control={form.control}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { ScreenProps } from '../../../../hooks/navigation';
+import { useAppNavigation, type ScreenProps } from '../../../../hooks/navigation';
 import { useDatabaseQuery } from '../../../../hooks/useDatabaseQuery';
 import { useToday } from '../../../../hooks/useToday';
 import { formatDate, formatRelativeDate } from '../../../../model/dateFormats';
@@ -19,6 +19,7 @@ import { isExpiringSoon } from '../../rules/pointsExpiry';
 import { PointsSheet, type PointsAdjustment } from './PointsSheet';
 
 function PointsDetail({ cardId, points }: { cardId: string; points: CardPoints }) {
+  const navigation = useAppNavigation();
   const today = useToday();
   const [adjustment, setAdjustment] = useState<PointsAdjustment | null>(null);
   return (
@@ -26,7 +27,7 @@ function PointsDetail({ cardId, points }: { cardId: string; points: CardPoints }
       <Headline
         label={points.cardName}
         value={formatPoints(points.balance)}
-        caption={`Worth about ${formatWholeRupees(points.value)}. An estimate from your spend, corrected by any balance that you or your bank gave.`}
+        caption={`Worth about ${formatWholeRupees(points.value)}. Points since the last known balance are estimated.`}
       />
       <Block gap="sm">
         <Button label="Correct the balance" onPress={() => setAdjustment('balance')} />
@@ -65,6 +66,14 @@ function PointsDetail({ cardId, points }: { cardId: string; points: CardPoints }
             <Row
               title="No known expiry"
               trailing={<Text variant="heading">{formatPoints(points.pointsWithoutExpiry)}</Text>}
+            />
+          ) : null}
+          {points.defaultExpiry === null ? (
+            <Row
+              icon="timer-sand"
+              title="Set how long points last"
+              subtitle="To be warned before they expire"
+              onPress={() => navigation.navigate('RewardProgramForm', { cardId })}
             />
           ) : null}
         </Section>

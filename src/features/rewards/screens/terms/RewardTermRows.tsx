@@ -10,7 +10,6 @@ import {
   describeCap,
   describeMilestoneBonus,
   describeRule,
-  formatRewardQuantity,
   listCategoryNames,
   PERIOD_PHRASES,
 } from '../../rules/rewardText';
@@ -52,9 +51,11 @@ export function RewardTermRows({ rewards }: { rewards: CardRewards }) {
         <Row
           key={cap.id}
           title={`Cap on ${listCategoryNames(cap.categories, categories).join(', ') || 'all spend'}`}
-          subtitle={`${describeCap(cap)} · ${formatRewardQuantity(cap.unit, remaining)} left`}
+          subtitle={describeCap(cap)}
           onPress={openProgramForm}
-        />
+        >
+          {remaining < cap.limit ? <CapProgress cap={cap} remaining={remaining} /> : null}
+        </Row>
       ))}
       {rewards.milestones.map(({ milestone, remainingSpend, endsOn }) => (
         <Row

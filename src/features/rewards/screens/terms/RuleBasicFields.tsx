@@ -22,7 +22,7 @@ export function RuleBasicFields({ form: { control }, categories, isBaseRate }: R
     name: ['kind', 'capBasis', 'capPeriod'],
   });
   const isPointsCap = kind === 'points' && capBasis === 'reward';
-  const capLabel = `${capBasis === 'spend' ? 'Spend cap' : 'Cap'} ${PERIOD_PHRASES[capPeriod]}`;
+  const capLabel = `${capBasis === 'spend' ? 'Cap on spend' : 'Cap on rewards'} ${PERIOD_PHRASES[capPeriod]}`;
   const capProps = {
     control,
     name: 'capLimit',

@@ -39,10 +39,10 @@ export function RuleForm({ title, formData, ruleId, isBaseRate }: RuleFormProps)
 
   const otherRules = card.rules.filter(({ id }) => id !== ruleId);
   const sharedCap = otherRules.find(({ cap }) => cap && cap.id === rule?.cap?.id)?.cap;
-  const { pointValue } = card.rewardProgram;
+  const program = card.rewardProgram;
   const schema = useMemo(
-    () => createRuleFormSchema({ isBaseRate, pointValue }),
-    [isBaseRate, pointValue],
+    () => createRuleFormSchema({ isBaseRate, program }),
+    [isBaseRate, program],
   );
   const form = useSchemaForm(
     schema,

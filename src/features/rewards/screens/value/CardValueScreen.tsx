@@ -51,7 +51,7 @@ function CardValueDetail({ value }: { value: CardValue }) {
       <Headline
         label={`${value.cardName}: rewards less costs`}
         value={value.netValue}
-        caption={`Estimated on ${formatWholeRupees(value.spend)} of spend, ${dates}`}
+        caption={`Estimated on ${formatWholeRupees(value.spend)} of spend\n${dates}`}
       />
       <CardValueVerdict value={value} isYearOpen={range.end > today} />
       <ValueRow label="Rewards" value={formatWholeRupees(value.rewardValue)} />
@@ -64,8 +64,8 @@ function CardValueDetail({ value }: { value: CardValue }) {
       )}
       {alternatives.length > 0 ? (
         <Section
-          title={`Your other cards would have earned ${formatWholeRupees(value.alternativeValue)}`}
-          description="Each purchase on the best of them, within what was left of its caps."
+          title={`${formatWholeRupees(value.alternativeValue)} on your other cards`}
+          description="What the same purchases would have earned on the best of them, within its caps."
         >
           {alternatives.map((alternative) => (
             <ValueRow

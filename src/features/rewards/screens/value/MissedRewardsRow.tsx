@@ -7,7 +7,7 @@ export function MissedRewardsRow() {
     <Row
       icon="swap-horizontal"
       title="Rewards missed this month"
-      subtitle="Purchases where another card paid more"
+      subtitle="Where another card pays more"
       onPress={() => navigation.navigate('MissedRewards')}
     />
   );
