@@ -1,7 +1,8 @@
 import { type } from 'arktype';
+import { differenceBy } from 'es-toolkit';
 
 import { getToday } from '../../src/device/clock';
-import { addBill } from '../../src/features/bills/actions/billActions';
+import { addBill, pauseBill } from '../../src/features/bills/actions/billActions';
 import { getBillsOverview } from '../../src/features/bills/queries/getBillsOverview';
 import { DEFAULT_TOLERANCE_PCT } from '../../src/features/bills/rules/expectedAmount';
 import { createMonthlySchedule } from '../../src/features/bills/rules/schedule';
@@ -17,15 +18,20 @@ const billEventSchema = type({
   consumerNo: "string = ''",
   dueDay: '1 <= number.integer <= 31',
   expectedAmount: paiseSchema,
+  active: 'boolean = true',
   tolerancePct: type.number.default(DEFAULT_TOLERANCE_PCT),
 });
 
 export const billsPlugin: ReplayPlugin = {
   eventHandlers: {
     async bill(context, payload) {
-      const { dueDay, ...fields } = billEventSchema.assert(payload);
+      const { dueDay, active, ...fields } = billEventSchema.assert(payload);
       const schedule = createMonthlySchedule(dueDay, getToday(context.device.clock));
-      await addBill(context, { ...fields, schedule, nickname: '', accountId: null });
+      const before = await addBill(context, { ...fields, schedule, nickname: '', accountId: null });
+      if (active) return;
+      const bills = await context.database.read((reader) => reader.findRecords('bills'));
+      const [addedBill] = differenceBy(bills, before.bills, ({ id }) => id);
+      if (addedBill) await pauseBill(context, addedBill.id);
     },
   },
   async getSummary(reader, today) {

@@ -55,6 +55,10 @@ describe('the payee', () => {
     ['Jio', 'RELIANCE JIO INFOCOMM', 'paid'],
     ['Jio', 'AJIO', 'overdue'],
     ['Jio', 'JIOMART', 'overdue'],
+    ['Tata Power', 'TATA POWER DDL', 'paid'],
+    ['Tata Power Delhi', 'TATA POWER', 'paid'],
+    ['Mahanagar Gas', 'MAHANAGA', 'paid'],
+    ['BEST', 'BEST BAKERY', 'overdue'],
     ['Airtel Xstream Fiber', 'AIRTEL', 'paid'],
     ['palm grove', 'PRESTIGE PALM GROVE OWNERS ASSN', 'paid'],
     ['Palm Grove Society', 'PALM GRO', 'paid'],
@@ -90,6 +94,15 @@ describe('two meters', () => {
     expect(await app.getPeriod('2026-05', 'Home')).toMatchObject({ status: 'paid' });
   });
 
+  it('prefers an open period of this month to a closer amount next month', async () => {
+    const app = await createAppWithBill({ nickname: 'Home', dueDay: 5 });
+    await app.addBill({ nickname: 'Shop', dueDay: 24, expectedAmount: 2400_00 });
+    await app.addPayment('2026-05-04', 2000_00);
+    await app.addPayment('2026-05-22', 2100_00);
+
+    expect(await app.getPeriod('2026-05', 'Shop')).toMatchObject({ status: 'paid' });
+  });
+
   it('moves an earlier payment to the other meter when a closer one arrives', async () => {
     const app = await createAppWithMeters();
     await app.addPayment('2026-05-12', 2250_00);
@@ -114,6 +127,14 @@ describe('the period of a payment', () => {
     app.setToday('2026-06-10');
 
     expect(await app.getPeriod('2026-06')).toMatchObject({ status: 'paid', amount: 2100_00 });
+  });
+
+  it('needs confirmation for next month when it closely follows another payment', async () => {
+    const app = await createAppWithBill({ dueDay: 5 });
+    await app.addPayment('2026-05-05', 2000_00);
+    await app.addPayment('2026-05-17', 2100_00);
+
+    expect(await app.getPeriod('2026-06')).toMatchObject({ status: 'confirm' });
   });
 
   it("is this month's when the payment is late", async () => {

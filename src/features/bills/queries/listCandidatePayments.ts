@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { range, uniqBy } from 'es-toolkit';
 
 import type { Reader } from '../../../db/reader';
 import { addMonthsToDate, type IsoDate } from '../../../model/dates';
@@ -31,6 +31,12 @@ function queryByMerchant(names: readonly string[], start: IsoDate): RowIdQuery {
   return queryByIndex('byMerchant', condition, [JSON.stringify(names), start]);
 }
 
+/** The merchants whose name may be `name` as a bank truncated it. */
+function queryByTruncatedName(name: string, start: IsoDate): RowIdQuery {
+  const prefixes = range(TRUNCATED_NAME_LENGTH, name.length).map((length) => name.slice(0, length));
+  return queryByMerchant(prefixes, start);
+}
+
 /** No index finds a text, so one pass over the dates serves all `terms`. */
 function queryByText(terms: readonly string[], start: IsoDate): RowIdQuery[] {
   if (terms.length === 0) return [];
@@ -49,6 +55,7 @@ function listBillQueries(bills: readonly Bill[], today: IsoDate): RowIdQuery[] {
   for (const bill of bills) {
     const { name, key, providerId } = identifyMerchant(bill.provider);
     const start = getHistoryStart(bill, today);
+    queries.push(queryByTruncatedName(name, start));
     if (providerId !== null) {
       queries.push(queryByIndex('byProvider', 'providerId = ? AND date >= ?', [providerId, start]));
     } else {

@@ -4,7 +4,6 @@ import type { Reader } from '../../../db/reader';
 import type { CategoryId } from '../../../model/categories';
 import { addDays, type IsoDate } from '../../../model/dates';
 import type { Paise } from '../../../model/money';
-import { BILL_TYPES } from '../data/billTypes';
 import { listEntries, type AgendaEntry } from '../rules/agenda';
 import type { Payment } from '../rules/billFacts';
 import { getBillsState } from './getBillsState';
@@ -12,9 +11,6 @@ import { selectPayments } from './selectPayments';
 
 const LINK_WINDOW_DAYS = 45;
 const CLOSEST_PAYMENT_COUNT = 40;
-const BILL_CATEGORIES = new Set<CategoryId>(
-  Object.values(BILL_TYPES).map(({ category }) => category),
-);
 
 interface LinkablePayment extends Payment {
   /** The period that the payment settles now, and would leave. */
@@ -24,7 +20,7 @@ interface LinkablePayment extends Payment {
 /** The utility payments near `dueDate` and the purchases closest to `amount`, likeliest first. */
 export async function listLinkablePayments(
   reader: Reader,
-  { dueDate, amount }: { dueDate: IsoDate; amount: Paise },
+  { dueDate, amount, category }: { dueDate: IsoDate; amount: Paise; category: CategoryId },
   today: IsoDate,
 ): Promise<LinkablePayment[]> {
   const sql = `SELECT rowid FROM transactions INDEXED BY transactions_byDate
@@ -44,7 +40,7 @@ export async function listLinkablePayments(
   }));
   return sortBy(linkablePayments, [
     ({ currentEntry }) => currentEntry !== null,
-    ({ category }) => !BILL_CATEGORIES.has(category),
+    (payment) => payment.category !== category && payment.category !== 'other',
     (payment) => Math.abs((payment.amount ?? amount) - amount),
   ]);
 }

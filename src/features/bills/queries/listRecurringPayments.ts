@@ -4,14 +4,14 @@ import { addMonthsToDate, type IsoDate } from '../../../model/dates';
 import { getFeatureAccess } from '../../pro/getFeatureAccess';
 import { detectRecurringPayments, type Purchase, type RecurringPayment } from '../rules/recurring';
 import { getBillsState } from './getBillsState';
-import { IS_STANDING_DEBIT } from './selectPayments';
+import { IS_VALID_DEBIT } from './selectPayments';
 
 /** Long enough to hold two payments of a yearly plan. */
 const HISTORY_MONTH_COUNT = 25;
 /** A merchant that is paid more often than three monthly bills would be is a habit. */
 const MAX_PAYMENT_COUNT = 3.5 * HISTORY_MONTH_COUNT;
 
-function listOccasionalPurchases(reader: Reader, start: IsoDate): Promise<Purchase[]> {
+function listCandidatePurchases(reader: Reader, start: IsoDate): Promise<Purchase[]> {
   return reader.selectRows<Purchase>(
     `SELECT id, date, amount, merchant, category, accountId
      FROM transactions AS debit INDEXED BY transactions_byDate
@@ -19,7 +19,7 @@ function listOccasionalPurchases(reader: Reader, start: IsoDate): Promise<Purcha
        SELECT merchant FROM transactions INDEXED BY transactions_byDate
        WHERE date >= ? AND kind = 'purchase' AND merchant != ''
        GROUP BY merchant HAVING COUNT(*) BETWEEN 2 AND ?
-     ) AND ${IS_STANDING_DEBIT}
+     ) AND ${IS_VALID_DEBIT}
      ORDER BY date`,
     [start, start, MAX_PAYMENT_COUNT],
   );
@@ -36,7 +36,7 @@ export async function listRecurringPayments(
   const matchedIds = new Set(
     bills.flatMap(({ periods }) => periods.map(({ payment }) => payment?.id)),
   );
-  const purchases = await listOccasionalPurchases(
+  const purchases = await listCandidatePurchases(
     reader,
     addMonthsToDate(today, -HISTORY_MONTH_COUNT),
   );

@@ -14,7 +14,7 @@ export interface RowIdQuery {
 }
 
 /** An SQL condition on the alias `debit`: it is neither discarded nor refunded in full. */
-export const IS_STANDING_DEBIT = `debit.status != 'discarded' AND COALESCE(debit.amount, 1) > (
+export const IS_VALID_DEBIT = `debit.status != 'discarded' AND COALESCE(debit.amount, 1) > (
   SELECT TOTAL(credit.amount) FROM transactions AS credit INDEXED BY transactions_byLink
   WHERE credit.linkedId = debit.id AND credit.direction = 'credit' AND credit.status != 'discarded'
 )`;
@@ -29,7 +29,7 @@ export async function selectPayments(
        description || ' ' || note AS text
      FROM transactions AS debit NOT INDEXED
      WHERE rowid IN (${queries.map(({ sql }) => sql).join(' UNION ALL ')})
-       AND direction = 'debit' AND kind IN ('purchase', 'investment') AND ${IS_STANDING_DEBIT}
+       AND direction = 'debit' AND kind IN ('purchase', 'investment') AND ${IS_VALID_DEBIT}
      ORDER BY date, occurredAt, id`,
     queries.flatMap(({ params }) => params),
   );

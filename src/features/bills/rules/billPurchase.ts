@@ -19,12 +19,12 @@ export function toBillPurchase({ bill, periods, expectedAmount }: ResolvedBill):
   const merchant = identifyMerchant(bill.provider);
   const typeCategory = BILL_TYPES[bill.type].category;
   const paidCategory = periods.flatMap(({ payment }) => payment?.category ?? []).at(-1);
-  const isTypeVague = bill.type === 'subscription' || bill.type === 'other';
+  const isGenericType = bill.type === 'subscription' || bill.type === 'other';
   return {
     billId: bill.id,
     name: formatBillName(bill),
     provider: merchant.name,
-    category: isTypeVague ? (paidCategory ?? merchant.category ?? typeCategory) : typeCategory,
+    category: isGenericType ? (paidCategory ?? merchant.category ?? typeCategory) : typeCategory,
     amount: periods.find(isUnpaid)?.amount ?? expectedAmount,
   };
 }

@@ -47,7 +47,7 @@ export function findPeriodNotice(
   return sortBy(periodNotices, [({ dueDate }) => dueDate !== null, 'receivedOn']).at(-1) ?? null;
 }
 
-/** The distinct `notices` whose money has yet to move, soonest first. */
+/** The distinct `notices` that are unpaid and not past due, soonest first. */
 export function listPendingNotices(
   notices: readonly BillNotice[],
   payments: readonly Payment[],

@@ -1,6 +1,7 @@
 import type { Bill } from '../../../model/records/bill';
 import { identifyMerchant } from '../../merchants/rules/identifyMerchant';
 import { isKnownMerchant } from '../../merchants/rules/knownMerchants';
+import { listProviders } from '../../merchants/rules/providers';
 import { splitWords } from '../../merchants/rules/words';
 
 /** A shorter number turns up in descriptions by chance. */
@@ -33,8 +34,24 @@ export function getSearchableConsumerNo(bill: Bill): string | null {
   return consumerNo.length >= MIN_SEARCHABLE_CONSUMER_NO_LENGTH ? consumerNo : null;
 }
 
+/** "Tata Power" and "Tata Power Delhi": a bank or the user may omit the last words of a name. */
+function listRelatedProviderIds(name: string): string[] {
+  return listProviders()
+    .filter((other) => other.name.startsWith(`${name} `) || name.startsWith(`${other.name} `))
+    .map(({ id }) => id);
+}
+
+function isTruncatedKey(merchantKey: string, fullKey: string): boolean {
+  return (
+    merchantKey.length >= TRUNCATED_NAME_LENGTH &&
+    fullKey.startsWith(merchantKey) &&
+    !isKnownMerchant(merchantKey)
+  );
+}
+
 export function createPayee(bill: Bill): Payee {
   const { name, key } = identifyMerchant(bill.provider);
+  const matchingKeys = key === '' ? [] : [key, ...listRelatedProviderIds(name)];
   const isFreeText = key !== '' && !isKnownMerchant(key);
   const namePattern = new RegExp(`(?:^|[^a-z])${splitWords(name).join('\\W*')}(?![a-z])`, 'i');
   const consumerNo = getSearchableConsumerNo(bill);
@@ -44,12 +61,10 @@ export function createPayee(bill: Bill): Payee {
 
   return {
     key,
-    isNamedBy({ merchantKey, merchant, text = '' }) {
-      if (!isFreeText) return key !== '' && merchantKey === key;
-      const isTruncated =
-        merchantKey.length >= TRUNCATED_NAME_LENGTH && key.startsWith(merchantKey);
-      return merchantKey === key || isTruncated || namePattern.test(`${merchant} ${text}`);
-    },
+    isNamedBy: ({ merchantKey, merchant, text = '' }) =>
+      matchingKeys.includes(merchantKey) ||
+      isTruncatedKey(merchantKey, key) ||
+      (isFreeText && namePattern.test(`${merchant} ${text}`)),
     hasConsumerNoIn: (text) => consumerNoPattern?.test(text) ?? false,
   };
 }

@@ -2,7 +2,7 @@ import type { Bill } from '../../../model/records/bill';
 import type { Payment } from './billFacts';
 import type { ResolvedBill, ResolvedPeriod } from './resolveBill';
 
-/** A payment that the user must place: on `period`, on `earlierPeriod`, or on neither. */
+/** A payment that the user must assign to `period`, to `earlierPeriod`, or to neither. */
 export interface PaymentQuestion {
   bill: Bill;
   payment: Payment;
@@ -16,7 +16,7 @@ export function listQuestions({ bill, periods }: ResolvedBill): PaymentQuestion[
     const { payment, decision, status } = period;
     const previous = periods[index - 1];
     const earlierPeriod = previous?.status === 'overdue' ? previous : null;
-    const isInDoubt = status === 'confirm' || earlierPeriod !== null;
-    return payment && !decision && isInDoubt ? { bill, payment, period, earlierPeriod } : [];
+    const isAmbiguous = status === 'confirm' || earlierPeriod !== null;
+    return payment && !decision && isAmbiguous ? { bill, payment, period, earlierPeriod } : [];
   });
 }

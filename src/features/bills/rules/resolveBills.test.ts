@@ -35,7 +35,7 @@ function buildPayment([date, amount], index) {
   return { id: `payment-${index}`, date, amount, merchantKey: 'tneb', text: '', receipt: null };
 }
 
-it('places every payment exactly once: on one period, or among the unmatched', () => {
+it('assigns every payment exactly once: to one period, or to the unmatched list', () => {
   const billsArbitrary = fc.array(
     fc.tuple(cadenceArbitrary, dateArbitrary, amountArbitrary, fc.boolean()),
     { maxLength: 3 },

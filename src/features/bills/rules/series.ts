@@ -1,4 +1,4 @@
-import { minBy, sortBy, sum, zipWith } from 'es-toolkit';
+import { minBy, zipWith } from 'es-toolkit';
 
 import type { CategoryId } from '../../../model/categories';
 import { countDaysBetween } from '../../../model/dates';
@@ -29,15 +29,20 @@ export function mapConsecutive<Item, Result>(
   return zipWith(items.slice(0, -1), items.slice(1), mapPair);
 }
 
-function listGapErrors(gaps: readonly number[], cadence: Cadence): number[] {
+/** The total deviation of `gaps` from `cadence`, in days. Infinity when too few of them fit. */
+function calculateGapError(gaps: readonly number[], cadence: Cadence): number {
   const intervalDays = getIntervalDays(cadence);
-  return gaps.map((gap) => Math.abs(gap - intervalDays));
-}
-
-function isRegular(gaps: readonly number[], cadence: Cadence): boolean {
   const maxError = MAX_GAP_ERROR_DAYS[cadence.unit];
-  const regularGaps = listGapErrors(gaps, cadence).filter((error) => error <= maxError);
-  return regularGaps.length >= gaps.length * MIN_REGULAR_GAP_SHARE;
+  const maxIrregularCount = gaps.length * (1 - MIN_REGULAR_GAP_SHARE);
+  let irregularCount = 0;
+  let totalError = 0;
+  for (const gap of gaps) {
+    const error = Math.abs(gap - intervalDays);
+    if (error > maxError) irregularCount += 1;
+    if (irregularCount > maxIrregularCount) return Infinity;
+    totalError += error;
+  }
+  return totalError;
 }
 
 function findCadence(payments: readonly DatedAmount[]): Cadence | undefined {
@@ -45,19 +50,22 @@ function findCadence(payments: readonly DatedAmount[]): Cadence | undefined {
   const gaps = mapConsecutive(payments, (previous, next) =>
     countDaysBetween(previous.date, next.date),
   );
-  const fittingCadences = CADENCES.filter((cadence) => isRegular(gaps, cadence));
-  return minBy(fittingCadences, (cadence) => sum(listGapErrors(gaps, cadence)));
+  const fittingCadences = CADENCES.filter((cadence) => calculateGapError(gaps, cadence) < Infinity);
+  return minBy(fittingCadences, (cadence) => calculateGapError(gaps, cadence));
 }
 
+/** Each cluster keeps the order of `payments`. */
 function splitByAmount<Item extends DatedAmount>(payments: readonly Item[]): Item[][] {
   const clusters: Item[][] = [];
+  const clustersByAmount = new Map<number, Item[] | undefined>();
   let previousAmount = 0;
-  for (const payment of sortBy(payments, ['amount'])) {
-    if (payment.amount > previousAmount * MAX_NEIGHBOUR_AMOUNT_RATIO) clusters.push([]);
-    clusters.at(-1)?.push(payment);
-    previousAmount = payment.amount;
+  for (const amount of payments.map((payment) => payment.amount).sort((a, b) => a - b)) {
+    if (amount > previousAmount * MAX_NEIGHBOUR_AMOUNT_RATIO) clusters.push([]);
+    clustersByAmount.set(amount, clusters.at(-1));
+    previousAmount = amount;
   }
-  return clusters.map((cluster) => sortBy(cluster, ['date']));
+  for (const payment of payments) clustersByAmount.get(payment.amount)?.push(payment);
+  return clusters;
 }
 
 function toSeries<Item extends DatedAmount>(payments: Item[]): Series<Item>[] {

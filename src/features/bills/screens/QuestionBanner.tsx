@@ -8,7 +8,7 @@ import { isBillerHidden } from '../rules/receipts';
 import { describePayment } from './describePeriod';
 import { useBillAction } from './useBillAction';
 
-function explainDoubt({ bill, payment, period, earlierPeriod }: PaymentQuestion): string {
+function explainQuestion({ bill, payment, period, earlierPeriod }: PaymentQuestion): string {
   const name = formatBillName(bill);
   if (earlierPeriod) return `${name} is still unpaid for ${formatPeriodName(bill, earlierPeriod)}.`;
   const billText = `${name}, due on ${formatDayAndMonth(period.dueDate)}`;
@@ -38,7 +38,7 @@ export function QuestionBanner({
     <Banner
       tone="dueSoon"
       title={earlierPeriod ? 'Which bill was this payment for?' : 'Payment seen: is it this bill?'}
-      message={`${describePayment(payment)}. ${explainDoubt(question)}`}
+      message={`${describePayment(payment)}. ${explainQuestion(question)}`}
       actions={[
         { label: earlierPeriod ? 'Neither' : 'No', onPress: () => unlink.run(period) },
         ...answers,

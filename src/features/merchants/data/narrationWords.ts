@@ -53,7 +53,7 @@ export const LOWER_CASE_WORDS = toWordSet('and at by for in of on the to');
 
 /** Merchant names that are also ordinary words or personal names. They match only on their own. */
 export const AMBIGUOUS_NAMES = toWordSet(`
-  act aha amul apple audible axis barista bhim biba boat booking cams chalo cheq claude crossword
+  act aha amul apple audible axis barista best bhim biba boat booking cams chalo cheq claude crossword
   cult cursor dhan discovery district emirates eternal giva googlei grab grow hdfc hm icici indigo
   jockey kindle kotak kwa lifestyle medium mistore more nayara nilgiris noise notion ola park
   porter ratnadeep raymond rbl shell social spar spectra steam taj thehindu tira titan trends trent
@@ -62,6 +62,6 @@ export const AMBIGUOUS_NAMES = toWordSet(`
 
 /** What follows a brand in a handle or descriptor that has no spaces, as in SWIGGYUPI. */
 export const JOINED_SUFFIXES = toWordSet(`
-  app bill billpay com food in ind india indiapvtltd limited ltd online onlineorder order orders pay
+  app bill billpay com food in inappdirect ind india indiapvtltd limited ltd online onlineorder order orders pay
   payment payments postpaid pred predirect prepaid pvtltd recharge retail rzp store stores upi
 `);

@@ -36,7 +36,7 @@ export const ONLINE_MERCHANTS: readonly MerchantGroup[] = [
       Dunzo: [],
       'Flipkart Minutes': ['flipkart grocery'],
       FreshToHome: [],
-      JioMart: [],
+      JioMart: ['reliance jio mart'],
       Licious: ['delightful gourmet'],
       Milkbasket: [],
       'Swiggy Instamart': ['instamart', 'swiggy grocery', 'swiggy stores'],

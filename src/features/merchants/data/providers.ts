@@ -13,7 +13,7 @@ export const PROVIDER_GROUPS: readonly { type: BillType; providers: AliasTable }
       APSPDCL: [],
       AVVNL: ['ajmer vidyut'],
       BESCOM: ['bangalore electricity'],
-      'BEST Electricity': ['best undertaking', 'brihanmumbai electric'],
+      'BEST Electricity': ['best', 'best undertaking', 'brihanmumbai electric'],
       'BSES Rajdhani': ['brpl'],
       'BSES Yamuna': ['bypl'],
       CESC: ['calcutta electric'],

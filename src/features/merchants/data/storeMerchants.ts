@@ -143,7 +143,7 @@ export const STORE_MERCHANTS: readonly MerchantGroup[] = [
       BPCL: ['bharat petroleum'],
       HPCL: ['hindustan petroleum', 'hp pay', 'hp petrol'],
       IndianOil: ['iocl', 'indian oil corporation'],
-      'Jio-bp': ['reliance bp'],
+      'Jio-bp': ['reliance bp', 'reliance jio bp'],
       'Nayara Energy': ['nayara'],
       Shell: ['shell india', 'shell petrol'],
     },

@@ -39,6 +39,7 @@ describe('known merchants', () => {
 describe('utility providers', () => {
   it.each([
     ['RELIANCE JIO INFOCOMM', 'jio'],
+    ['JIOINAPPDIRECT', 'jio'],
     ['AIRTELPREDIRECT2@ybl', 'airtel'],
     ['Vi', 'vi'],
     ['MAHAVITARAN', 'msedcl'],
@@ -57,6 +58,9 @@ describe('utility providers', () => {
     'AJIO',
     'JioMart',
     'JIO MART',
+    'RELIANCE JIO MART',
+    'RELIANCE JIO BP',
+    'IGL CNG STATION',
     'JioHotstar',
     'JIO BP PETROL PUMP',
     'AIRTEL PAYMENTS BANK',

@@ -51,7 +51,9 @@ function identifyPayee(narration: Narration): Merchant {
 
   // The uncleaned payee comes first because a city can belong to a name: Tata Power Delhi.
   const known = findKnownMerchant(removeGatewayPrefix(payee)) ?? findKnownMerchant(name);
-  if (known) {
+  // A gas provider also runs CNG stations, where a payment is for fuel and not for a bill.
+  const isFuelStation = Boolean(known?.providerId) && findKeywordGroup(name)?.category === 'fuel';
+  if (known && !isFuelStation) {
     const isIntermediary = known.role === 'billPaymentApp' || known.role === 'cardIssuer';
     return isIntermediary ? refineIntermediary(known, narration) : known;
   }

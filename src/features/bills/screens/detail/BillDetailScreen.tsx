@@ -43,10 +43,10 @@ function BillContent({ detail }: { detail: BillDetail }) {
       <QuestionBanner questions={listQuestions(detail)} />
       <Row
         icon="credit-card-outline"
-        title={cardSuggestion ? `Best card: ${cardSuggestion.cardName}` : 'Best card'}
+        title={cardSuggestion?.cardName ?? 'Best card'}
         subtitle={
           cardSuggestion
-            ? `Earns about ${formatRupees(cardSuggestion.reward)} on the next payment`
+            ? `Best card · earns about ${formatRupees(cardSuggestion.reward)}`
             : 'No card is known to earn on this bill'
         }
         onPress={

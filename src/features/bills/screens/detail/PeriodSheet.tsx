@@ -28,7 +28,7 @@ export function PeriodSheet({ detail, period, onClose }: PeriodSheetProps) {
   if (step === 'link') {
     return (
       <Sheet isOpen title="Which payment was it?" onClose={onClose}>
-        <LinkablePaymentRows period={period} onDone={onClose} />
+        <LinkablePaymentRows billType={detail.bill.type} period={period} onDone={onClose} />
       </Sheet>
     );
   }

@@ -23,9 +23,7 @@ export function RadarSection({ radar, agenda }: { radar: readonly RadarEntry[]; 
     <Section
       title="Radar"
       description={
-        radar.length > 0
-          ? 'Utility payments that match no bill'
-          : 'A utility payment that matches no bill will show here'
+        radar.length > 0 ? 'Utility payments that match no bill' : 'No unmatched utility payments'
       }
     >
       {radar.map((entry) => (
