@@ -108,3 +108,19 @@ test.describe('editing a card', () => {
     await expect(page.getByRole('alert')).toHaveText([/from 0 to 100/, /below the smallest fill/]);
   });
 });
+
+test.describe('a card found in the inbox', () => {
+  test.use({ sampleMonthCount: 2 });
+
+  test('gets its terms in three taps from the tab, then its anniversary', async ({ page }) => {
+    await page.getByRole('tab', { name: 'Cards' }).click();
+    await getButton(page, 'Choose which card this is: HDFC 8203').click();
+    await page.getByRole('button', { name: /Regalia Gold/ }).click();
+    await getButton(page, 'Use these terms').click();
+    await getField(page, 'Issued on').fill('15/04/2022');
+    await getButton(page, 'Save').click();
+    await expect(page.getByRole('button', { name: /^HDFC 8203 HDFC Regalia Gold/ })).toContainText(
+      'Fee waiver',
+    );
+  });
+});

@@ -9,7 +9,7 @@ import { DEFAULT_REWARD_PROGRAM, rewardProgramSchema } from './rewardProgram';
 const optionalAmountSchema = paiseSchema.and('number >= 0').or('null');
 const optionalPercentSchema = type('0 <= number <= 100').or('null');
 
-/** The fuel purchases whose surcharge the issuer waives. A null bound does not apply. */
+/** The fuel purchases whose surcharge the issuer waives. */
 const fuelWaiverSchema = type({
   minimumAmount: optionalAmountSchema,
   maximumAmount: optionalAmountSchema,

@@ -4,7 +4,7 @@ import type { IsoDate } from '../../../model/dates';
 import { isSameStatement } from '../rules/statementDates';
 import { getCardRecord, updateCard } from './updateCard';
 
-export interface StatementMark {
+interface StatementMark {
   cardId: string;
   statementDate: IsoDate;
   isPaid: boolean;

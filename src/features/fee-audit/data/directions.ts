@@ -13,7 +13,7 @@ export const PROVISIONS = {
 };
 export type Provision = keyof typeof PROVISIONS;
 
-export interface Directions {
+interface Directions {
   regulatoryClasses: readonly Issuer['regulatoryClass'][];
   effectiveFrom: IsoDate;
   title: string;

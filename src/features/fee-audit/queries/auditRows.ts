@@ -8,7 +8,7 @@ import type { Card } from '../../../model/records/card';
 import { MAX_MARKUP_DELAY_DAYS, USUAL_MARKUP_PERCENTS } from '../rules/markups';
 import type { AuditRow } from '../rules/finding';
 
-export interface AuditScope {
+interface AuditScope {
   cards: readonly Card[];
   range: DateRange;
 }

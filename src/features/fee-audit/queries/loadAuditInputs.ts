@@ -5,7 +5,7 @@ import { getWaiverProgress } from '../../cards/queries/getWaiverProgress';
 import { listCards } from '../../cards/queries/listCards';
 import { listStatementNotices } from '../../cards/queries/listStatementNotices';
 import type { WaiverProgress } from '../../cards/rules/waiver';
-import { isAnnualFee } from '../rules/auditAnnualFees';
+import { isAnnualFee } from '../rules/annualFees';
 import { LATE_CHARGE_KINDS } from '../rules/auditLateCharges';
 import type { AuditInput, AuditRow } from '../rules/finding';
 import { listCharges, listCredits, listPurchases, selectAuditRows } from './auditRows';

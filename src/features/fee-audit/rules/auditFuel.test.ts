@@ -6,7 +6,7 @@ const FILL = '2026-03-02,HPCL NILGIRI FUELS,2529.50,';
 const WAIVER_TERMS = {
   minimumAmount: 400_00,
   maximumAmount: 4000_00,
-  cap: null,
+  cap: 250_00,
   capPeriod: 'cycle',
 };
 
@@ -56,6 +56,7 @@ describe('a surcharge with no waiver', () => {
   it.each([
     ['owed', 'within the terms', WAIVER_TERMS],
     ['query', 'with unknown terms', null],
+    ['query', 'with an unknown cap', { ...WAIVER_TERMS, cap: null }],
     ['disclosed', 'above the band', { ...WAIVER_TERMS, maximumAmount: 2000_00 }],
     ['disclosed', 'below the band', { ...WAIVER_TERMS, minimumAmount: 3000_00 }],
     ['disclosed', 'over the cap', { ...WAIVER_TERMS, cap: 20_00 }],

@@ -64,7 +64,8 @@ function judgeMissingWaiver(input: AuditInput, surcharge: CreditedSurcharge): Ve
   if (!isRangeCovered(input.importedPeriods, { start: surcharge.date, end: watchUntil })) {
     return { ...query, missingInput: 'statement' };
   }
-  if (!input.card.fuelWaiver || surcharge.pumpAmount === null) return query;
+  // An unknown cap may have been used up.
+  if (!input.card.fuelWaiver?.cap || surcharge.pumpAmount === null) return query;
   return {
     outcome: 'owed',
     ground: 'billingError',
