@@ -16,9 +16,9 @@ export function createWorkbook(sheets: unknown[][][], bookType: BookType = 'xlsx
 }
 
 /** A text and its x position. A negative position is that of the right edge. */
-export type PdfText = [text: string, x: number];
+type PdfText = [text: string, x: number];
 /** A line of texts, or a number of points to add to the distance between two lines. */
-export type PdfLine = PdfText[] | number;
+type PdfLine = PdfText[] | number;
 
 const FONT_SIZE = 8;
 const LINE_PITCH = 16;

@@ -94,6 +94,7 @@ test.each([
   ['14/01/2027,TAXI,,', 'It has no amount'],
   ['14/01/2027,TAXI,ten,', '“ten” is not an amount in rupees and paise'],
   ['14/01/2027,,ten,', '“ten” is not an amount in rupees and paise'],
+  ['14/01/2027,TAXI,1.078,', 'The point in “1.078” could mark thousands or paise'],
   ['14/01/2027,TAXI,10,20', 'It has both a debit and a credit'],
   ['14/01/2027,FLAT,10000000.01,', 'It is over the limit of ₹1 crore'],
   [
@@ -127,4 +128,12 @@ test('gives a date that stands alone to the rows below it', async () => {
 test('does not take a number in a wrapped narration for the account', async () => {
   const { account } = await readTestStatement([HEADER, VALID_ROW, ',TO XXXXXX5512,,']);
   expect(account.digits).toBeNull();
+});
+
+test('keeps words that a no-break space separates in one fixed-width cell', async () => {
+  const { amounts } = await readTestStatement([
+    'Date      Narration    Withdrawal\u00a0Amt.    Deposit\u00a0Amt.',
+    '13/01/27  NISHA                                   5.00',
+  ]);
+  expect(amounts).toEqual([500]);
 });

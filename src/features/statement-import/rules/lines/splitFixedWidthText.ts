@@ -3,7 +3,7 @@ import { createCell, type Line, type TextLine } from './document';
 const TAB_WIDTH = 8;
 
 /** Words that are one space apart belong to one cell. */
-const CELL_TEXT = /\S+(?: \S+)*/g;
+const CELL_TEXT = /\S+(?:\s\S+)*/g;
 
 function expandTabs(text: string): string {
   return text

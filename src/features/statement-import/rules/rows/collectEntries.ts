@@ -16,7 +16,7 @@ import { findTransactionTables, readTable, type Layout } from '../table/readTabl
 import { createRecordClassifier, type RecordResult } from './classifyRecord';
 import type { Entry, FailedRow } from './entry';
 
-export interface CollectedEntries {
+interface CollectedEntries {
   /** The layout of the table with the most entries. */
   layout: Layout;
   entries: Entry[];

@@ -5,7 +5,7 @@ import { parseAmount, parseDirection, type WrittenAmount } from '../values/amoun
 type AmountRole = 'debit' | 'credit' | 'amount';
 
 /** `error` is in the user's words. */
-export type AmountResult = { amount: WrittenAmount } | { error: string };
+type AmountResult = { amount: WrittenAmount } | { error: string };
 
 function applyColumnDirection(
   amount: WrittenAmount,
@@ -16,6 +16,12 @@ function applyColumnDirection(
   return { ...amount, marker: amount.marker ?? marker };
 }
 
+function describeUnreadAmount(text: string): string {
+  return /^\d{1,3}\.\d{3}$/.test(text)
+    ? `The point in “${text}” could mark thousands or paise`
+    : `“${text}” is not an amount in rupees and paise`;
+}
+
 /** Reads the one amount of a row. Its magnitude is 0 when the row moves no money. */
 export function readAmount(fields: Fields): AmountResult {
   const amounts: WrittenAmount[] = [];
@@ -24,7 +30,7 @@ export function readAmount(fields: Fields): AmountResult {
     const isRedundant = role === 'amount' && amounts.some(({ magnitude }) => magnitude > 0);
     if (!text || isRedundant) continue;
     const amount = parseAmount(text);
-    if (!amount) return { error: `“${text}” is not an amount in rupees and paise` };
+    if (!amount) return { error: describeUnreadAmount(text) };
     amounts.push(applyColumnDirection(amount, role, fields));
   }
   const [amount = amounts[0], secondAmount] = amounts.filter(({ magnitude }) => magnitude > 0);

@@ -15,7 +15,7 @@ interface DirectionContext {
   areColumnsInferred: boolean;
 }
 
-export interface DirectionDecision {
+interface DirectionDecision {
   rows: StatementRow[];
   /** Whether neither a marker, a balance nor the wording of the rows settles the directions. */
   isAssumed: boolean;

@@ -11,7 +11,7 @@ import {
 } from '../lines/document';
 import { isAmountRole, type Column } from './column';
 
-export interface Header {
+interface Header {
   columns: Column[];
   startIndex: number;
   /** The index of the first line after the header. */

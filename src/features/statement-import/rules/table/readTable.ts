@@ -26,7 +26,7 @@ export interface Layout {
   columns: { title: string; example: string; role: ColumnRole }[];
 }
 
-export interface ParsedTable {
+interface ParsedTable {
   layout: Layout;
   records: TableRecord[];
 }

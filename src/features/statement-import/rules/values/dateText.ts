@@ -6,7 +6,7 @@ export type DateOrder = 'dayFirst' | 'monthFirst';
 /** A date as written. `first` and `second` are a day and a month in an order still unknown. */
 export type DateParts = Partial<Record<'first' | 'second' | 'day' | 'month' | 'year', string>>;
 
-export interface DateContext {
+interface DateContext {
   order: DateOrder;
   /** A date with no year is the last one that is not after this date. */
   latestDate: IsoDate | null;
@@ -61,7 +61,7 @@ export function findDates(text: string): DateParts[] {
 
 const SPREADSHEET_EPOCH = '1899-12-30';
 
-export function convertSerialToDate(serialNumber: number): IsoDate {
+function convertSerialToDate(serialNumber: number): IsoDate {
   return addDays(SPREADSHEET_EPOCH, Math.floor(serialNumber));
 }
 
