@@ -24,7 +24,9 @@ export function suggestAccount(
     ...detected,
     isDebitCard: false,
   });
-  if (fitting) return secondFitting ? null : fitting;
+  if (secondFitting) return null;
   const { type, digits, issuerId } = detected;
+  if (fitting?.isTypeAssumed && type) return { ...fitting, type, isTypeAssumed: false };
+  if (fitting) return fitting;
   return type && digits && !preferred ? createAccount({ type, digits, issuerId }, now) : null;
 }
