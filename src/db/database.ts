@@ -28,9 +28,18 @@ export interface Database {
   close: () => Promise<void>;
 }
 
+const PAGE_CACHE_KIB = 16_000;
+
+/** Each page that misses the cache is decrypted again. Statement journals and sorts need no file. */
+async function configureMemory(connection: SqlConnection): Promise<void> {
+  await connection.run(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
+  await connection.run('PRAGMA temp_store = MEMORY');
+}
+
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   await checkFormatVersion(connection);
   await configureDurability(connection);
+  await configureMemory(connection);
   let rxDatabase: AppRxDatabase | null = await openRxDatabase(connection);
   let isClosed = false;
   const queue = new Mutex();
