@@ -27,7 +27,11 @@ function assertValidRecords(name: CollectionName, records: readonly unknown[]): 
   for (const record of records) {
     const result = schema(record);
     if (result instanceof ArkErrors) {
-      throw new TypeError(`invalid record for collection "${name}": ${result.summary}`);
+      // arktype's own messages quote the values, which must not reach a log.
+      const problems = result.map(
+        ({ propString, expected }) => `${propString} must be ${expected}`,
+      );
+      throw new TypeError(`invalid record for collection "${name}": ${problems.join(', ')}`);
     }
   }
 }

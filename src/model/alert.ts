@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 
 import { isoDateSchema } from './dates';
-import { foreignMoneySchema, paiseSchema } from './money';
+import { amountSchema, foreignMoneySchema, nonNegativePaiseSchema, paiseSchema } from './money';
 import {
   channelSchema,
   chargeTypeSchema,
@@ -25,7 +25,7 @@ const transactionAlertSchema = type({
   account: accountHintSchema,
   direction: directionSchema,
   /** Null for a foreign spend that states no rupee amount. */
-  amount: paiseSchema.or('null'),
+  amount: amountSchema.or('null'),
   foreign: foreignMoneySchema.or('null'),
   /** The other party, as written. */
   merchant: 'string | null',
@@ -69,7 +69,7 @@ const mandateAlertSchema = type({
   kind: "'mandate'",
   account: accountHintSchema,
   merchant: 'string | null',
-  amount: paiseSchema,
+  amount: nonNegativePaiseSchema,
   dueDate: isoDateSchema.or('null'),
 });
 
@@ -86,7 +86,7 @@ const billerAlertSchema = type({
   /** The provider as written, else the name that belongs to the sender. */
   provider: 'string',
   consumerNo: 'string | null',
-  amount: paiseSchema,
+  amount: nonNegativePaiseSchema,
   dueDate: isoDateSchema.or('null'),
 });
 

@@ -10,6 +10,11 @@ export const ZERO_PAISE = 0 as Paise;
 /** ₹1 crore, the largest amount of one transaction. */
 export const MAX_AMOUNT = 1_00_00_000_00 as Paise;
 
+/** The amount of one transaction, whose direction is a separate field. */
+export const amountSchema = type('number.integer > 0').atMost(MAX_AMOUNT).brand('Paise');
+
+export const nonNegativePaiseSchema = type('number.integer >= 0').brand('Paise');
+
 /** Brands the result of paise arithmetic, rounding a fraction half away from zero. */
 export function toPaise(value: number): Paise {
   if (!Number.isFinite(value)) throw new RangeError(`value must be finite, received ${value}`);

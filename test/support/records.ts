@@ -1,3 +1,5 @@
+import { pick } from 'es-toolkit';
+
 import { getStartOfDay, HOUR_MS } from '../../src/model/dates';
 import { createId } from '../../src/model/identifiers';
 import type { Account } from '../../src/model/records/account';
@@ -27,12 +29,12 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
 /** A valid saved purchase of ₹450 on the default account, at noon of its date. */
 export function buildTransaction(overrides: TransactionOverrides = {}): Transaction {
   const { date = '2026-06-15', merchant = 'Corner Cafe' } = overrides;
-  return {
+  const transaction = {
     id: createId(),
     accountId: 'account-1',
     direction: 'debit',
     amount: 450_00,
-    foreign: null,
+    foreign: overrides.amount === null ? { currency: 'USD', amount: 5_00 } : null,
     includedSurcharge: null,
     occurredAt: getStartOfDay(date) + 12 * HOUR_MS,
     date,
@@ -48,12 +50,27 @@ export function buildTransaction(overrides: TransactionOverrides = {}): Transact
     note: '',
     source: 'sms',
     status: 'saved',
-    sources: [],
     editedFields: [],
     reportedBalance: null,
     accountCandidates: [],
     suggestedLinkId: null,
     sourceDate: null,
     ...overrides,
-  } as Transaction;
+  };
+  const source = {
+    ...pick(transaction, [
+      'id',
+      'amount',
+      'foreign',
+      'date',
+      'occurredAt',
+      'description',
+      'ref',
+      'kind',
+    ]),
+    type: 'manual',
+    accountIds: [transaction.accountId],
+    balance: null,
+  };
+  return { sources: [source], ...transaction } as Transaction;
 }

@@ -2,7 +2,7 @@ import { type } from 'arktype';
 
 import { accountHintSchema } from '../alert';
 import { instantSchema, isoDateSchema } from '../dates';
-import { paiseSchema } from '../money';
+import { nonNegativePaiseSchema, paiseSchema } from '../money';
 
 const noticeBaseSchema = type({
   '+': 'reject',
@@ -35,7 +35,7 @@ const balanceNoticeSchema = noticeBaseSchema.merge({
 const mandateNoticeSchema = noticeBaseSchema.merge({
   kind: "'mandate'",
   merchant: 'string | null',
-  amount: paiseSchema,
+  amount: nonNegativePaiseSchema,
   dueDate: isoDateSchema.or('null'),
 });
 
@@ -50,7 +50,7 @@ const billerNoticeSchema = noticeBaseSchema.merge({
   kind: "'bill' | 'billPaid'",
   provider: 'string',
   consumerNo: 'string | null',
-  amount: paiseSchema,
+  amount: nonNegativePaiseSchema,
   dueDate: isoDateSchema.or('null'),
 });
 

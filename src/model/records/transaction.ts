@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 
 import { instantSchema, isoDateSchema } from '../dates';
-import { foreignMoneySchema, paiseSchema } from '../money';
+import { amountSchema, foreignMoneySchema, paiseSchema } from '../money';
 
 export const directionSchema = type("'debit' | 'credit'");
 export type Direction = typeof directionSchema.infer;
@@ -42,7 +42,7 @@ const sourceBaseSchema = type({
   id: 'string > 0',
   /** The accounts that fit the source: more than one when it is ambiguous. */
   accountIds: ['string', '...', 'string[]'],
-  amount: paiseSchema.or('null'),
+  amount: amountSchema.or('null'),
   foreign: foreignMoneySchema.or('null'),
   /** The stated date, else the date of arrival. */
   date: isoDateSchema,
@@ -71,6 +71,8 @@ export type AlertSource = typeof alertSourceSchema.infer;
 const rowSourceSchema = sourceBaseSchema.merge({
   type: "'row'",
   importId: 'string > 0',
+  /** The later imports whose files hold the same row. */
+  laterImportIds: 'string[]',
   /** The row's number among the rows of its file that are identical to it, from 0. */
   ordinal: 'number.integer >= 0',
 });
@@ -93,11 +95,11 @@ export const transactionSchema = type({
   id: 'string > 0',
   accountId: 'string > 0',
   direction: directionSchema,
-  /** Positive. Null while a foreign spend has no rupee value. */
-  amount: paiseSchema.or('null'),
+  /** Null while a foreign spend has no rupee value. */
+  amount: amountSchema.or('null'),
   foreign: foreignMoneySchema.or('null'),
   /** The part of `amount` that a statement posted above the fuel alert: surcharge and its GST. */
-  includedSurcharge: paiseSchema.or('null'),
+  includedSurcharge: amountSchema.or('null'),
   occurredAt: instantSchema,
   date: isoDateSchema,
   /** The clean name of the other party. Empty when no source names one. */
@@ -117,7 +119,7 @@ export const transactionSchema = type({
   source: "'sms' | 'notification' | 'csv' | 'manual'",
   status: "'pending' | 'saved' | 'discarded'",
   /** In order of arrival. The fields above derive from these, except for `editedFields`. */
-  sources: transactionSourceSchema.array(),
+  sources: transactionSourceSchema.array().atLeastLength(1),
   /** The fields that the user decided, which no source overwrites. */
   editedFields: editedFieldSchema.array(),
   /** The balance that the bank reported after this transaction. On a card, the available limit. */
@@ -131,5 +133,5 @@ export const transactionSchema = type({
    * the transaction: one of them differs from a source's, or the amount is foreign.
    */
   sourceDate: isoDateSchema.or('null'),
-});
+}).narrow(({ amount, foreign }) => amount !== null || foreign !== null);
 export type Transaction = typeof transactionSchema.infer;

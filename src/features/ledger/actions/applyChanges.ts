@@ -1,16 +1,16 @@
 import type { Writer } from '../../../db/writer';
 import type { LedgerChanges } from '../rules/reconcile/ledgerDraft';
-import { adoptNotice } from '../rules/reconcile/planNotice';
+import { assignNoticeAccount } from '../rules/reconcile/planNotice';
 
-async function adoptWaitingNotices(
+async function assignNoticeAccounts(
   writer: Writer,
   { accountHistory }: LedgerChanges,
 ): Promise<void> {
-  const waiting = await writer.selectRecords(
+  const unassigned = await writer.selectRecords(
     'notices',
     "WHERE accountId IS NULL AND data -> '$.accountHint' IS NOT NULL",
   );
-  const notices = waiting.map((notice) => accountHistory.reduce(adoptNotice, notice));
+  const notices = unassigned.map((notice) => accountHistory.reduce(assignNoticeAccount, notice));
   await writer.upsertRecords(
     'notices',
     notices.filter(({ accountId }) => accountId !== null),
@@ -22,5 +22,5 @@ export async function applyChanges(writer: Writer, changes: LedgerChanges): Prom
   await writer.removeRecords('transactions', changes.removedIds);
   await writer.insertRecords('transactions', changes.inserted);
   await writer.upsertRecords('transactions', changes.updated);
-  if (changes.accounts.length > 0) await adoptWaitingNotices(writer, changes);
+  if (changes.accounts.length > 0) await assignNoticeAccounts(writer, changes);
 }

@@ -2,7 +2,7 @@ import type { AppContext } from '../../../db/appContext';
 import type { Reader } from '../../../db/reader';
 import type { Transaction, TransactionSource } from '../../../model/records/transaction';
 import { getRequiredAccount, getRequiredTransaction } from '../queries/getRequiredRecords';
-import { loadEditDraft } from '../queries/loadEditDraft';
+import { loadRelinkDraft } from '../queries/loadEditDraft';
 import { replaceSources } from '../rules/deriveTransaction';
 import { hasDigits } from '../rules/findFittingAccounts';
 import { putAndLink } from '../rules/reconcile/reconcile';
@@ -23,8 +23,8 @@ async function listAmbiguousWithSameDigits(reader: Reader, transaction: Transact
 }
 
 /**
- * Settles which of several fitting accounts a transaction belongs to. The account learns a debit
- * card's digits, which settles that card's other transactions too.
+ * Resolves which of several fitting accounts a transaction belongs to. The account stores a debit
+ * card's digits, which resolves that card's other transactions too.
  */
 export function chooseAccount(
   { database }: AppContext,
@@ -35,13 +35,13 @@ export function chooseAccount(
     const account = await getRequiredAccount(writer, accountId);
     const digits = getStatedDigits(transaction);
     const isDebitCard = account.type === 'bank' && digits !== null && !hasDigits(account, digits);
-    const settled = isDebitCard
+    const resolved = isDebitCard
       ? await listAmbiguousWithSameDigits(writer, transaction)
       : [transaction];
 
-    const draft = await loadEditDraft(writer, settled, settled);
+    const draft = await loadRelinkDraft(writer, resolved);
     if (isDebitCard) draft.putAccount(addDigits(account, { digits, isDebitCard }));
-    for (const { id, sources } of settled) {
+    for (const { id, sources } of resolved) {
       const narrowed = sources.map((source): TransactionSource => ({
         ...source,
         accountIds: [accountId],

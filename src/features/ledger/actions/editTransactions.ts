@@ -49,7 +49,7 @@ async function learnCorrection(
     [JSON.stringify(corrected.flatMap(listMerchantNames)), JSON.stringify(SPEND_KINDS), category],
   );
   return {
-    undo: { ...undo, rules: await learnCategory(writer, corrected, category) },
+    undo: { ...undo, merchants: await learnCategory(writer, corrected, category) },
     pastChange:
       pastRows.length > 0 ? { transactionIds: pastRows.map(({ id }) => id), category } : null,
   };

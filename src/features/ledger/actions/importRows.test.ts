@@ -71,7 +71,7 @@ describe('a row and an alert', () => {
     [
       'with the same reference',
       UPI_ALERT,
-      { description: 'UPI/616612340001/IRA', date: '2026-06-21' },
+      { description: 'UPI/616612340001/IRA', date: '2026-06-25' },
       'duplicate',
     ],
     [
@@ -144,6 +144,21 @@ describe('a row and an alert', () => {
 });
 
 describe('a plan', () => {
+  it('stores the type that the statement gives an account of assumed type', async () => {
+    const ledger = await createTestLedger();
+    await ledger.recordAlerts(buildAlert({ account: { ...CARD, type: null } }));
+    const account = { ...(await ledger.findAccount(CARD)), type: 'card', isTypeAssumed: false };
+    const plan = await ledger.runQuery(planStatementRows, {
+      account,
+      importId: 'import-1',
+      rows: [],
+    });
+
+    await ledger.database.write((writer) => applyStatementPlan(writer, plan));
+
+    expect(await ledger.listAccounts()).toEqual([account]);
+  });
+
   it('follows overrides', async () => {
     const ledger = await createTestLedger();
     await ledger.recordAlerts(buildAlert());
@@ -201,6 +216,31 @@ describe('undoing an import', () => {
       buildRow({ amount: 1_00 }),
     ];
     const { undoImport } = await ledger.importRows(rows);
+
+    await undoImport();
+
+    expect(await ledger.listTransactions()).toEqual(expected);
+  });
+
+  it('keeps the rows that a later import also holds, until that is undone', async () => {
+    const ledger = await createTestLedger();
+    const first = await ledger.importRows([buildRow({ amount: 1_00 }), buildRow()]);
+    const second = await ledger.importRows([buildRow(), buildRow({ amount: 2_00 })]);
+
+    await first.undoImport();
+    expect(await ledger.getSpend()).toBe(452_00);
+    await second.undoImport();
+    expect(await ledger.getSpend()).toBe(0);
+  });
+
+  it('returns a refund to the purchase that it had before', async () => {
+    const ledger = await createTestLedger();
+    await ledger.recordAlerts(
+      buildAlert({ at: '2026-04-20 10:00' }),
+      buildAlert({ at: '2026-07-20 10:00', direction: 'credit' }),
+    );
+    const expected = await ledger.listTransactions();
+    const { undoImport } = await ledger.importRows([buildRow()]);
 
     await undoImport();
 

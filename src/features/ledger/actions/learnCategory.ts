@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { keyBy, uniq } from 'es-toolkit';
 
 import type { Writer } from '../../../db/writer';
 import type { CategoryId } from '../../../model/categories';
@@ -11,12 +11,10 @@ export async function learnCategory(
   writer: Writer,
   corrected: readonly Transaction[],
   category: CategoryId,
-): Promise<LedgerUndo['rules']> {
-  const learnedIds = uniq(corrected.flatMap(listMerchantNames).map(getMerchantRuleId));
-  const previous = await writer.getByIds('merchants', learnedIds);
-  await writer.upsertRecords(
-    'merchants',
-    learnedIds.map((id) => ({ id, category })),
-  );
-  return { learnedIds, previous };
+): Promise<LedgerUndo['merchants']> {
+  const ids = uniq(corrected.flatMap(listMerchantNames).map(getMerchantRuleId));
+  const previousById = keyBy(await writer.getByIds('merchants', ids), ({ id }) => id);
+  const rules = ids.map((id) => ({ id, category }));
+  await writer.upsertRecords('merchants', rules);
+  return rules.map((rule) => ({ id: rule.id, before: previousById[rule.id], after: rule }));
 }

@@ -3,7 +3,7 @@ import type { Writer } from '../../../db/writer';
 import type { Account } from '../../../model/records/account';
 import { UserError } from '../../../model/userError';
 import { getRequiredAccount } from '../queries/getRequiredRecords';
-import { loadEditDraft } from '../queries/loadEditDraft';
+import { loadRelinkDraft } from '../queries/loadEditDraft';
 import { planAccountMerge } from '../rules/reconcile/planAccountMerge';
 import { applyChanges } from './applyChanges';
 import { replaceIdInRecords } from './replaceIdInRecords';
@@ -37,16 +37,16 @@ export function mergeAccounts(
     const transactions = await writer.selectRecords('transactions', 'WHERE instr(data, ?)', [
       sourceId,
     ]);
-    const draft = await loadEditDraft(writer, transactions, transactions);
-    const survivingIds = planAccountMerge(draft, transactions, { source, target });
+    const draft = await loadRelinkDraft(writer, transactions);
+    const keptIds = planAccountMerge(draft, transactions, { source, target });
 
     await applyChanges(writer, draft.getChanges());
     await writer.removeRecords('accounts', [sourceId]);
-    await removeSurplusCardTerms(writer, source, target);
+    await removeSurplusCardTerms(writer, source, draft.getAccount(targetId));
     await replaceIdInRecords(writer, { oldId: sourceId, newId: targetId });
-    for (const [oldId, newId] of survivingIds) {
+    for (const [oldId, newId] of keptIds) {
       await replaceIdInRecords(writer, { oldId, newId }, ['bills', 'billPeriods', 'feeFlags']);
     }
-    return { duplicateCount: survivingIds.size };
+    return { duplicateCount: keptIds.size };
   });
 }

@@ -169,19 +169,29 @@ describe('a notice', () => {
     ]);
   });
 
-  it('creates no account for a balance, a mandate or a statement without digits', async () => {
+  it('creates no account for a mandate or a statement without digits', async () => {
     const ledger = await createTestLedger();
 
-    await ledger.recordAlerts(balance, mandate, captureStatement({ ...CARD, digits: null }));
+    await ledger.recordAlerts(mandate, captureStatement({ ...CARD, digits: null }));
 
     expect(await ledger.listAccounts()).toEqual([]);
+  });
+
+  it('creates the account of a balance', async () => {
+    const ledger = await createTestLedger();
+
+    await ledger.recordAlerts(balance);
+
+    expect(await ledger.getBalance()).toBe(5000_00);
   });
 
   it('joins its account when that appears later', async () => {
     const ledger = await createTestLedger();
 
-    await ledger.recordAlerts(balance, buildAlert({ account: BANK }));
+    await ledger.recordAlerts(mandate, buildAlert({ account: BANK }));
 
-    expect(await ledger.getBalance()).toBe(4550_00);
+    expect(await ledger.listNotices()).toMatchObject([
+      { accountId: (await ledger.findAccount(BANK)).id },
+    ]);
   });
 });

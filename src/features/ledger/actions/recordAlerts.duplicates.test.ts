@@ -147,3 +147,15 @@ it.each([
   expect(outcomes.map(({ result }) => result)).toEqual(['duplicate', 'duplicate']);
   expect(await ledger.listTransactions()).toEqual(expected);
 });
+
+it('recognises a message that an earlier version of the reader parsed differently', async () => {
+  const ledger = await createTestLedger();
+  const captured = buildAlert();
+
+  const outcomes = await ledger.recordAlerts(captured, {
+    ...captured,
+    alert: { ...captured.alert, amount: 45_00 },
+  });
+
+  expect(outcomes.map(({ result }) => result)).toEqual(['created', 'duplicate']);
+});

@@ -1,8 +1,11 @@
 import type { AppContext } from '../../../db/appContext';
-import { loadEditDraft } from '../queries/loadEditDraft';
+import type { Reader } from '../../../db/reader';
+import { loadRelinkDraft } from '../queries/loadEditDraft';
 import { markReviewed } from '../rules/applyEdits';
+import type { LedgerDraft } from '../rules/reconcile/ledgerDraft';
+import { findLinkedLeg } from '../rules/reconcile/links';
 import { isManualOnly, putEdited } from '../rules/reconcile/putEdited';
-import { removeLink } from '../rules/reconcile/reconcile';
+import { relinkTransactions } from '../rules/reconcile/reconcile';
 import { changeTransactions } from './changeTransactions';
 import { applyWithUndo, type LedgerUndo } from './undoChange';
 
@@ -13,16 +16,25 @@ export function approveTransactions(
   return database.write((writer) => changeTransactions(writer, transactionIds, markReviewed));
 }
 
+/** A discarded transaction counts nowhere, so its refunds and its other leg are linked again. */
+async function planStatusChange(
+  reader: Reader,
+  transactionIds: readonly string[],
+  status: 'discarded' | 'saved',
+): Promise<LedgerDraft> {
+  const transactions = await reader.getByIds('transactions', transactionIds);
+  const draft = await loadRelinkDraft(reader, transactions, status === 'saved' ? transactions : []);
+  for (const { id } of transactions) putEdited(draft, { ...draft.getTransaction(id), status });
+  relinkTransactions(draft, transactions);
+  return draft;
+}
+
 export function discardTransactions(
   { database }: AppContext,
   transactionIds: readonly string[],
 ): Promise<LedgerUndo> {
-  return database.write((writer) =>
-    changeTransactions(writer, transactionIds, (transaction) => ({
-      ...transaction,
-      status: 'discarded',
-      suggestedLinkId: null,
-    })),
+  return database.write(async (writer) =>
+    applyWithUndo(writer, await planStatusChange(writer, transactionIds, 'discarded')),
   );
 }
 
@@ -31,11 +43,8 @@ export function restoreTransactions(
   { database }: AppContext,
   transactionIds: readonly string[],
 ): Promise<LedgerUndo> {
-  return database.write((writer) =>
-    changeTransactions(writer, transactionIds, (transaction) => ({
-      ...transaction,
-      status: 'saved',
-    })),
+  return database.write(async (writer) =>
+    applyWithUndo(writer, await planStatusChange(writer, transactionIds, 'saved')),
   );
 }
 
@@ -48,18 +57,14 @@ export function deleteTransactions(
   transactionIds: readonly string[],
 ): Promise<LedgerUndo> {
   return database.write(async (writer) => {
-    const transactions = await writer.getByIds('transactions', transactionIds);
-    const draft = await loadEditDraft(writer, transactions);
-    for (const { id } of transactions) {
-      putEdited(draft, { ...draft.getTransaction(id), status: 'discarded', suggestedLinkId: null });
-    }
-    const removed = draft
-      .listAll()
-      .filter((transaction) => transaction.status === 'discarded' && isManualOnly(transaction));
+    const draft = await planStatusChange(writer, transactionIds, 'discarded');
+    const selected = transactionIds.flatMap((id) => draft.findTransaction(id) ?? []);
+    const otherLegs = selected.flatMap((transaction) => findLinkedLeg(draft, transaction) ?? []);
+    const removed = [...selected, ...otherLegs].filter(
+      (transaction) => transaction.status === 'discarded' && isManualOnly(transaction),
+    );
     for (const { id } of removed) draft.removeTransaction(id);
-    for (const dependent of removed.flatMap(({ id }) => draft.listLinkedTo(id))) {
-      draft.putTransaction(removeLink(dependent, draft));
-    }
+    relinkTransactions(draft, removed);
     return applyWithUndo(writer, draft);
   });
 }

@@ -3,9 +3,9 @@ import { partition } from 'es-toolkit';
 import type { AppContext } from '../../../db/appContext';
 import { UserError } from '../../../model/userError';
 import { getRequiredTransaction } from '../queries/getRequiredRecords';
-import { loadEditDraft } from '../queries/loadEditDraft';
+import { loadRelinkDraft } from '../queries/loadEditDraft';
 import { deriveTransaction, replaceSources } from '../rules/deriveTransaction';
-import { putAndLink, reconcileCandidate } from '../rules/reconcile/reconcile';
+import { relinkTransactions } from '../rules/reconcile/reconcile';
 import { applyWithUndo, type LedgerUndo } from './undoChange';
 
 /** "These were two payments": separates one source from the other sources of a transaction. */
@@ -21,12 +21,14 @@ export function splitTransaction(
     // A transaction has the id of the source that created it, so that source stays.
     const [kept, moved] = sourceId === transactionId ? [chosen, others] : [others, chosen];
 
-    const draft = await loadEditDraft(writer, [transaction], [transaction]);
-    putAndLink(draft, replaceSources(transaction, kept, draft));
-    reconcileCandidate(
-      draft,
-      deriveTransaction({ ...transaction, sources: moved, status: 'saved' }, draft),
-    );
+    const draft = await loadRelinkDraft(writer, [transaction]);
+    const parts = [
+      replaceSources(transaction, kept, draft),
+      deriveTransaction({ ...transaction, sources: moved }, draft),
+    ];
+    for (const part of parts) draft.putTransaction(part);
+    // A link may depend on a reference that only the moved source states.
+    relinkTransactions(draft, parts);
     return applyWithUndo(writer, draft);
   });
 }

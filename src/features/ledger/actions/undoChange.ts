@@ -1,54 +1,76 @@
-import { isEqual, pickBy } from 'es-toolkit';
+import { isEqual, keyBy } from 'es-toolkit';
 
 import type { AppContext } from '../../../db/appContext';
+import type { RecordOf } from '../../../db/collections';
 import type { Writer } from '../../../db/writer';
-import type { Account } from '../../../model/records/account';
-import type { MerchantRule } from '../../../model/records/merchantRule';
-import type { Transaction } from '../../../model/records/transaction';
+import { getDerivationContext } from '../queries/getDerivationContext';
+import { replaceSources } from '../rules/deriveTransaction';
 import type { LedgerDraft } from '../rules/reconcile/ledgerDraft';
+import { createUndoConflictError, revertChange, type RecordChange } from '../rules/revertChange';
 import { applyChanges } from './applyChanges';
 
 /** What `undoChange` needs to reverse one action. */
-export interface LedgerUndo {
-  /** Only the fields that changed, by transaction id, so that a source merged since survives. */
-  previousFields: Record<string, Partial<Transaction>>;
-  removedTransactions: Transaction[];
-  insertedIds: string[];
-  previousAccounts: Account[];
-  rules?: { learnedIds: string[]; previous: MerchantRule[] };
-}
+export type LedgerUndo = {
+  [Name in 'accounts' | 'merchants' | 'transactions']: RecordChange<RecordOf<Name>>[];
+};
 
-/** Writes the changes of `draft`, and returns their reverse. */
+/** Writes the changes of `draft`, and returns what reverses them. */
 export async function applyWithUndo(writer: Writer, draft: LedgerDraft): Promise<LedgerUndo> {
   const changes = draft.getChanges();
-  const previousAccounts = await writer.getByIds(
-    'accounts',
-    changes.accounts.map(({ id }) => id),
-  );
   await applyChanges(writer, changes);
+  const writtenIds = [...changes.inserted, ...changes.updated].map(({ id }) => id);
   return {
-    previousFields: Object.fromEntries(
-      draft.listStored(changes.updated.map(({ id }) => id)).map((before) => {
-        const after = draft.getTransaction(before.id);
-        return [before.id, pickBy(before, (value, field) => !isEqual(value, after[field]))];
-      }),
-    ),
-    removedTransactions: draft.listStored(changes.removedIds),
-    insertedIds: changes.inserted.map(({ id }) => id),
-    previousAccounts,
+    accounts: changes.accounts.map((after) => ({
+      id: after.id,
+      before: draft.storedAccounts.find(({ id }) => id === after.id),
+      after,
+    })),
+    merchants: [],
+    transactions: [...writtenIds, ...changes.removedIds].map((id) => ({
+      id,
+      before: draft.findStored(id),
+      after: draft.findTransaction(id),
+    })),
   };
 }
 
+/** Returns the reverted records that exist. */
+async function revertRecords<Name extends keyof LedgerUndo>(
+  writer: Writer,
+  name: Name,
+  changes: readonly RecordChange<RecordOf<Name>>[],
+): Promise<RecordOf<Name>[]> {
+  const ids = changes.map(({ id }) => id);
+  const currentById = keyBy(await writer.getByIds(name, ids), ({ id }): string => id);
+  const reverted = changes.map((change) => revertChange(change, currentById[change.id]));
+  const records = reverted.filter((record) => record !== undefined);
+  await writer.removeRecords(
+    name,
+    ids.filter((_id, index) => !reverted[index]),
+  );
+  await writer.upsertRecords(name, records);
+  return records;
+}
+
+/** Reverses an action. Rejects, and changes nothing, when that would overwrite a later change. */
 export function undoChange({ database }: AppContext, undo: LedgerUndo): Promise<void> {
   return database.write(async (writer) => {
-    const changed = await writer.getByIds('transactions', Object.keys(undo.previousFields));
-    await writer.removeRecords('transactions', undo.insertedIds);
-    await writer.upsertRecords('transactions', [
-      ...changed.map((transaction) => ({ ...transaction, ...undo.previousFields[transaction.id] })),
-      ...undo.removedTransactions,
-    ]);
-    await writer.upsertRecords('accounts', undo.previousAccounts);
-    await writer.removeRecords('merchants', undo.rules?.learnedIds ?? []);
-    await writer.upsertRecords('merchants', undo.rules?.previous ?? []);
+    await revertRecords(writer, 'accounts', undo.accounts);
+    await revertRecords(writer, 'merchants', undo.merchants);
+    const transactions = await revertRecords(writer, 'transactions', undo.transactions);
+
+    const context = await getDerivationContext(writer);
+    const accountIds = new Set(context.accounts.map(({ id }) => id));
+    if (transactions.some(({ accountId }) => !accountIds.has(accountId)))
+      throw createUndoConflictError();
+
+    // A field that is no longer edited follows the sources that arrived since the action.
+    const changesById = keyBy(undo.transactions, ({ id }) => id);
+    await writer.upsertRecords(
+      'transactions',
+      transactions
+        .filter(({ id, sources }) => !isEqual(sources, changesById[id]?.before?.sources))
+        .map((transaction) => replaceSources(transaction, transaction.sources, context)),
+    );
   });
 }

@@ -1,5 +1,5 @@
 import type { Writer } from '../../../db/writer';
-import { loadEditDraft } from '../queries/loadEditDraft';
+import { loadRelinkDraft } from '../queries/loadEditDraft';
 import { listSourcesWithout, removeImport } from '../rules/reconcile/removeImport';
 import { applyChanges } from './applyChanges';
 
@@ -13,12 +13,12 @@ export async function undoImportRows(
     `WHERE rowid IN (SELECT rowid FROM transactions WHERE accountId = ?
                      UNION ALL SELECT rowid FROM transactions WHERE sourceDate IS NOT NULL)
        AND instr(data, ?)`,
-    [accountId, `"importId":${JSON.stringify(importId)}`],
+    [accountId, JSON.stringify(importId)],
   );
   const remaining = affected.filter(
     (transaction) => listSourcesWithout(transaction, importId).length > 0,
   );
-  const draft = await loadEditDraft(writer, affected, remaining);
+  const draft = await loadRelinkDraft(writer, affected, remaining);
   removeImport(draft, affected, importId);
   await applyChanges(writer, draft.getChanges());
 }

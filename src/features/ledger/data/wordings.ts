@@ -42,7 +42,7 @@ export const CHARGE_WORDINGS: readonly (readonly [ChargeType, RegExp])[] = [
   ],
   [
     'emiInterest',
-    /\bemi\W+int(?:erest)?\b|\binterest (?:on emi|amount amorti)|\binstall?ment interest/i,
+    /\bemi\W+int\b|\b(?:smart)?emi\b.{1,40}\binterest\b(?!\W*free)|\binterest (?:on emi|amount amorti)|\binstall?ment interest/i,
   ],
   [
     'annualFee',
@@ -93,7 +93,7 @@ export const ATM_WORDING =
 export const KIND_WORDINGS: readonly Wording[] = [
   {
     pattern:
-      /\bemi\W+prin|\b(?:fp|flexipay|encash) emi\b|\bemi\W+\d+ ?(?:\/|of) ?\d|\bprincipal amount|\binstall?ment principal/i,
+      /\bemi\W+prin|\b(?:smart)?emi\b.{1,40}\bprincipal\b|\bprincipal\b.{1,40}\bemi\b|\b(?:fp|flexipay|encash) emi\b|\bemi\W+\d+ ?(?:\/|of) ?\d|\bprincipal amount|\binstall?ment principal/i,
     kind: 'emiPrincipal',
     isCard: true,
     label: 'EMI principal',
@@ -118,11 +118,18 @@ export const KIND_WORDINGS: readonly Wording[] = [
     label: 'Cashback',
   },
   {
-    pattern: /\b(?:payment|autodebit|autopay) (?:reversal|reversed|returned|dishonou?red)/i,
+    pattern:
+      /\b(?:payment|autodebit|autopay) (?:reversal|reversed|returned|dishonou?red)|\b(?:reversal|return) of (?:payment|autodebit|autopay)/i,
     kind: 'cardPayment',
     direction: 'debit',
     isCard: true,
     label: 'Card payment',
+  },
+  {
+    pattern: /^(?=.*\b(?:rev|rvsl|return)).*\b(?:credit ?card|cc) ?(?:pay|bill|autopay)/i,
+    kind: 'cardPayment',
+    direction: 'credit',
+    isCard: false,
   },
   { pattern: /\b(?:tax|itd?) ?refund/i, kind: 'income', direction: 'credit', isCard: false },
   {

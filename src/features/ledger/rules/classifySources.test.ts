@@ -3,8 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { classifySources } from './classifySources';
 
 function classifyRow(description, direction, isCard) {
-  const circumstances = { direction, isCard, hasCashAccount: false, learnedCategories: new Map() };
-  return classifySources([{ description, kind: null }], circumstances);
+  const context = { direction, isCard, hasCashAccount: false, learnedCategories: new Map() };
+  return classifySources([{ description, kind: null }], context);
 }
 
 describe('a card debit', () => {
@@ -27,6 +27,7 @@ describe('a card debit', () => {
     ['Debit Interest', 'interest'],
     ['MER EMI ,INT NBR:04,00000011122233', 'emiInterest'],
     ['Interest Amount Amortization - <2/9>CROMA', 'emiInterest'],
+    ['VIJAY SALES EMI 2/9 INTEREST', 'emiInterest'],
     ['Cash Advance Fee', 'other'],
     ['Overlimit Fee', 'other'],
     ['Fee on Utility Transaction', 'other'],
@@ -38,6 +39,10 @@ describe('a card debit', () => {
     ['OFFUS EMI,PRIN NB:05,00000011122233', 'emiPrincipal'],
     ['FP EMI 03/09(EXCL TAX 20.00)', 'emiPrincipal'],
     ['Principal Amount Amortization - <2/9>CROMA', 'emiPrincipal'],
+    ['SmartEMI Principal 2/9', 'emiPrincipal'],
+    ['EMI - VIJAY SALES - PRINCIPAL', 'emiPrincipal'],
+    ['THE PRINCIPAL GREEN VALLEY SCHOOL', 'purchase'],
+    ['REVERSAL OF PAYMENT', 'cardPayment'],
     ['AMAZON PRIME MEMBERSHIP FEE', 'purchase'],
     ['GREEN VALLEY SCHOOL ANNUAL FEE', 'purchase'],
     ['GST ROAD FUELS CHENNAI', 'purchase'],
@@ -82,6 +87,7 @@ it.each([
   ['NEFT CR-HSBC0000002-AMAZON-SALARY JUN', 'income'],
   ['Int.Pd:1122334455:01-04-2026 to 30-06-2026', 'income'],
   ['ITD TAX REFUND 2026-27', 'income'],
+  ['CREDIT CARD BILL REVERSAL', 'cardPayment'],
   ['REV-UPI-616612340001-SWIGGY', 'refund'],
 ])('gives the bank credit %s the kind %s', (description, kind) => {
   expect(classifyRow(description, 'credit', false).kind).toBe(kind);

@@ -12,7 +12,7 @@ import { KINDS_BY_DIRECTION } from './kinds';
 import { getMerchantRuleId } from './merchantRules';
 import { isSpendKind } from './spend';
 
-interface Circumstances {
+interface ClassificationContext {
   direction: Direction;
   isCard: boolean;
   hasCashAccount: boolean;
@@ -34,7 +34,7 @@ function rateName({ merchant, category }: SourceDescription): number {
 
 function getDefaultKind(
   { merchant, channel }: Pick<Transaction, 'merchant' | 'channel'>,
-  { direction, isCard, hasCashAccount }: Circumstances,
+  { direction, isCard, hasCashAccount }: ClassificationContext,
 ): TransactionKind {
   if (direction === 'debit') return channel === 'atm' && hasCashAccount ? 'transfer' : 'purchase';
   if (!isCard) return 'income';
@@ -44,18 +44,18 @@ function getDefaultKind(
 /** Combines what the sources of one transaction say about its other party and its kind. */
 export function classifySources(
   sources: readonly TransactionSource[],
-  circumstances: Circumstances,
+  context: ClassificationContext,
 ) {
-  const descriptions = sources.map((source) => describeSource(source, circumstances));
+  const descriptions = sources.map((source) => describeSource(source, context));
   const { merchant = '', description = '' } = maxBy(descriptions, rateName) ?? {};
   const channel = findStated(descriptions, 'channel');
   const statedKind = findStated(descriptions, 'kind');
   const kind =
-    statedKind && KINDS_BY_DIRECTION[circumstances.direction].includes(statedKind)
+    statedKind && KINDS_BY_DIRECTION[context.direction].includes(statedKind)
       ? statedKind
-      : getDefaultKind({ merchant, channel }, circumstances);
+      : getDefaultKind({ merchant, channel }, context);
   const category =
-    circumstances.learnedCategories.get(getMerchantRuleId(merchant)) ??
+    context.learnedCategories.get(getMerchantRuleId(merchant)) ??
     findStated(descriptions, 'category');
   return {
     merchant,

@@ -61,11 +61,14 @@ export function deriveTransaction(
   const hasCashAccount = accounts.some(
     ({ type, isArchived, createdAt }) => type === 'cash' && !isArchived && createdAt <= occurredAt,
   );
-  // The running balance of a row that was posted later does not hold on `date`.
-  const sourcesOfDate = sources.filter((source) => source.date === date);
   const { amount, foreign, includedSurcharge } = deriveAmounts(sources);
   const { merchant, description, kind, channel, category, chargeType, providerId } =
     classifySources(sources, { direction, isCard, hasCashAccount, learnedCategories });
+  // A row that was posted later, and a fee's alert that includes a separate GST row, report the
+  // balance after other transactions.
+  const balanceSources = sources.filter(
+    (source) => source.date === date && (chargeType === null || source.amount === amount),
+  );
   return {
     id: first.id,
     accountId,
@@ -74,7 +77,7 @@ export function deriveTransaction(
     date,
     occurredAt,
     ref: findStated(sources, 'ref'),
-    reportedBalance: isAmbiguous ? null : findReportedBalance(sourcesOfDate, isCard),
+    reportedBalance: isAmbiguous ? null : findReportedBalance(balanceSources, isCard),
     sourceDate: sources.some(({ amount, foreign }) => foreign !== null || amount !== first.amount)
       ? date
       : null,
@@ -87,7 +90,7 @@ export function deriveTransaction(
     editedFields: [],
     amount,
     foreign,
-    includedSurcharge,
+    includedSurcharge: chargeType === null ? includedSurcharge : null,
     merchant,
     description,
     kind,

@@ -10,7 +10,7 @@ const REDELIVERY_WINDOW_MS = 30 * MINUTE_MS;
 const UNDATED_WINDOW_MS = DAY_MS;
 
 /** From the strongest evidence to the weakest. */
-const VERDICTS = ['sameReference', 'sameText', 'different', 'otherWording'] as const;
+const MATCH_TYPES = ['sameReference', 'sameText', 'different', 'otherWording'] as const;
 
 function isStatedDifferently<Value>(first: Value | null, second: Value | null): boolean {
   return first !== null && second !== null && first !== second;
@@ -39,7 +39,7 @@ function hasConflict(first: AlertSource, second: AlertSource): boolean {
   );
 }
 
-function compareAlerts(first: AlertSource, second: AlertSource): (typeof VERDICTS)[number] {
+function compareAlerts(first: AlertSource, second: AlertSource): (typeof MATCH_TYPES)[number] {
   if (
     !isSameMoney(first, second) ||
     !isWithinDays(first.date, second.date, DUPLICATE_WINDOW_DAYS)
@@ -60,6 +60,6 @@ function compareAlerts(first: AlertSource, second: AlertSource): (typeof VERDICT
 
 /** How well `alert` fits the alerts of one transaction: lower is better, and null is no match. */
 export function rankAlertMatch(alert: AlertSource, others: readonly AlertSource[]): number | null {
-  const rank = Math.min(...others.map((other) => VERDICTS.indexOf(compareAlerts(alert, other))));
-  return VERDICTS[rank] === 'different' ? null : rank;
+  const rank = Math.min(...others.map((other) => MATCH_TYPES.indexOf(compareAlerts(alert, other))));
+  return MATCH_TYPES[rank] === 'different' ? null : rank;
 }

@@ -8,11 +8,11 @@ import type {
 import { isDifferentMerchant, isSameMerchant } from '../../../merchants/rules/isSameMerchant';
 import { findRrn } from '../references';
 import { hasSharedReference } from './comparisons';
-import { findSurcharge, measureRateDeviation } from './postedAmounts';
+import { differsByGst, findSurcharge, measureRateDeviation } from './postedAmounts';
 
 /** Days from a payment to its posting, nearest first. */
-const POSTING_DELAYS = [0, 1, -1, 2, 3, 4];
-const REFERENCE_WINDOW_DAYS = 7;
+export const POSTING_DELAYS = [0, 1, -1, 2, 3, 4];
+const REFERENCE_WINDOW_DAYS = 10;
 /** Added to a rank, so that every match of an equal amount goes before any adjusted amount. */
 const ADJUSTED_AMOUNT_RANK = 10;
 const UNCONFIRMED_MERCHANT_RANK = 0.5;
@@ -44,20 +44,35 @@ function hasOtherRrn(row: RowSource, other: Transaction): boolean {
   );
 }
 
+function isFuelPurchase({ category, kind }: Transaction): boolean {
+  return category === 'fuel' && kind === 'purchase';
+}
+
+function isTaxableCharge({ chargeType }: Transaction): boolean {
+  return chargeType !== null && chargeType !== 'gst';
+}
+
 function rankAmount(
   row: RowSource,
   source: TransactionSource,
-  { isFuel, isSameParty }: { isFuel: boolean; isSameParty: boolean },
+  { posted, other, isSameParty }: { posted: Transaction; other: Transaction; isSameParty: boolean },
 ): number | null {
   if (source.amount === row.amount) return 0;
   if (source.type === 'row') return null;
   if (source.foreign) {
-    const deviation = isSameParty || row.foreign ? measureRateDeviation(source.foreign, row) : null;
+    const isPlausibleParty = isSameParty || row.foreign !== null || other.merchant === '';
+    // A markup row can repeat the merchant and the foreign amount of its purchase.
+    if (!isPlausibleParty || posted.chargeType !== other.chargeType) return null;
+    const deviation = measureRateDeviation(source, row);
     return deviation === null ? null : ADJUSTED_AMOUNT_RANK + deviation;
   }
-  const surcharge = findSurcharge(source.amount ?? 0, row.amount ?? 0);
+  if (source.amount === null || row.amount === null) return null;
+  if ([posted, other].every(isTaxableCharge))
+    return differsByGst(source.amount, row.amount) ? ADJUSTED_AMOUNT_RANK : null;
+  const surcharge = findSurcharge(source.amount, row.amount);
   // Many pumps have no word for fuel in their name, but a surcharge with GST is no coincidence.
-  return surcharge && (isFuel || (isSameParty && surcharge.hasGst)) ? ADJUSTED_AMOUNT_RANK : null;
+  const isFuel = [posted, other].some(isFuelPurchase) || (isSameParty && surcharge?.hasGst);
+  return surcharge && isFuel ? ADJUSTED_AMOUNT_RANK : null;
 }
 
 /** How well `row`, a source of `posted`, fits `other`: lower is better, and null is no match. */
@@ -78,10 +93,7 @@ export function rankRowMatch(
   const isSameBalance = row.balance !== null && row.balance === source.balance;
   const parties = isSameBalance ? 'same' : compareParties(posted, other);
   if (parties === 'different') return null;
-  const isFuel = [posted, other].some(
-    ({ category, kind }) => category === 'fuel' && kind === 'purchase',
-  );
-  const amountRank = rankAmount(row, source, { isFuel, isSameParty: parties === 'same' });
+  const amountRank = rankAmount(row, source, { posted, other, isSameParty: parties === 'same' });
   if (amountRank === null) return null;
   return (
     1 +

@@ -1,10 +1,11 @@
-import type { Transaction } from '../../../../model/records/transaction';
+import type { Transaction, TransactionSource } from '../../../../model/records/transaction';
 import { isDifferentMerchant } from '../../../merchants/rules/isSameMerchant';
 import { rankAlertMatch } from './compareAlerts';
 import { rankRowMatch } from './compareRow';
 import { compareProximity, hasSharedAccount } from './comparisons';
 import type { LedgerDraft } from './ledgerDraft';
 import { listMatchingAmounts } from './postedAmounts';
+import type { LookupKey } from './transactionIndex';
 
 interface DuplicateMatch {
   candidate: Transaction;
@@ -39,16 +40,21 @@ function rankDuplicate(candidate: Transaction, existing: Transaction): number | 
   return isAlertOfManualEntry ? Number.MAX_SAFE_INTEGER : null;
 }
 
+function listLookupKeys({ chargeType }: Transaction, source: TransactionSource): LookupKey[] {
+  const keys: LookupKey[] = listMatchingAmounts(source);
+  if (source.type === 'row') keys.push('foreign');
+  else if (source.foreign) keys.push('foreign', 'row');
+  if (chargeType) keys.push('charge');
+  return keys;
+}
+
 /** The transactions of `draft` that can be the same payment as `candidate`, nearest first. */
 export function findDuplicates(draft: LedgerDraft, candidate: Transaction): DuplicateMatch[] {
   const [source] = candidate.sources;
   if (!source) return [];
   const matches: DuplicateMatch[] = [];
-  for (const existing of draft.listNearby(
-    candidate.direction,
-    listMatchingAmounts(source),
-    source.date,
-  )) {
+  const keys = listLookupKeys(candidate, source);
+  for (const existing of draft.listNearby(candidate.direction, keys, source.date)) {
     const rank = hasSharedAccount(existing, source) ? rankDuplicate(candidate, existing) : null;
     if (rank !== null) matches.push({ candidate, existing, rank });
   }

@@ -4,71 +4,75 @@ import { identifyMerchant } from '../../../merchants/rules/identifyMerchant';
 import { isSameMerchant } from '../../../merchants/rules/isSameMerchant';
 import { hasStatedKind, isKnownShop } from '../describeSource';
 import type { LedgerDraft } from './ledgerDraft';
-import { NEARBY_DAYS } from './transactionIndex';
+import {
+  NEARBY_DAYS,
+  REFUND_WINDOW_DAYS,
+  REFUND_WINDOWS,
+  type DateWindow,
+} from './transactionIndex';
 
-export const REFUND_WINDOW_DAYS = 120;
+const PAST_WINDOW: DateWindow = { daysBefore: REFUND_WINDOW_DAYS, daysAfter: 0 };
 
-/** A card's payment or cashback may repeat a debit's reference without reversing it. */
-export function canBeReversal(draft: LedgerDraft, credit: Transaction): boolean {
-  if (credit.kind === 'refund') return true;
-  return (
-    !credit.editedFields.includes('kind') &&
-    !hasStatedKind(credit, draft.findAccount(credit.accountId))
-  );
-}
-
-function isLater(first: Transaction, second: Transaction): boolean {
+export function isLater(first: Transaction, second: Transaction): boolean {
   return first.occurredAt === second.occurredAt
     ? first.id < second.id
     : first.occurredAt > second.occurredAt;
 }
 
 /** The latest of `debits` on the credit's account that is of at least its amount. */
-function findLatest(
-  debits: readonly Transaction[],
-  credit: Transaction,
-  windowDays = REFUND_WINDOW_DAYS,
-) {
-  const startDate = addDays(credit.date, -windowDays);
+function findLatest(debits: readonly Transaction[], credit: Transaction, window: DateWindow) {
+  if (debits.length === 0) return undefined;
+  const startDate = addDays(credit.date, -window.daysBefore);
+  const endDate = addDays(credit.date, window.daysAfter);
   let latest: Transaction | undefined;
   for (const debit of debits) {
     const isRefundable =
       debit.accountId === credit.accountId &&
       debit.date >= startDate &&
-      debit.date <= credit.date &&
+      debit.date <= endDate &&
       debit.status !== 'discarded' &&
+      debit.linkedId !== credit.id &&
       (debit.amount ?? Infinity) >= (credit.amount ?? 0);
     if (isRefundable && (!latest || isLater(debit, latest))) latest = debit;
   }
   return latest;
 }
 
-function findBy(draft: LedgerDraft, credit: Transaction, field: 'ref' | 'merchant') {
-  const value = credit[field];
-  return value ? findLatest(draft.listDebits(field, value), credit) : undefined;
+/** A debit's alert can be delayed, or its row posted, until after the date of its reversal. */
+function findByReference(draft: LedgerDraft, credit: Transaction) {
+  const window = credit.kind === 'refund' ? REFUND_WINDOWS.credit : PAST_WINDOW;
+  return findLatest(draft.listOppositeByReference(credit), credit, window);
 }
 
-/** A reversal may name no merchant, or cut the name shorter than its debit did. */
+function findByMerchant(draft: LedgerDraft, credit: Transaction) {
+  return findLatest(draft.listOppositeByMerchant(credit), credit, PAST_WINDOW);
+}
+
+/** A reversal may name no merchant, truncate the name, or quote its debit's description. */
 function findByAmount(draft: LedgerDraft, credit: Transaction) {
   const debits = draft
-    .listNearby('debit', [credit.amount ?? 'foreign'], credit.date)
+    .listOppositeByAmount(credit)
     .filter(
-      ({ amount, description }) =>
-        amount === credit.amount &&
-        (credit.merchant === '' || isSameMerchant(description, credit.description)),
+      ({ description }) =>
+        credit.merchant === '' ||
+        (description !== '' && credit.description.includes(description)) ||
+        isSameMerchant(description, credit.description),
     );
-  return findLatest(debits, credit, NEARBY_DAYS);
+  return findLatest(debits, credit, { daysBefore: NEARBY_DAYS, daysAfter: 0 });
 }
 
 export function findRefundedDebit(
   draft: LedgerDraft,
   credit: Transaction,
 ): Transaction | undefined {
-  const byReference = findBy(draft, credit, 'ref');
+  const byReference = findByReference(draft, credit);
   if (credit.kind === 'refund')
-    return byReference ?? findBy(draft, credit, 'merchant') ?? findByAmount(draft, credit);
+    return byReference ?? findByMerchant(draft, credit) ?? findByAmount(draft, credit);
+
   // Money from a person whom the user once paid is no refund.
   const isFromShop = credit.kind === 'income' && isKnownShop(identifyMerchant(credit.description));
-  const debit = byReference ?? (isFromShop ? findBy(draft, credit, 'merchant') : undefined);
-  return debit && canBeReversal(draft, credit) ? debit : undefined;
+  const debit = byReference ?? (isFromShop ? findByMerchant(draft, credit) : undefined);
+  if (!debit || credit.editedFields.includes('kind')) return undefined;
+  // A card's payment or cashback may repeat a debit's reference without reversing it.
+  return hasStatedKind(credit, draft.findAccount(credit.accountId)) ? undefined : debit;
 }

@@ -4,7 +4,12 @@ import type { Account } from '../../../../model/records/account';
 import type { Direction, Transaction } from '../../../../model/records/transaction';
 import type { DerivationContext } from '../deriveTransaction';
 import { sortAccounts } from '../sortAccounts';
-import { TransactionIndex, type AmountKey } from './transactionIndex';
+import {
+  NEARBY_WINDOW,
+  REFUND_WINDOWS,
+  TransactionIndex,
+  type LookupKey,
+} from './transactionIndex';
 
 export interface LedgerChanges {
   accounts: Account[];
@@ -14,6 +19,8 @@ export interface LedgerChanges {
   updated: Transaction[];
   removedIds: string[];
 }
+
+const OPPOSITE_DIRECTIONS = { debit: 'credit', credit: 'debit' } as const;
 
 /**
  * A loaded part of the ledger and the changes planned for it, in memory. A `list` method may
@@ -27,7 +34,7 @@ export class LedgerDraft implements DerivationContext {
   private readonly index = new TransactionIndex();
 
   constructor(
-    private readonly storedAccounts: readonly Account[],
+    readonly storedAccounts: readonly Account[],
     readonly learnedCategories: ReadonlyMap<string, CategoryId>,
   ) {
     this.accounts = storedAccounts;
@@ -59,6 +66,12 @@ export class LedgerDraft implements DerivationContext {
     return this.accounts.find((account) => account.id === id);
   }
 
+  getAccount(id: string): Account {
+    const account = this.findAccount(id);
+    if (!account) throw new Error(`account ${id} is not in the draft`);
+    return account;
+  }
+
   findTransaction(id: string | null): Transaction | undefined {
     return id === null ? undefined : this.current.get(id);
   }
@@ -73,23 +86,34 @@ export class LedgerDraft implements DerivationContext {
     return [...this.current.values()];
   }
 
-  /** The transactions as they were loaded. */
-  listStored(ids: readonly string[]): Transaction[] {
-    return ids.flatMap((id) => this.stored.get(id) ?? []);
+  /** The transaction as it was loaded. */
+  findStored(id: string): Transaction | undefined {
+    return this.stored.get(id);
   }
 
   findBySource(sourceId: string): Transaction | undefined {
     return this.current.get(sourceId) ?? this.listByIds(this.index.bySource.get(sourceId))[0];
   }
 
-  listNearby(direction: Direction, amounts: readonly AmountKey[], date: IsoDate): Transaction[] {
-    return this.listByIds(this.index.findNearbyIds(direction, amounts, date));
+  listNearby(direction: Direction, keys: readonly LookupKey[], date: IsoDate): Transaction[] {
+    return this.listByIds(this.index[direction].byKey.findIds(keys, date, NEARBY_WINDOW));
   }
 
-  listDebits(field: 'ref' | 'merchant', value: string): Transaction[] {
-    return this.listByIds(this.index.debitsBy[field].get(value)).filter(
-      (debit) => debit[field] === value,
-    );
+  listOppositeByAmount({ direction, amount, date }: Transaction): Transaction[] {
+    const nearby = this.listNearby(OPPOSITE_DIRECTIONS[direction], [amount ?? 'foreign'], date);
+    return nearby.filter((other) => other.amount === amount);
+  }
+
+  listOppositeByMerchant({ direction, merchant, date }: Transaction): Transaction[] {
+    const { byMerchant } = this.index[OPPOSITE_DIRECTIONS[direction]];
+    const ids = byMerchant.findIds([merchant], date, REFUND_WINDOWS[direction]);
+    return this.listByIds(ids).filter((other) => other.merchant === merchant);
+  }
+
+  listOppositeByReference({ direction, ref }: Transaction): Transaction[] {
+    if (ref === null) return [];
+    const { byReference } = this.index[OPPOSITE_DIRECTIONS[direction]];
+    return this.listByIds(byReference.get(ref)).filter((other) => other.ref === ref);
   }
 
   listLinkedTo(id: string): Transaction[] {

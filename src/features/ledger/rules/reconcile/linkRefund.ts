@@ -2,8 +2,9 @@ import type { Transaction } from '../../../../model/records/transaction';
 import { applyUnlessEdited } from '../applyEdits';
 import { isSpendKind } from '../spend';
 import { hasSharedReference, isWithinDays, sortByProximity } from './comparisons';
-import { canBeReversal, findRefundedDebit } from './findRefundedDebit';
+import { findRefundedDebit, isLater } from './findRefundedDebit';
 import type { LedgerDraft } from './ledgerDraft';
+import { clearSuggestion, isLinkEdited } from './links';
 import { NEARBY_DAYS } from './transactionIndex';
 
 /** Gives `refund` the category of its debit, or the debit's kind when that was not spend. */
@@ -17,35 +18,64 @@ export function inheritFromDebit(refund: Transaction, debit: Transaction): Trans
   });
 }
 
-function linkCredit(draft: LedgerDraft, credit: Transaction): void {
-  const debit = findRefundedDebit(draft, credit);
-  if (debit) draft.putTransaction(inheritFromDebit(credit, debit));
+function putRefund(draft: LedgerDraft, creditId: string, debit: Transaction): void {
+  clearSuggestion(draft, creditId);
+  draft.putTransaction(inheritFromDebit(draft.getTransaction(creditId), debit));
 }
 
-/** A debit may reverse a credit, or arrive after its own reversal. */
-function linkDebit(draft: LedgerDraft, debit: Transaction): void {
+/** An earlier credit with the debit's reference and amount, such as a payment that bounced. */
+function findReversedCredit(draft: LedgerDraft, debit: Transaction): Transaction | undefined {
+  if (debit.kind !== 'purchase' || debit.ref === null) return undefined;
   const credits = draft
-    .listNearby('credit', [debit.amount ?? 'foreign'], debit.date)
+    .listOppositeByAmount(debit)
     .filter(
       (credit) =>
         credit.accountId === debit.accountId &&
         credit.status !== 'discarded' &&
+        credit.kind !== 'refund' &&
+        credit.kind !== 'emiPrincipal' &&
+        credit.occurredAt <= debit.occurredAt &&
         hasSharedReference(credit, debit) &&
         isWithinDays(credit.date, debit.date, NEARBY_DAYS),
     );
-  const [credit] = sortByProximity(credits, debit);
-  if (!credit) return;
-  if (credit.kind === 'refund' || credit.occurredAt > debit.occurredAt) {
-    if (credit.linkedId === null && canBeReversal(draft, credit)) {
-      draft.putTransaction(inheritFromDebit(credit, debit));
-    }
-  } else if (credit.kind !== 'emiPrincipal' && debit.kind === 'purchase') {
-    draft.putTransaction(applyUnlessEdited(debit, { kind: credit.kind, linkedId: credit.id }));
+  return sortByProximity(credits, debit)[0];
+}
+
+/** Whether `credit` has no debit yet, or has one that `debit` may outrank. */
+function canLinkToDebit(draft: LedgerDraft, credit: Transaction, debit: Transaction): boolean {
+  if (credit.accountId !== debit.accountId || credit.status === 'discarded') return false;
+  if (isLinkEdited(credit)) return false;
+  if (credit.linkedId === null) return true;
+  const current = draft.findTransaction(credit.linkedId);
+  if (!current || credit.kind !== 'refund') return false;
+  // A debit of the refund's own date may be the retry of the reversed payment.
+  return hasSharedReference(credit, debit) || (debit.date < credit.date && isLater(debit, current));
+}
+
+/** Refunds are recorded before their debit when an alert is late or an older file is imported. */
+function linkRecordedRefunds(draft: LedgerDraft, debit: Transaction): void {
+  const credits = new Set([
+    ...draft.listOppositeByReference(debit),
+    ...draft.listOppositeByMerchant(debit),
+    ...draft.listOppositeByAmount(debit),
+  ]);
+  for (const credit of credits) {
+    if (canLinkToDebit(draft, credit, debit) && findRefundedDebit(draft, credit)?.id === debit.id)
+      putRefund(draft, credit.id, debit);
   }
 }
 
 /** Links a refund or a reversal to what it undoes, whichever of the two `transaction` is. */
 export function linkRefund(draft: LedgerDraft, transaction: Transaction): void {
-  if (transaction.direction === 'credit') linkCredit(draft, transaction);
-  else linkDebit(draft, transaction);
+  if (transaction.direction === 'credit') {
+    const debit = findRefundedDebit(draft, transaction);
+    if (debit) putRefund(draft, transaction.id, debit);
+    return;
+  }
+  const credit = findReversedCredit(draft, transaction);
+  if (credit)
+    draft.putTransaction(
+      applyUnlessEdited(transaction, { kind: credit.kind, linkedId: credit.id }),
+    );
+  else linkRecordedRefunds(draft, transaction);
 }

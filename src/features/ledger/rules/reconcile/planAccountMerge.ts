@@ -6,6 +6,7 @@ import { applyEdits } from '../applyEdits';
 import { replaceSources } from '../deriveTransaction';
 import { assignDuplicates, findDuplicates } from './findDuplicates';
 import type { LedgerDraft } from './ledgerDraft';
+import { clearSuggestion } from './links';
 import { putAndLink, reconcileCandidate } from './reconcile';
 
 /** The user may have discarded one copy of a payment because it was a copy. */
@@ -38,7 +39,7 @@ function combineDecisions(kept: Transaction, removed: Transaction): Transaction 
   };
 }
 
-/** Moves `transactions` from `source` to `target`. Returns the surviving id of each duplicate. */
+/** Moves `transactions` from `source` to `target`. Returns the kept id of each duplicate. */
 export function planAccountMerge(
   draft: LedgerDraft,
   transactions: readonly Transaction[],
@@ -49,7 +50,8 @@ export function planAccountMerge(
     issuerId: target.issuerId ?? source.issuerId,
     digits: union(target.digits, source.digits),
     debitCardDigits: union(target.debitCardDigits, source.debitCardDigits),
-    isTypeAssumed: false,
+    type: target.isTypeAssumed ? source.type : target.type,
+    isTypeAssumed: target.isTypeAssumed && source.isTypeAssumed,
   });
 
   for (const transaction of transactions) {
@@ -68,6 +70,7 @@ export function planAccountMerge(
   for (const transaction of moved) draft.putTransaction(transaction);
 
   for (const [removedId, { id: keptId }] of duplicates) {
+    clearSuggestion(draft, removedId);
     const removed = draft.getTransaction(removedId);
     const kept = combineDecisions(draft.getTransaction(keptId), removed);
     draft.removeTransaction(removedId);

@@ -1,4 +1,5 @@
 import type { AccountHint, Alert, TransactionAlert } from '../../../../model/alert';
+import type { Instant } from '../../../../model/dates';
 import type { Account } from '../../../../model/records/account';
 import type { Notice } from '../../../../model/records/notice';
 import { getAlertId, type CapturedAlert } from '../capturedAlert';
@@ -7,7 +8,6 @@ import { estimateInstant } from './createAlertSource';
 import type { LedgerDraft } from './ledgerDraft';
 import { resolveAccount } from './resolveAccount';
 
-/** Balances, mandates and points also name loans and deposits, so they create no account. */
 function findNoticeAccount(
   accounts: readonly Account[],
   hint: AccountHint,
@@ -19,11 +19,17 @@ function findNoticeAccount(
   return { accountId: second ? null : first.id };
 }
 
-/** Returns `notice` itself while the account that it waits for is still missing. */
-export function adoptNotice(notice: Notice, accounts: readonly Account[]): Notice {
+/** Returns `notice` itself while no single account fits its `accountHint`. */
+export function assignNoticeAccount(notice: Notice, accounts: readonly Account[]): Notice {
   const { accountHint, ...rest } = notice;
   const accountId = accountHint && findNoticeAccount(accounts, accountHint).accountId;
   return accountId ? { ...rest, accountId } : notice;
+}
+
+/** A notice creates its account only when it states both the type and the digits. */
+function resolveNoticeAccount(draft: LedgerDraft, hint: AccountHint, receivedAt: Instant) {
+  if (hint.digits !== null && hint.type !== null) resolveAccount(draft, hint, receivedAt);
+  return findNoticeAccount(draft.accounts, hint);
 }
 
 export function planNotice(
@@ -55,10 +61,19 @@ export function planNotice(
     case 'balance': {
       const { account, statedDate, ...fields } = alert;
       const observedAt = Math.min(estimateInstant(receivedAt, statedDate), receivedAt);
-      return { ...base, ...fields, observedAt, ...findNoticeAccount(draft.accounts, account) };
+      return {
+        ...base,
+        ...fields,
+        observedAt,
+        ...resolveNoticeAccount(draft, account, receivedAt),
+      };
     }
-    case 'mandate':
     case 'points': {
+      const { account, ...fields } = alert;
+      return { ...base, ...fields, ...resolveNoticeAccount(draft, account, receivedAt) };
+    }
+    case 'mandate': {
+      // A lender's notice names an account at another bank, so a mandate creates no account.
       const { account, ...fields } = alert;
       return { ...base, ...fields, ...findNoticeAccount(draft.accounts, account) };
     }

@@ -1,41 +1,18 @@
 import { mapInChunks, scaleProgress, type WorkOptions } from '../../../../model/progress';
-import type { Direction, RowSource, Transaction } from '../../../../model/records/transaction';
+import type { Account } from '../../../../model/records/account';
 import { deriveTransaction } from '../deriveTransaction';
 import type { RowOutcome, StatementInput } from '../statementRow';
 import { assignDuplicates, findDuplicates } from './findDuplicates';
+import { addLaterImport, findImportedRows, type Row } from './importedRows';
 import type { LedgerDraft } from './ledgerDraft';
 import { reconcileCandidate } from './reconcile';
-import { getRowIdentity } from './rowSources';
 
-interface Row {
-  source: RowSource;
-  direction: Direction;
-}
-
-/** For each row, the transaction in which an earlier import stored the same row. */
-async function findImported(
-  draft: LedgerDraft,
-  rows: readonly Row[],
-  accountId: string,
-  options: WorkOptions,
-) {
-  const byIdentity = new Map<string, Transaction>();
-  await mapInChunks(
-    draft.listAll().filter(({ sources }) => sources.some(({ type }) => type === 'row')),
-    (transaction) => {
-      for (const source of transaction.sources) {
-        if (source.type !== 'row' || !source.accountIds.includes(accountId)) continue;
-        byIdentity.set(getRowIdentity(source, transaction.direction), transaction);
-      }
-    },
-    scaleProgress(options, 0, 0.5),
-  );
-  if (byIdentity.size === 0) return [];
-  return mapInChunks(
-    rows,
-    ({ source, direction }) => byIdentity.get(getRowIdentity(source, direction)),
-    scaleProgress(options, 0.5, 1),
-  );
+/** A statement creates its account, or states the type that was only assumed for it. */
+function putStatementAccount(draft: LedgerDraft, account: Account): void {
+  const stored = draft.findAccount(account.id);
+  if (!stored) draft.putAccount(account);
+  else if (stored.isTypeAssumed && !account.isTypeAssumed)
+    draft.putAccount({ ...stored, type: account.type, isTypeAssumed: false });
 }
 
 /**
@@ -45,12 +22,12 @@ async function findImported(
 export async function planRows(
   draft: LedgerDraft,
   rows: readonly Row[],
-  { account, overrides = {} }: StatementInput,
+  { account, importId, overrides = {} }: StatementInput,
   options: WorkOptions,
 ): Promise<RowOutcome[]> {
-  if (!draft.findAccount(account.id)) draft.putAccount(account);
-  const imported = await findImported(draft, rows, account.id, scaleProgress(options, 0, 0.1));
-  const claimed = new Set(imported);
+  putStatementAccount(draft, account);
+  const imported = await findImportedRows(draft, rows, account.id, scaleProgress(options, 0, 0.1));
+  const claimed = new Set(imported.map((row) => row?.transaction));
 
   const matched = await mapInChunks(
     rows,
@@ -63,16 +40,25 @@ export async function planRows(
     scaleProgress(options, 0.1, 0.7),
   );
   const duplicates = assignDuplicates(matched.flatMap(({ matches }) => matches));
+  // A file with no new row changes nothing, so it is not recorded as an import.
+  const hasNewRows = matched.some(
+    ({ candidate }, index) => candidate && overrides[index] !== 'skip',
+  );
 
   return mapInChunks(
     matched,
     ({ candidate }, index): RowOutcome => {
       if (overrides[index] === 'skip') return { result: 'skipped', transaction: null };
-      const match = candidate ? duplicates.get(candidate.id) : imported[index];
-      const duplicate = overrides[index] === 'import' ? undefined : match;
-      const id = candidate && reconcileCandidate(draft, candidate, duplicate);
-      if (duplicate) return { result: 'duplicate', transaction: duplicate };
-      return { result: 'new', transaction: draft.getTransaction(id) };
+      if (candidate) {
+        const duplicate = overrides[index] === 'import' ? undefined : duplicates.get(candidate.id);
+        const id = reconcileCandidate(draft, candidate, duplicate);
+        if (duplicate) return { result: 'duplicate', transaction: duplicate };
+        return { result: 'new', transaction: draft.getTransaction(id) };
+      }
+      const importedRow = imported[index];
+      if (!importedRow) throw new Error(`row ${index} has no candidate and no earlier import`);
+      if (hasNewRows) addLaterImport(draft, importedRow, importId);
+      return { result: 'duplicate', transaction: importedRow.transaction };
     },
     scaleProgress(options, 0.7, 1),
   );

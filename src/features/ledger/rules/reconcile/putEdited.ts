@@ -4,7 +4,7 @@ import type { Transaction } from '../../../../model/records/transaction';
 import { applyEdits, omitUnchanged } from '../applyEdits';
 import type { LedgerDraft } from './ledgerDraft';
 import { inheritFromDebit } from './linkRefund';
-import { removeLink } from './reconcile';
+import { removeLink } from './links';
 
 export function isManualOnly({ source, sources }: Transaction): boolean {
   return source === 'manual' && sources.every(({ type }) => type === 'manual');

@@ -1,69 +1,69 @@
 import type { Account } from '../../../../model/records/account';
 import type { Transaction, TransactionKind } from '../../../../model/records/transaction';
 import { identifyMerchant } from '../../../merchants/rules/identifyMerchant';
-import { hasStatedKind } from '../describeSource';
-import { hasDigits } from '../findFittingAccounts';
+import { hasStatedKind, isKnownShop } from '../describeSource';
 import { hasSharedReference, isWithinDays } from './comparisons';
+import { listCounterpartyDigits, namesAccount } from './counterparty';
+import { isLinkEdited } from './links';
 
 const SUGGESTED_TRANSFER_WINDOW_DAYS = 1;
 const LEG_KINDS: readonly TransactionKind[] = ['transfer', 'cardPayment'];
 /** A transaction has one of these kinds when its wording establishes none. */
 const DEFAULT_KINDS: readonly TransactionKind[] = ['purchase', 'income', 'refund'];
 
+/** The strength of the evidence that two legs are one movement. `suggested` needs confirmation. */
+export const LEG_RATINGS = { none: 0, suggested: 1, inferred: 2, stated: 3, sharedReference: 4 };
+
 export interface Leg {
   transaction: Transaction;
   account: Account;
 }
 
-export function listCounterpartyDigits({ sources }: Transaction): string[] {
-  return sources.flatMap((source) =>
-    source.type === 'alert' ? (source.counterpartyDigits ?? []) : [],
-  );
-}
-
-function namesAccount({ transaction }: Leg, { account }: Leg): boolean {
-  return listCounterpartyDigits(transaction).some((digits) => hasDigits(account, digits));
-}
-
 /** Whether the transaction can still become a leg of a transfer or a card payment. */
-export function isOpenLeg({ linkedId, status, kind, channel, editedFields }: Transaction): boolean {
-  if (linkedId !== null || editedFields.includes('linkedId')) return false;
+export function isOpenLeg(transaction: Transaction): boolean {
+  const { linkedId, status, kind, channel, editedFields } = transaction;
+  if (linkedId !== null || isLinkEdited(transaction)) return false;
   if (status === 'discarded' || channel === 'atm') return false;
   return (
     LEG_KINDS.includes(kind) || (DEFAULT_KINDS.includes(kind) && !editedFields.includes('kind'))
   );
 }
 
-function canPayCard({ kind, description }: Transaction): boolean {
-  if (kind === 'cardPayment') return true;
-  const { name, role } = identifyMerchant(description);
-  return name === '' || role === 'cardIssuer' || role === 'billPaymentApp';
+/** A card's credit in an unknown wording is a refund only by default. */
+function canBeCardPayment({ transaction, account }: Leg): boolean {
+  if (account.type !== 'card' || hasStatedKind(transaction, account)) return false;
+  const merchant = identifyMerchant(transaction.description);
+  return merchant.role !== null || !isKnownShop(merchant);
 }
 
-/** A card's credit in an unknown wording is a refund, unless a bank's debit shows that it paid. */
-function isUnrecognizedPayment(
-  { transaction: debit }: Leg,
-  { transaction: credit, account }: Leg,
-): boolean {
-  return (
-    account.type === 'card' &&
-    (debit.kind === 'cardPayment' || hasSharedReference(debit, credit)) &&
-    !hasStatedKind(credit, account)
-  );
+function rateCardPayment(debit: Transaction, credit: Leg): number {
+  const isPaymentCredit = credit.transaction.kind !== 'refund';
+  if (debit.kind === 'cardPayment') {
+    const namesOtherCard =
+      listCounterpartyDigits(debit).length > 0 &&
+      credit.account.digits.length > 0 &&
+      !namesAccount(debit, credit.account);
+    if (namesOtherCard) return LEG_RATINGS.none;
+    return isPaymentCredit ? LEG_RATINGS.stated : LEG_RATINGS.inferred;
+  }
+  if (!isPaymentCredit) return LEG_RATINGS.none;
+  const { name, role } = identifyMerchant(debit.description);
+  const canPayCard = name === '' || role === 'cardIssuer' || role === 'billPaymentApp';
+  return canPayCard ? LEG_RATINGS.inferred : LEG_RATINGS.suggested;
 }
 
-/** Whether a debit and a credit of one amount are one movement between the user's accounts. */
-export function rateLegs(debit: Leg, credit: Leg): 'certain' | 'possible' | null {
-  if (credit.transaction.kind === 'refund')
-    return isUnrecognizedPayment(debit, credit) ? 'certain' : null;
-  if (hasSharedReference(debit.transaction, credit.transaction)) return 'certain';
-  if (namesAccount(debit, credit) || namesAccount(credit, debit)) return 'certain';
-  if (debit.account.type === 'card') return null;
-  if (credit.account.type === 'card') return canPayCard(debit.transaction) ? 'certain' : 'possible';
-  const isClose = isWithinDays(
-    debit.transaction.date,
-    credit.transaction.date,
-    SUGGESTED_TRANSFER_WINDOW_DAYS,
-  );
-  return isClose && debit.transaction.kind !== 'cardPayment' ? 'possible' : null;
+/** Rates a debit and a credit of one amount as one movement between the user's accounts. */
+export function rateLegs(debit: Leg, credit: Leg): number {
+  if (credit.transaction.kind === 'refund' && !canBeCardPayment(credit)) return LEG_RATINGS.none;
+  if (hasSharedReference(debit.transaction, credit.transaction)) return LEG_RATINGS.sharedReference;
+  const isNamed =
+    namesAccount(debit.transaction, credit.account) ||
+    namesAccount(credit.transaction, debit.account);
+  if (isNamed) return LEG_RATINGS.stated;
+  if (debit.account.type === 'card') return LEG_RATINGS.none;
+  if (credit.account.type === 'card') return rateCardPayment(debit.transaction, credit);
+  const isPossibleTransfer =
+    debit.transaction.kind !== 'cardPayment' &&
+    isWithinDays(debit.transaction.date, credit.transaction.date, SUGGESTED_TRANSFER_WINDOW_DAYS);
+  return isPossibleTransfer ? LEG_RATINGS.suggested : LEG_RATINGS.none;
 }

@@ -1,8 +1,9 @@
 import type { Transaction } from '../../../../model/records/transaction';
-import { replaceSources, type DerivationContext } from '../deriveTransaction';
+import { replaceSources } from '../deriveTransaction';
 import type { LedgerDraft } from './ledgerDraft';
 import { linkLegs } from './linkLegs';
 import { linkRefund } from './linkRefund';
+import { clearSuggestion, findInferredLeg, isLinkEdited, removeLink } from './links';
 
 /** Stores `transaction` in `draft`, and links it to its debit or its other leg if it has none. */
 export function putAndLink(draft: LedgerDraft, transaction: Transaction): void {
@@ -10,6 +11,26 @@ export function putAndLink(draft: LedgerDraft, transaction: Transaction): void {
   if (transaction.linkedId !== null || transaction.status === 'discarded') return;
   linkRefund(draft, transaction);
   linkLegs(draft, draft.getTransaction(transaction.id));
+}
+
+/**
+ * Derives again the links from and to `changed`, which may have been removed from `draft`. A link
+ * that the user set stays while both of its transactions exist.
+ */
+export function relinkTransactions(draft: LedgerDraft, changed: readonly Transaction[]): void {
+  const relatedIds = changed.flatMap(({ id, suggestedLinkId }) => [
+    id,
+    suggestedLinkId,
+    ...draft.listLinkedTo(id).map((dependent) => dependent.id),
+  ]);
+  const ids = [...new Set(relatedIds)].flatMap((id) => draft.findTransaction(id)?.id ?? []);
+  for (const id of ids) {
+    clearSuggestion(draft, id);
+    const transaction = draft.getTransaction(id);
+    if (!isLinkEdited(transaction) || !draft.findTransaction(transaction.linkedId))
+      draft.putTransaction(removeLink(transaction, draft));
+  }
+  for (const id of ids) putAndLink(draft, draft.getTransaction(id));
 }
 
 /**
@@ -26,14 +47,9 @@ export function reconcileCandidate(
     ? replaceSources(existing, [...existing.sources, ...candidate.sources], draft)
     : candidate;
   putAndLink(draft, transaction);
+  // An unnamed debit can pass for a card payment until a source names its payee.
+  const hasNewName = existing?.merchant === '' && transaction.merchant !== '';
+  if (hasNewName && transaction.direction === 'debit' && findInferredLeg(draft, transaction))
+    relinkTransactions(draft, [transaction]);
   return transaction.id;
-}
-
-/** Returns `transaction` to the kind and category that it has on its own. */
-export function removeLink(transaction: Transaction, context: DerivationContext): Transaction {
-  return replaceSources(
-    { ...transaction, linkedId: null, suggestedLinkId: null },
-    transaction.sources,
-    context,
-  );
 }

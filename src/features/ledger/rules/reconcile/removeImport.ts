@@ -1,10 +1,20 @@
-import type { Transaction } from '../../../../model/records/transaction';
+import { without } from 'es-toolkit';
+
+import type { Transaction, TransactionSource } from '../../../../model/records/transaction';
 import { replaceSources } from '../deriveTransaction';
 import type { LedgerDraft } from './ledgerDraft';
-import { putAndLink, removeLink } from './reconcile';
+import { relinkTransactions } from './reconcile';
 
+/** A row that a later import repeated stays, as a row of that import. */
 export function listSourcesWithout({ sources }: Transaction, importId: string) {
-  return sources.filter((source) => source.type !== 'row' || source.importId !== importId);
+  return sources.flatMap((source): TransactionSource[] => {
+    if (source.type !== 'row') return [source];
+    const [firstId, ...laterImportIds] = without(
+      [source.importId, ...source.laterImportIds],
+      importId,
+    );
+    return firstId === undefined ? [] : [{ ...source, importId: firstId, laterImportIds }];
+  });
 }
 
 /** Removes the rows of one import from `affected`, and derives again whatever they influenced. */
@@ -18,14 +28,6 @@ export function removeImport(
     if (sources.length === 0) draft.removeTransaction(transaction.id);
     else draft.putTransaction(replaceSources(transaction, sources, draft));
   }
-
-  // A link may rest on a reference that only a removed row stated.
-  const affectedIds = new Set<string | null>(affected.map(({ id }) => id));
-  const doubtful = draft.listAll().filter(({ id, linkedId, suggestedLinkId, editedFields }) => {
-    const otherId = linkedId ?? suggestedLinkId;
-    if (otherId === null || !(affectedIds.has(id) || affectedIds.has(otherId))) return false;
-    return !editedFields.includes('linkedId') || !draft.findTransaction(otherId);
-  });
-  for (const transaction of doubtful) draft.putTransaction(removeLink(transaction, draft));
-  for (const { id } of doubtful) putAndLink(draft, draft.getTransaction(id));
+  // A link may depend on a reference that only a removed row stated.
+  relinkTransactions(draft, affected);
 }

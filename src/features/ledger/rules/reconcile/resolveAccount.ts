@@ -27,7 +27,7 @@ export function addDigits(
   return { ...account, digits: [...ownDigits, ...debitCardDigits], debitCardDigits };
 }
 
-function learnFromHint(account: Account, hint: AccountHint): Account {
+function applyHint(account: Account, hint: AccountHint): Account {
   const withDigits = addDigits(account, hint);
   const isTypeAssumed = account.isTypeAssumed && hint.type === null;
   const issuerId = account.issuerId ?? getKnownIssuerId(hint);
@@ -36,10 +36,10 @@ function learnFromHint(account: Account, hint: AccountHint): Account {
     issuerId === account.issuerId &&
     isTypeAssumed === account.isTypeAssumed;
   if (isUnchanged) return account;
-  const learned = { ...withDigits, issuerId, type: hint.type ?? account.type, isTypeAssumed };
+  const updated = { ...withDigits, issuerId, type: hint.type ?? account.type, isTypeAssumed };
   return account.name === getDefaultName(account)
-    ? { ...learned, name: getDefaultName(learned) }
-    : learned;
+    ? { ...updated, name: getDefaultName(updated) }
+    : updated;
 }
 
 /** Returns the ids of the accounts that `hint` fits, and creates the account when none does. */
@@ -56,7 +56,7 @@ export function resolveAccount(
     ...createAccount({ type: getIssuer(hint.issuerId)?.kind ?? 'bank', issuerId }, seenAt),
     isTypeAssumed: true,
   };
-  const account = learnFromHint(known, hint);
+  const account = applyHint(known, hint);
   if (account !== first) draft.putAccount(account);
   return [account.id];
 }

@@ -38,6 +38,7 @@ export function createRowSourceFactory({ account, importId }: StatementInput) {
       balance: row.balance ?? null,
       kind: null,
       importId,
+      laterImportIds: [],
       ordinal,
     };
   };

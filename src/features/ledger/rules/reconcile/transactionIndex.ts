@@ -1,68 +1,89 @@
-import { DAY_MS, getStartOfDay, type IsoDate } from '../../../../model/dates';
+import { DAY_MS, type IsoDate } from '../../../../model/dates';
 import type { Direction, Transaction } from '../../../../model/records/transaction';
 
 /** No duplicate and no other leg of a transaction is further away than this. */
-export const NEARBY_DAYS = 10;
+export const NEARBY_DAYS = 13;
+export const REFUND_WINDOW_DAYS = 120;
 
-/** `foreign` stands for any amount in a foreign currency. */
-export type AmountKey = number | 'foreign';
+/** An amount, or a class of transactions whose amounts can differ between sources. */
+export type LookupKey = number | 'foreign' | 'charge' | 'row';
+
+export interface DateWindow {
+  daysBefore: number;
+  daysAfter: number;
+}
+
+export const NEARBY_WINDOW: DateWindow = { daysBefore: NEARBY_DAYS, daysAfter: NEARBY_DAYS };
+
+/** Where the refunds of a debit, and the debit of a refund, can be dated. */
+export const REFUND_WINDOWS: Record<Direction, DateWindow> = {
+  debit: { daysBefore: NEARBY_DAYS, daysAfter: REFUND_WINDOW_DAYS },
+  credit: { daysBefore: REFUND_WINDOW_DAYS, daysAfter: NEARBY_DAYS },
+};
 
 type IdsByKey<Key> = Map<Key, Set<string>>;
 
-const BUCKET_DAYS = 5;
+const BUCKET_DAYS = 10;
 
 function getDateBucket(date: IsoDate, offsetDays = 0): number {
-  return Math.floor((getStartOfDay(date) / DAY_MS + offsetDays) / BUCKET_DAYS);
+  return Math.floor((Date.parse(date) / DAY_MS + offsetDays) / BUCKET_DAYS);
 }
 
 function addId<Key>(index: IdsByKey<Key>, key: Key | null, id: string): void {
   if (key !== null) index.set(key, (index.get(key) ?? new Set<string>()).add(id));
 }
 
-/** Finds transaction ids in memory. It never removes an entry, so a result may be out of date. */
-export class TransactionIndex {
-  readonly bySource: IdsByKey<string> = new Map();
-  readonly byLink: IdsByKey<string> = new Map();
-  readonly debitsBy = {
-    ref: new Map() as IdsByKey<string>,
-    merchant: new Map() as IdsByKey<string>,
-  };
-  private readonly byAmount: Record<Direction, Map<AmountKey, IdsByKey<number>>> = {
-    debit: new Map(),
-    credit: new Map(),
-  };
+class DatedIndex<Key> {
+  private readonly bucketsByKey = new Map<Key, IdsByKey<number>>();
 
-  addTransaction(transaction: Transaction): void {
-    const { id, sourceDate } = transaction;
-    this.addAmount(transaction, transaction.amount ?? 'foreign', transaction.date);
-    addId(this.byLink, transaction.linkedId, id);
-    if (transaction.direction === 'debit') {
-      addId(this.debitsBy.merchant, transaction.merchant, id);
-      addId(this.debitsBy.ref, transaction.ref, id);
-    }
-    for (const source of transaction.sources) {
-      if (source.id !== id) addId(this.bySource, source.id, id);
-      if (sourceDate && source.foreign) this.addAmount(transaction, 'foreign', sourceDate);
-      if (sourceDate && source.amount) this.addAmount(transaction, source.amount, sourceDate);
-    }
+  addId(key: Key, date: IsoDate, id: string): void {
+    const buckets = this.bucketsByKey.get(key) ?? new Map<number, Set<string>>();
+    this.bucketsByKey.set(key, buckets);
+    addId(buckets, getDateBucket(date), id);
   }
 
-  findNearbyIds(direction: Direction, amounts: readonly AmountKey[], date: IsoDate): Set<string> {
+  findIds(keys: readonly Key[], date: IsoDate, { daysBefore, daysAfter }: DateWindow): Set<string> {
     const ids = new Set<string>();
-    for (const amount of amounts) {
-      const buckets = this.byAmount[direction].get(amount);
+    for (const key of keys) {
+      const buckets = this.bucketsByKey.get(key);
       if (!buckets) continue;
-      const lastBucket = getDateBucket(date, NEARBY_DAYS);
-      for (let bucket = getDateBucket(date, -NEARBY_DAYS); bucket <= lastBucket; bucket += 1) {
+      const lastBucket = getDateBucket(date, daysAfter);
+      for (let bucket = getDateBucket(date, -daysBefore); bucket <= lastBucket; bucket += 1) {
         buckets.get(bucket)?.forEach((id) => ids.add(id));
       }
     }
     return ids;
   }
+}
 
-  private addAmount({ id, direction }: Transaction, amount: AmountKey, date: IsoDate): void {
-    const buckets = this.byAmount[direction].get(amount) ?? new Map<number, Set<string>>();
-    this.byAmount[direction].set(amount, buckets);
-    addId(buckets, getDateBucket(date), id);
+function createDirectionIndexes() {
+  return {
+    byKey: new DatedIndex<LookupKey>(),
+    byMerchant: new DatedIndex<string>(),
+    byReference: new Map<string, Set<string>>(),
+  };
+}
+
+/** Finds transaction ids in memory. It never removes an entry, so a result may be out of date. */
+export class TransactionIndex {
+  readonly bySource: IdsByKey<string> = new Map();
+  readonly byLink: IdsByKey<string> = new Map();
+  readonly debit = createDirectionIndexes();
+  readonly credit = createDirectionIndexes();
+
+  addTransaction(transaction: Transaction): void {
+    const { id, date, sourceDate, merchant } = transaction;
+    const { byKey, byMerchant, byReference } = this[transaction.direction];
+    byKey.addId(transaction.amount ?? 'foreign', date, id);
+    if (transaction.chargeType) byKey.addId('charge', sourceDate ?? date, id);
+    if (merchant) byMerchant.addId(merchant, date, id);
+    addId(byReference, transaction.ref, id);
+    addId(this.byLink, transaction.linkedId, id);
+    for (const source of transaction.sources) {
+      if (source.id !== id) addId(this.bySource, source.id, id);
+      if (source.type === 'row') byKey.addId('row', source.date, id);
+      if (sourceDate && source.foreign) byKey.addId('foreign', sourceDate, id);
+      if (sourceDate && source.amount) byKey.addId(source.amount, sourceDate, id);
+    }
   }
 }

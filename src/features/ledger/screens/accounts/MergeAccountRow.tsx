@@ -33,9 +33,13 @@ export function MergeAccountRow({ account, targets }: MergeAccountRowProps) {
   function confirmMerge(targetId: string) {
     const target = targets.find(({ id }) => id === targetId);
     if (!target) return;
+    const termsWarning =
+      account.type === 'card'
+        ? ` Its card details, reward rules and points move only if ${target.name} is a card that you have not set up.`
+        : '';
     requestConfirmation({
       title: `Merge into ${target.name}?`,
-      message: `The transactions and future alerts of ${account.name} will move to ${target.name}. This cannot be undone.`,
+      message: `The transactions and future alerts of ${account.name} will move to ${target.name}.${termsWarning} This cannot be undone.`,
       confirmLabel: 'Merge',
       isDestructive: true,
       onConfirm: () => merge.run({ sourceId: account.id, targetId }),
