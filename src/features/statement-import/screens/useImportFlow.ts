@@ -1,10 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import type { PickedFile } from '../../../device/files';
 import { useAction } from '../../../hooks/useAction';
 import { useAppContext } from '../../../hooks/useAppContext';
+import { useCancellableWork } from '../../../hooks/useCancellableWork';
 import { yieldToEventLoop, type WorkOptions } from '../../../model/progress';
-import { getUserMessage } from '../../../ui/feedback/getUserMessage';
 import { commitImport, type ImportResult, type RowOverrides } from '../commitImport';
 import { PasswordError } from '../formats/loadPdf';
 import {
@@ -24,29 +24,15 @@ type ImportStep =
 export function useImportFlow(preferredAccountId?: string) {
   const context = useAppContext();
   const [step, setStep] = useState<ImportStep>({ name: 'start' });
-  const [readingProgress, setReadingProgress] = useState<number | null>(null);
   const [commitProgress, setCommitProgress] = useState(0);
-  const abortControllerRef = useRef<AbortController>(null);
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
+  const reading = useCancellableWork<ImportStep>({
+    onSuccess: setStep,
+    onError: (error) => setStep({ name: 'start', error }),
+  });
 
-  function cancelReading() {
-    abortControllerRef.current?.abort();
-    setReadingProgress(null);
-  }
-
-  async function readNextStep(getStep: (options: WorkOptions) => Promise<ImportStep>) {
-    abortControllerRef.current?.abort();
-    abortControllerRef.current = new AbortController();
-    const { signal } = abortControllerRef.current;
-    const onProgress = (fraction: number) => {
-      if (!signal.aborted) setReadingProgress(fraction);
-    };
-    const nextStep = await yieldToEventLoop({ onProgress }, 0)
-      .then(() => getStep({ signal, onProgress }))
-      .catch((error: unknown): ImportStep => ({ name: 'start', error: getUserMessage(error) }));
-    if (signal.aborted) return;
-    setStep(nextStep);
-    setReadingProgress(null);
+  function readNextStep(getStep: (options: WorkOptions) => Promise<ImportStep>): void {
+    // The first yield lets the progress render before a parser blocks the thread.
+    reading.startWork((options) => yieldToEventLoop(options, 0).then(() => getStep(options)));
   }
 
   function getDraftStep(draft: ImportDraft): ImportStep {
@@ -72,7 +58,7 @@ export function useImportFlow(preferredAccountId?: string) {
 
   const pickFile = useAction(({ device }) => device.files.pickFile(), {
     onSuccess(file) {
-      if (file) void openFile(file);
+      if (file) openFile(file);
     },
   });
 
@@ -87,9 +73,9 @@ export function useImportFlow(preferredAccountId?: string) {
   return {
     step,
     setStep,
-    readingProgress,
+    readingProgress: reading.isRunning ? (reading.progress ?? 0) : null,
     commitProgress,
-    cancelReading,
+    cancelReading: reading.cancelWork,
     pickFile,
     openFile,
     reviseDraft,
