@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { formatRelativeDate, formatTime } from './dateFormats';
 import {
@@ -61,4 +61,11 @@ it.each([
   ['2026-03-07', '3 days ago'],
 ])('words %s on 10 March as %s', (date, expected) => {
   expect(formatRelativeDate(date, '2026-03-10')).toBe(expected);
+});
+
+it('rejects month 13 when Date.parse rolls it over, as on Hermes', ({ onTestFinished }) => {
+  const parseSpy = vi.spyOn(Date, 'parse').mockReturnValue(Date.UTC(2027, 12, 1));
+  onTestFinished(() => parseSpy.mockRestore());
+
+  expect(isValidDate('2027-13-01')).toBe(false);
 });

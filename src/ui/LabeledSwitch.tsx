@@ -36,7 +36,13 @@ export function LabeledSwitch({
           </Text>
         ) : null}
       </Pressable>
-      <Switch aria-label={label} value={value} disabled={isDisabled} onValueChange={onChange} />
+      {/* React Native's Switch ignores aria-label. */}
+      <Switch
+        accessibilityLabel={label}
+        value={value}
+        disabled={isDisabled}
+        onValueChange={onChange}
+      />
     </View>
   );
 }

@@ -78,7 +78,8 @@ export function ResumeLock({ session, startsLocked, children }: ResumeLockProps)
   return (
     <LockSettingContext value={setting}>
       <ContentVisibilityContext value={visibility}>
-        <View style={visibility === 'hidden' ? styles.hidden : styles.content}>
+        {/* Hiding a flattened view would move the native screens to a new parent. */}
+        <View collapsable={false} style={visibility === 'hidden' ? styles.hidden : styles.content}>
           {children}
           <PrivacyCover />
         </View>

@@ -12,6 +12,7 @@ import { Block, Stack } from '../../../ui/layout';
 import { ProgressView } from '../../../ui/ProgressView';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
+import { Section } from '../../../ui/Section';
 import { SegmentedChoice } from '../../../ui/SegmentedChoice';
 import { Text } from '../../../ui/Text';
 import { getHistoryScanState, scanHistory, type ScanProgress } from '../inbox/scanHistory';
@@ -98,15 +99,16 @@ export function HistoryScanView({ onClose }: { onClose: () => void }) {
         subtitle="Ready to turn into bills with one tap"
       />
       {isResuming ? null : (
-        <Block gap="sm">
-          <Text variant="label">How far back</Text>
-          <SegmentedChoice
-            label="How far back"
-            options={PERIOD_OPTIONS}
-            value={period}
-            onChange={setPeriod}
-          />
-        </Block>
+        <Section title="How far back">
+          <Block>
+            <SegmentedChoice
+              label="How far back"
+              options={PERIOD_OPTIONS}
+              value={period}
+              onChange={setPeriod}
+            />
+          </Block>
+        </Section>
       )}
     </Screen>
   );
