@@ -5,7 +5,7 @@ import { countDaysBetween, toLedgerDate, type IsoDate } from '../../model/dates'
 
 const MAX_BACKUP_AGE_DAYS = 30;
 
-export interface BackupStatus {
+interface BackupStatus {
   lastBackupDate: IsoDate | null;
   isBackupDue: boolean;
 }

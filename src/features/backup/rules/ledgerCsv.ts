@@ -4,7 +4,7 @@ import { formatDecimal, type Paise } from '../../../model/money';
 import type { Transaction } from '../../../model/records/transaction';
 import { calculateSpend } from '../../ledger/rules/spend';
 
-export interface LedgerCsvEntry {
+interface LedgerCsvEntry {
   transaction: Transaction;
   accountName: string;
   categoryName: string;
