@@ -13,7 +13,7 @@ import type { CatalogueEntry } from '../../data/catalogueEntry';
 import { getIssuerName, searchCatalogue } from '../../rules/catalogue';
 import { describeFee } from '../../rules/catalogueText';
 import type { RewardCard } from '../../rules/rewardTerms';
-import { LinkRow } from './LinkRow';
+import { ExternalLinkRow } from './ExternalLinkRow';
 
 interface CatalogueListProps {
   card: RewardCard;
@@ -65,7 +65,7 @@ export function CatalogueList({ card, onSelect }: CatalogueListProps) {
               title="Enter its rewards yourself"
               onPress={() => navigation.popTo('RewardRules', { cardId: card.id })}
             />
-            <LinkRow title={CATALOGUE_CREDIT.text} url={CATALOGUE_CREDIT.url} />
+            <ExternalLinkRow title={CATALOGUE_CREDIT.text} url={CATALOGUE_CREDIT.url} />
           </Section>
         }
       />

@@ -5,7 +5,7 @@ import { Row } from '../../../../ui/Row';
 import { CATALOGUE_CREDIT } from '../../data/cardCatalogue';
 import type { CatalogueEntry } from '../../data/catalogueEntry';
 import { findDefaultFuelWaiver, getIssuerName } from '../../rules/catalogue';
-import { LinkRow } from './LinkRow';
+import { ExternalLinkRow } from './ExternalLinkRow';
 
 /** What the estimate for a catalogue card omits, and where its terms come from. */
 export function EntryNotes({ entry }: { entry: CatalogueEntry }) {
@@ -19,11 +19,11 @@ export function EntryNotes({ entry }: { entry: CatalogueEntry }) {
   return (
     <>
       {notes.length > 0 ? <Banner message={notes.join(' ')} /> : null}
-      <LinkRow
+      <ExternalLinkRow
         title={`The bank’s terms, as of ${formatDate(entry.checkedOn)}`}
         url={entry.sourceUrl}
       />
-      <LinkRow title={CATALOGUE_CREDIT.text} url={CATALOGUE_CREDIT.url} />
+      <ExternalLinkRow title={CATALOGUE_CREDIT.text} url={CATALOGUE_CREDIT.url} />
       {fuelWaiver ? (
         <Row
           title={`Fuel surcharge waiver on ${formatRupees(fuelWaiver.minimumAmount)} to ${formatRupees(fuelWaiver.maximumAmount)}`}

@@ -5,7 +5,7 @@ import { Icon } from '../../../../ui/Icon';
 import { Row } from '../../../../ui/Row';
 
 /** Opens `url` in the phone's browser. */
-export function LinkRow({ title, url }: { title: string; url: string }) {
+export function ExternalLinkRow({ title, url }: { title: string; url: string }) {
   const openLink = useAction(() => Linking.openURL(url));
   return (
     <Row
