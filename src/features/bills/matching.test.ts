@@ -87,12 +87,15 @@ describe('two meters', () => {
     return app;
   }
 
-  it('prefers the consumer number to the closer amount', async () => {
-    const app = await createAppWithMeters();
-    await app.addPayment('2026-05-12', 2390_00, { description: 'TNEB 5550011' });
+  it.each(['TNEB 5550011', 'tneb.5550011@axisbank'])(
+    'prefers the consumer number in %s to the closer amount',
+    async (description) => {
+      const app = await createAppWithMeters();
+      await app.addPayment('2026-05-12', 2390_00, { description });
 
-    expect(await app.getPeriod('2026-05', 'Home')).toMatchObject({ status: 'paid' });
-  });
+      expect(await app.getPeriod('2026-05', 'Home')).toMatchObject({ status: 'paid' });
+    },
+  );
 
   it('prefers an open period of this month to a closer amount next month', async () => {
     const app = await createAppWithBill({ nickname: 'Home', dueDay: 5 });

@@ -45,15 +45,18 @@ it('matches a net banking row of an imported statement', async () => {
   expect(await app.getPeriod('2026-05')).toMatchObject({ status: 'paid', amount: 2080_00 });
 });
 
-it('matches the consumer number in a bank alert', async () => {
-  const app = await createBillsApp('2026-05-18');
-  await app.addBill({ nickname: 'Home', consumerNo: '5550011' });
-  await app.addBill({ nickname: 'Shop', consumerNo: '5550022', expectedAmount: 2400_00 });
+it.each(['TNEB 5550011', 'TNEB for Consumer No 5550011'])(
+  'matches the consumer number in an alert to %s',
+  async (payee) => {
+    const app = await createBillsApp('2026-05-18');
+    await app.addBill({ nickname: 'Home', consumerNo: '5550011' });
+    await app.addBill({ nickname: 'Shop', consumerNo: '5550022', expectedAmount: 2400_00 });
 
-  await app.phone.deliverSms({
-    sender: 'VM-HDFCBK-S',
-    body: 'Rs.2390.00 debited from A/c XX8120 on 18-05-26 to TNEB 5550011. UPI Ref 613800417265.',
-  });
+    await app.phone.deliverSms({
+      sender: 'VM-HDFCBK-S',
+      body: `Rs.2390.00 debited from A/c XX8120 on 18-05-26 to ${payee}. UPI Ref 613800417265.`,
+    });
 
-  expect(await app.getPeriod('2026-05', 'Home')).toMatchObject({ status: 'paid' });
-});
+    expect(await app.getPeriod('2026-05', 'Home')).toMatchObject({ status: 'paid' });
+  },
+);

@@ -49,15 +49,21 @@ function isTruncatedKey(merchantKey: string, fullKey: string): boolean {
   );
 }
 
+/** In a UPI handle the number must follow the provider: alone it is a person's mobile number. */
+function createConsumerNoPattern(bill: Bill, providerKey: string): RegExp | null {
+  const consumerNo = getSearchableConsumerNo(bill);
+  if (consumerNo === null) return null;
+  const textPattern = `(?:^|\\D)0*${consumerNo}(?![\\d@])`;
+  const handlePattern = `${providerKey}\\W?0*${consumerNo}@`;
+  return new RegExp(`${textPattern}|${handlePattern}`, 'i');
+}
+
 export function createPayee(bill: Bill): Payee {
   const { name, key } = identifyMerchant(bill.provider);
   const matchingKeys = key === '' ? [] : [key, ...listRelatedProviderIds(name)];
   const isFreeText = key !== '' && !isKnownMerchant(key);
   const namePattern = new RegExp(`(?:^|[^a-z])${splitWords(name).join('\\W*')}(?![a-z])`, 'i');
-  const consumerNo = getSearchableConsumerNo(bill);
-  // A mobile number before "@" is a person's UPI handle, not a recharge of that number.
-  const consumerNoPattern =
-    consumerNo === null ? null : new RegExp(`(?:^|\\D)0*${consumerNo}(?![\\d@])`, 'i');
+  const consumerNoPattern = createConsumerNoPattern(bill, key);
 
   return {
     key,

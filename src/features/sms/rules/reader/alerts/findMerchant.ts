@@ -5,12 +5,14 @@ import type { Movement } from '../movement/findMovement';
 import type { ParsedMessage } from '../parseMessage';
 import { isCapitalized } from '../spans/names';
 import type { Party, PartyRole } from '../spans/party';
+import { TagSet } from '../tokens/token';
 
 /** The roles that can name the other party, the most reliable first. */
 const ROLES_BY_DIRECTION: Record<Direction, readonly PartyRole[]> = {
   debit: ['at', 'to', 'label', 'narration', 'on', 'for', 'line', 'bare', 'by', 'from'],
   credit: ['from', 'label', 'by', 'narration', 'at', 'for', 'on', 'line', 'bare'],
 };
+const CONSUMER_NUMBER_PREFIXES = new TagSet('comma', 'bill', 'for', 'consumerLabel');
 const WEAK_ROLES: readonly PartyRole[] = ['for', 'on', 'line', 'bare'];
 
 /** Other sentences hold slogans and offers, so a name there needs a clear introduction. */
@@ -54,11 +56,16 @@ export function findMerchant(
   return minBy(candidates, ({ role }) => roles.indexOf(role))?.name ?? null;
 }
 
-/** The number in "To ACME POWER 1108442". Elsewhere in an alert, one may be an account number. */
+/**
+ * The number in "To ACME POWER 1108442" or "to Acme Power, Consumer No 1108442". Elsewhere in an
+ * alert, such a number may be an account number.
+ */
 export function findNumberAfterMerchant(
   { parties, reference }: ParsedMessage,
   merchant: string | null,
 ): string | null {
-  const text = parties.find(({ name }) => name === merchant)?.last.next.text ?? '';
+  const party = parties.find(({ name }) => name === merchant);
+  if (!party) return null;
+  const { text } = CONSUMER_NUMBER_PREFIXES.skipAfter(party.last);
   return /^\d{6,18}$/.test(text) && text !== reference ? text : null;
 }
