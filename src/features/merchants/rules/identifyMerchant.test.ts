@@ -108,6 +108,8 @@ describe('unknown names', () => {
     ['BILAL AHMED', 'Bilal Ahmed'],
     ['UPI/P2A/701234567890/D RAMESH/SBIN/UPI', 'D Ramesh'],
     ['शर्मा किराना', 'शर्मा किराना'],
+    ['NEFT TO A/C XXXXXX2046 MEERA NAIR', 'Meera Nair'],
+    ['IB FUNDS TRANSFER DR-50100774402046-MEERA NAIR', 'Meera Nair'],
   ])('writes %s as %s', (description, name) => {
     expect(identifyMerchant(description).name).toBe(name);
   });

@@ -15,8 +15,10 @@ export interface Narration {
 
 const MAX_NARRATION_LENGTH = 300;
 const RAIL =
-  /^(?:(?:to|by|wdl|dep|rev|sent|transfer|tfr|trf|inb|ib|mb)[\s:/-]+){0,3}(upi(?:ar|ab|cc|out)?|neft|imps|rtgs|n?ach(?: ?[cd])?|ecs|mmt|bil|billpay|inf|tpt|pos|pcd|vps|vin|ecom|me dc)(?![a-z])/i;
+  /^(?:(?:to|by|wdl|dep|rev|sent|transfer|tfr|trf|inb|ib|mb)[\s:/-]+){0,3}(upi(?:ar|ab|cc|out)?|neft|imps|rtgs|n?ach(?: ?[cd])?|ecs|mmt|bil|billpay|inf|tpt|funds? transfer|pos|pcd|vps|vin|ecom|me dc)(?![a-z])/i;
 const PAYMENT_PHRASE = /^(?:(?:bill )?paid|payment|sent|received|refund)(?: to| from| -) /i;
+/** Its slash is no field separator. */
+const ACCOUNT_LABEL = /\ba\/c(?: no\b\.?)? ?(?=[x*\d])/gi;
 const FIELD_SEPARATOR = /[-/*:|]/;
 /** A reference, an IFSC or a masked card number. */
 const IDENTIFIER = /\d{6}|\d[x*]{3}|[x*]{2}\d|^[a-z]{4}0[a-z\d]{6}$/i;
@@ -83,7 +85,7 @@ export function parseNarration(description: string): Narration {
   }
 
   const rail = railText.toLowerCase();
-  const fields = splitFields(text.slice(prefix.length), rail);
+  const fields = splitFields(text.slice(prefix.length).replace(ACCOUNT_LABEL, ''), rail);
   const textFields = fields.map(removeCodes).filter((field) => field !== '');
   const payee = NOTE_FIRST_LAYOUT.test(text) ? '' : (textFields.shift() ?? '');
   return {
