@@ -56,7 +56,7 @@ export function BestCardPlanner({ candidates, categories, initialPayee }: BestCa
   return (
     <>
       <Block>
-        <View style={styles.columns}>
+        <View style={[styles.columns, amountError ? null : styles.bottomAligned]}>
           <View style={styles.column}>
             <FieldFrame label="Amount" error={amountError}>
               <TextInput
@@ -97,5 +97,7 @@ export function BestCardPlanner({ candidates, categories, initialPayee }: BestCa
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: SPACING.md },
+  // Keeps the two boxes level when large text wraps one label.
+  bottomAligned: { alignItems: 'flex-end' },
   column: { flex: 1 },
 });
