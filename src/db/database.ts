@@ -31,7 +31,7 @@ export interface Database {
 const PAGE_CACHE_KIB = 16_000;
 
 /** Each page that misses the cache is decrypted again. Statement journals and sorts need no file. */
-async function configureMemory(connection: SqlConnection): Promise<void> {
+export async function configureMemory(connection: SqlConnection): Promise<void> {
   await connection.run(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   await connection.run('PRAGMA temp_store = MEMORY');
 }

@@ -17,7 +17,7 @@ import { DocumentTable } from './documentTable';
 import { buildCreateStatements, createTableLayout, type IndexDefinitions } from './tableLayout';
 import { translateQuery, translateSelector } from './translateQuery';
 
-export interface SqliteStorageOptions {
+interface SqliteStorageOptions {
   /** SQL indexes. The `indexes` of an RxDB schema cannot hold a nullable field. */
   indexes?: IndexDefinitions;
 }

@@ -7,4 +7,3 @@ export const merchantRuleSchema = type({
   id: 'string > 0',
   category: 'string > 0',
 });
-export type MerchantRule = typeof merchantRuleSchema.infer;

@@ -14,7 +14,7 @@ const DEFAULT_KINDS: readonly TransactionKind[] = ['purchase', 'income', 'refund
 /** The strength of the evidence that two legs are one movement. `suggested` needs confirmation. */
 export const LEG_RATINGS = { none: 0, suggested: 1, inferred: 2, stated: 3, sharedReference: 4 };
 
-export interface Leg {
+interface Leg {
   transaction: Transaction;
   account: Account;
 }
