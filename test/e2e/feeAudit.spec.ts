@@ -54,3 +54,9 @@ test('a dismissed claim leaves the amount to claim', async ({ page }) => {
   await getButton(page, 'Back').click();
   await expect(getVisibleText(page, 'Nothing')).toBeVisible();
 });
+
+test('a sent claim moves to Awaiting a reply', async ({ page }) => {
+  await getButton(page, 'Draft email').click();
+  await getButton(page, 'Mark sent').click();
+  await expect(page.getByRole('heading', { name: 'Awaiting a reply: ₹35.40' })).toBeVisible();
+});

@@ -4,9 +4,9 @@ import { createAuditFixture } from '../../../test/support/createAuditFixture';
 import { decideFlag } from './actions/decideFlag';
 import { listClaimReminders } from './listClaimReminders';
 
-async function createSentClaim() {
+async function createSentClaim(line = '2026-03-07,DCC MARKUP,70.00,') {
   const card = await createAuditFixture();
-  await card.importLines('2026-03-07,DCC MARKUP,70.00,');
+  await card.importLines(line);
   const [flag] = await card.listFlags();
   await decideFlag(card.app.context, { id: flag!.id, status: 'sent', sentOn: '2026-07-20' });
   return card;
@@ -24,4 +24,9 @@ it('stops once the charge is reversed', async () => {
   const card = await createSentClaim();
   await card.importLines('2026-07-28,DCC MARKUP REVERSAL,,70.00');
   expect(await card.app.runQuery(listClaimReminders, '2026-08-01')).toEqual([]);
+});
+
+it('does not suggest the Ombudsman after a request for goodwill', async () => {
+  const { app } = await createSentClaim('2026-03-07,FOREIGN CURRENCY TRANSACTION FEE,140.00,');
+  expect(await app.runQuery(listClaimReminders, '2026-08-01')).toEqual([]);
 });

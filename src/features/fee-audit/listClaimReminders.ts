@@ -3,14 +3,14 @@ import { formatRupees } from '../../model/money';
 import type { Reminder } from '../../model/reminder';
 import type { ReminderSource } from '../reminders/reminderSource';
 import { listFlags } from './queries/listFlags';
-import type { Flag } from './rules/flags';
+import { selectGroup, type Flag } from './rules/flags';
 import { describeEscalation } from './rules/flagText';
 import { getFollowUpDates, REPLY_WAIT_DAYS } from './rules/followUp';
 
 const DEADLINE_REMINDER_DAYS = 7;
 
-function buildReminders({ id, status, decision, card, total }: Flag): Reminder[] {
-  if (status !== 'sent' || !decision.sentOn) return [];
+function buildReminders({ id, decision, card, total }: Flag): Reminder[] {
+  if (!decision.sentOn) return [];
   const { replyDate, ombudsmanDeadline } = getFollowUpDates(decision.sentOn);
   const claimText = `${formatRupees(total)} claim on ${card.account.name}`;
   const content = {
@@ -36,6 +36,6 @@ function buildReminders({ id, status, decision, card, total }: Flag): Reminder[]
 export const listClaimReminders: ReminderSource = async (reader, today) => {
   const decisions = await reader.findRecords('feeFlags');
   if (!decisions.some(({ status }) => status === 'sent')) return [];
-  const flags = await listFlags(reader, today);
+  const flags = selectGroup(await listFlags(reader, today), 'sent');
   return flags.flatMap(buildReminders).filter(({ date }) => date >= today);
 };

@@ -64,11 +64,17 @@ export async function listCharges(reader: Reader, scope: AuditScope): Promise<Au
   );
 }
 
-/** A refund that is linked to a purchase came from the merchant, so it reverses no charge. */
-export function listCredits(reader: Reader, scope: AuditScope): Promise<AuditRow[]> {
+/** A refund that is linked to a row outside `charges` came from a merchant. */
+export function listCredits(
+  reader: Reader,
+  scope: AuditScope,
+  charges: readonly AuditRow[],
+): Promise<AuditRow[]> {
   return selectAuditRows(reader, scope, {
     index: 'byKind',
-    condition: "kind = 'refund' AND (chargeType IS NOT NULL OR linkedId IS NULL)",
+    condition: `kind = 'refund' AND (chargeType IS NOT NULL OR linkedId IS NULL
+      OR linkedId IN (SELECT value FROM json_each(?)))`,
+    params: [JSON.stringify(charges.map(({ id }) => id))],
   });
 }
 

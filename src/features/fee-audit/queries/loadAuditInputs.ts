@@ -62,7 +62,7 @@ export async function loadAuditInputs(
   const range = { start: addMonthsToDate(today, -AUDIT_MONTH_COUNT), end: today };
   const scope = { cards: await listCards(reader), range };
   const charges = await listCharges(reader, scope);
-  const credits = await listCredits(reader, scope);
+  const credits = await listCredits(reader, scope, charges);
   const purchases = await listPurchases(reader, scope, charges);
   const imports = await reader.findRecords('imports');
   return Promise.all(

@@ -8,6 +8,8 @@ import { toPaise } from '../../../model/money';
 import { allocateCredits, getUncreditedAmount } from './allocateCredits';
 import type { AuditRow } from './finding';
 
+const OPTIONS = { chargeType: 'fuelSurcharge', claimedIds: new Set<string>() } as const;
+
 const anyRows = fc.array(
   fc
     .record({
@@ -20,7 +22,7 @@ const anyRows = fc.array(
 it('never allocates more than was credited', () => {
   fc.assert(
     fc.property(anyRows, anyRows, (debits, credits) => {
-      const items = allocateCredits(debits, credits, new Set());
+      const items = allocateCredits(debits, credits, OPTIONS);
       expect(sumBy(items, ({ creditedAmount }) => creditedAmount)).toBeLessThanOrEqual(
         sumBy(credits, ({ amount }) => amount),
       );
@@ -31,7 +33,7 @@ it('never allocates more than was credited', () => {
 it('never leaves a negative amount uncredited', () => {
   fc.assert(
     fc.property(anyRows, anyRows, (debits, credits) => {
-      const amounts = allocateCredits(debits, credits, new Set()).map(getUncreditedAmount);
+      const amounts = allocateCredits(debits, credits, OPTIONS).map(getUncreditedAmount);
       expect(amounts.filter((amount) => amount < 0)).toEqual([]);
     }),
   );

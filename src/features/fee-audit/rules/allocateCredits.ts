@@ -1,8 +1,9 @@
-import { minBy, sortBy } from 'es-toolkit';
+import { minBy, partition, sortBy } from 'es-toolkit';
 
 import { addDays, type IsoDate } from '../../../model/dates';
 import { addGst } from '../../../model/gst';
 import { toPaise, ZERO_PAISE, type Paise } from '../../../model/money';
+import type { ChargeType } from '../../../model/records/transaction';
 import type { AuditRow } from './finding';
 
 /** Issuers compute a waiver from slightly different bases. */
@@ -32,13 +33,13 @@ export function getUncreditedAmount({ amount, creditedAmount }: Debit & Allocati
 }
 
 /**
- * Gives each credit to one debit of its amount, with or without GST. A credit that matches none is
- * spread over several. Debits in `claimedIds` come first, then the newest.
+ * Gives each credit to one debit of its amount, with or without GST. A credit of `chargeType` that
+ * matches none is spread over several. Debits in `claimedIds` come first, then the newest.
  */
 export function allocateCredits<Item extends Debit>(
   debits: readonly Item[],
   credits: readonly AuditRow[],
-  claimedIds: ReadonlySet<string>,
+  { chargeType, claimedIds }: { chargeType: ChargeType; claimedIds: ReadonlySet<string> },
 ): (Item & Allocation)[] {
   const items = debits.map((debit) => ({
     ...debit,
@@ -47,26 +48,27 @@ export function allocateCredits<Item extends Debit>(
     creditedAmount: ZERO_PAISE,
   }));
   const rankedItems = sortBy(items, [({ id }) => claimedIds.has(id), 'date']).reverse();
-  function listEarlierItems(credit: AuditRow) {
+  function listCandidates(credit: AuditRow) {
     const latestDate = addDays(credit.date, MAX_EARLY_CREDIT_DAYS);
-    return rankedItems.filter(({ date }) => date <= latestDate);
+    const [earlierItems, laterItems] = partition(rankedItems, ({ date }) => date <= credit.date);
+    return [...earlierItems, ...laterItems.filter(({ date }) => date <= latestDate)];
   }
 
   const pooledCredits: AuditRow[] = [];
   for (const credit of credits) {
     const getDifference = (item: (typeof items)[number]) =>
       Math.min(Math.abs(credit.amount - item.amount), Math.abs(credit.amount - item.amountWithGst));
-    const unmatchedItems = listEarlierItems(credit).filter((item) => item.credits.length === 0);
+    const unmatchedItems = listCandidates(credit).filter((item) => item.credits.length === 0);
     const match = minBy(unmatchedItems, getDifference);
     if (match && getDifference(match) <= CREDIT_TOLERANCE) addCredit(match, credit, credit.amount);
-    else if (credit.chargeType !== null) pooledCredits.push(credit);
+    else if (credit.chargeType === chargeType) pooledCredits.push(credit);
   }
 
   for (const credit of pooledCredits) {
     const earliestDate = addDays(credit.date, -MAX_POOLING_DAYS);
     let remainingAmount: number = credit.amount;
-    for (const item of listEarlierItems(credit)) {
-      if (item.date < earliestDate && !claimedIds.has(item.id)) break;
+    for (const item of listCandidates(credit)) {
+      if (item.date < earliestDate && !claimedIds.has(item.id)) continue;
       const share = Math.min(remainingAmount, getUncreditedAmount(item));
       if (share > 0) addCredit(item, credit, share);
       remainingAmount -= share;

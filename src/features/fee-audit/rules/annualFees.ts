@@ -4,22 +4,48 @@ import type { Paise } from '../../../model/money';
 import type { Card } from '../../../model/records/card';
 import { getCardYear } from '../../cards/rules/periods';
 import { getUncreditedAmount } from './allocateCredits';
-import type { CreditedFee } from './buildFindings';
-import type { AuditRow } from './finding';
+import type { CreditedFee, Fee } from './buildFindings';
+import type { AuditInput, AuditRow } from './finding';
+import { findGstRows } from './gst';
 
 /** Two renewals can fall in one card year when the billing date drifts. */
 const MAX_DUPLICATE_DISTANCE_DAYS = 300;
+const MAX_POSTING_DELAY_DAYS = 4;
 const OTHER_THAN_RENEWAL_WORDING = /joining|add.?on|supplementary/i;
 
-/** `charge` is one of `AuditInput.charges`, where a purchase is an unnamed debit of the fee. */
-export function isAnnualFee(charge: AuditRow): boolean {
-  return charge.chargeType === 'annualFee' || charge.kind === 'purchase';
+/** In `AuditInput.charges`, a purchase is a debit that equals the fee and names no merchant. */
+export function isUnnamedDebit(charge: AuditRow): boolean {
+  return charge.kind === 'purchase';
 }
 
-/** Fees are whole rupees, so ₹588.82 or ₹590 is a fee with its GST. */
-export function getAmountWithoutGst({ amount }: AuditRow, card: Card): Paise {
+export function isAnnualFee(charge: AuditRow): boolean {
+  return charge.chargeType === 'annualFee' || isUnnamedDebit(charge);
+}
+
+/** Fees are whole rupees, so ₹588.82 or ₹590 with no GST row of its own is a fee with its GST. */
+function getAmountWithoutGst(charge: AuditRow, { card, charges }: AuditInput): Paise {
+  const { amount } = charge;
+  if (amount === card.annualFee || findGstRows(charge, charges).length > 0) return amount;
   const netAmount = removeGst(amount);
-  return amount !== card.annualFee && netAmount % 100 === 0 ? netAmount : amount;
+  return netAmount % 100 === 0 ? netAmount : amount;
+}
+
+/** An alert states a fee with its GST, so the ledger does not match it with the statement's row. */
+function isAlertOfFeeRow(charge: AuditRow, charges: readonly AuditRow[]): boolean {
+  return (
+    isUnnamedDebit(charge) &&
+    charges.some(
+      ({ chargeType, date }) =>
+        chargeType === 'annualFee' &&
+        Math.abs(countDaysBetween(charge.date, date)) <= MAX_POSTING_DELAY_DAYS,
+    )
+  );
+}
+
+export function listAnnualFees(input: AuditInput): Fee[] {
+  return input.charges
+    .filter((charge) => isAnnualFee(charge) && !isAlertOfFeeRow(charge, input.charges))
+    .map((charge) => ({ charge, purchase: null, amount: getAmountWithoutGst(charge, input) }));
 }
 
 export function isRenewal({ charge }: CreditedFee): boolean {
@@ -30,6 +56,7 @@ export function isInAnniversaryMonth({ anniversary }: Card, { date }: CreditedFe
   return anniversary?.slice(5, 7) === date.slice(5, 7);
 }
 
+/** An unnamed debit may be a purchase, so it never makes a named fee a duplicate. */
 export function findDuplicatedFee(
   card: Card,
   fee: CreditedFee,
@@ -39,7 +66,7 @@ export function findDuplicatedFee(
   const year = card.anniversary ? getCardYear(fee.date, `${getMonth(card.anniversary)}-01`) : null;
   return earlierFees.find(
     (earlier) =>
-      earlier.charge.kind === 'fee' &&
+      (isUnnamedDebit(fee.charge) || !isUnnamedDebit(earlier.charge)) &&
       isRenewal(earlier) &&
       getUncreditedAmount(earlier) > 0 &&
       countDaysBetween(earlier.date, fee.date) <= MAX_DUPLICATE_DISTANCE_DAYS &&

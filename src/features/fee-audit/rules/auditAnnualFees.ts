@@ -4,10 +4,10 @@ import { formatRupees, formatWholeRupees } from '../../../model/money';
 import { isFreeCard, type WaiverProgress } from '../../cards/rules/waiver';
 import {
   findDuplicatedFee,
-  getAmountWithoutGst,
-  isAnnualFee,
   isInAnniversaryMonth,
   isRenewal,
+  isUnnamedDebit,
+  listAnnualFees,
 } from './annualFees';
 import { applyCredits, buildFinding, type CreditedFee } from './buildFindings';
 import { isRangeCovered } from './coverage';
@@ -37,7 +37,7 @@ function judgeRenewal(
     return {
       outcome: 'owed',
       ground: 'freeCard',
-      reason: 'An annual fee was charged on a card that has none.',
+      reason: 'An annual fee was charged on a card that was issued without one.',
     };
   }
   const duplicatedFee = findDuplicatedFee(card, fee, earlierFees);
@@ -49,7 +49,7 @@ function judgeRenewal(
   }
   const waiver = input.waiversByChargeId.get(fee.charge.id);
   if (waiver?.isWaived) return judgeEarnedWaiver(input, fee, waiver);
-  const query = { outcome: 'query', ground: 'undisclosed' } as const;
+  const query = { outcome: 'query', ground: 'unexpectedRenewal' } as const;
   if (card.annualFee !== null && fee.amount > card.annualFee) {
     return {
       ...query,
@@ -86,7 +86,7 @@ function judgeFee(
       : createDisclosedVerdict('This is a joining or add-on card fee, not a renewal.');
   }
   const verdict = judgeRenewal(input, fee, earlierFees);
-  if (fee.charge.kind === 'fee') return verdict;
+  if (!isUnnamedDebit(fee.charge)) return verdict;
   // Only its amount suggests that an unnamed debit is the fee, so it is never owed.
   const reason = `This debit names no merchant and equals the annual fee. ${verdict.reason}`;
   return verdict.outcome === 'owed'
@@ -95,15 +95,7 @@ function judgeFee(
 }
 
 export function auditAnnualFees(input: AuditInput): Finding[] {
-  const fees = applyCredits(
-    input,
-    'annualFee',
-    input.charges.filter(isAnnualFee).map((charge) => ({
-      charge,
-      purchase: null,
-      amount: getAmountWithoutGst(charge, input.card),
-    })),
-  );
+  const fees = applyCredits(input, 'annualFee', listAnnualFees(input));
   return fees.map((fee, index) =>
     buildFinding(input, fee, judgeFee(input, fee, fees.slice(0, index))),
   );

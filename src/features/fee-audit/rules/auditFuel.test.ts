@@ -113,6 +113,19 @@ describe('a waived surcharge', () => {
     ]);
   });
 
+  it('is the fill before the waiver, not an equal one just after it', async () => {
+    const card = await createAuditFixture();
+    await card.importLines(
+      FILL,
+      '2026-03-04,PETRO SURCHARGE WAIVER,,25',
+      '2026-03-06,HPCL NILGIRI FUELS,2529.50,',
+    );
+    expect(await card.listFlags()).toMatchObject([
+      { outcome: 'query', charge: { date: '2026-03-06' } },
+      { outcome: 'disclosed', charge: { date: '2026-03-02' } },
+    ]);
+  });
+
   it('counts as recovered when the waiver came after 60 days', async () => {
     const card = await createAuditFixture();
     await card.importLines(FILL, '2026-07-04,PETRO SURCHARGE WAIVER,,29.50');

@@ -32,10 +32,10 @@ function findExclusion(
   const { minimumAmount, maximumAmount, cap, capPeriod } = card.fuelWaiver;
   const { pumpAmount } = surcharge;
   if (pumpAmount !== null && minimumAmount !== null && pumpAmount < minimumAmount) {
-    return `The card waives the surcharge only on fills of at least ${formatRupees(minimumAmount)}.`;
+    return `The card waives the surcharge only on purchases of at least ${formatRupees(minimumAmount)}.`;
   }
   if (pumpAmount !== null && maximumAmount !== null && pumpAmount > maximumAmount) {
-    return `The card waives the surcharge only on fills of up to ${formatRupees(maximumAmount)}.`;
+    return `The card waives the surcharge only on purchases of up to ${formatRupees(maximumAmount)}.`;
   }
   if (cap === null) return null;
   const period = getPeriodRange(capPeriod, surcharge.date, card);
@@ -59,7 +59,10 @@ function judgeMissingWaiver(input: AuditInput, surcharge: CreditedSurcharge): Ve
     surcharge.creditedAmount > 0
       ? `only ${formatRupees(surcharge.creditedAmount)} of waiver`
       : 'no waiver';
-  const reason = `A surcharge of ${formatRupees(surcharge.amount)} was added, and ${waiverText} has been seen for it.`;
+  const purchaseText = surcharge.pumpAmount
+    ? `${formatRupees(surcharge.pumpAmount)} of fuel`
+    : 'a fuel purchase';
+  const reason = `A surcharge of ${formatRupees(surcharge.amount)} was added to ${purchaseText}, and ${waiverText} has been seen for it.`;
   const query = { outcome: 'query', ground: 'unconfirmed', reason, watchUntil } as const;
   if (!isRangeCovered(input.importedPeriods, { start: surcharge.date, end: watchUntil })) {
     return { ...query, missingInput: 'statement' };
@@ -69,7 +72,7 @@ function judgeMissingWaiver(input: AuditInput, surcharge: CreditedSurcharge): Ve
   return {
     outcome: 'owed',
     ground: 'billingError',
-    reason: `${reason} The fill is within the terms of the card’s waiver.`,
+    reason: `${reason} The purchase is within the terms of the card’s waiver.`,
     watchUntil,
   };
 }

@@ -9,7 +9,7 @@ function judgeDccMarkup({ card }: AuditInput, { charge, purchase, amount }: Fee)
     return { outcome: 'query', ground: 'undisclosed', reason };
   }
   const purchaseText = purchase ? `a purchase of ${formatRupees(purchase.amount)}` : 'a purchase';
-  const reason = `A foreign markup of ${formatRupees(amount)} was added to ${purchaseText} that was charged in rupees.`;
+  const reason = `A foreign (DCC) markup of ${formatRupees(amount)} was added to ${purchaseText} that was charged in rupees.`;
   const statedPercent = parseStatedPercent(charge);
   if (
     statedPercent !== null &&

@@ -11,7 +11,7 @@ import {
 } from './finding';
 import { findGstRows } from './gst';
 
-const REVERSAL_WORDING = /\b(?:waive|goodwill|adjustment|(?:fee|charge)s? rev)/i;
+const REVERSAL_WORDING = /\b(?:waive|goodwill|adjustment|(?:fee|charge)s? rev)|^reversal$/i;
 
 export interface Fee {
   charge: AuditRow;
@@ -22,15 +22,22 @@ export interface Fee {
 
 export type CreditedFee = Fee & Allocation & Pick<Finding, 'id' | 'kind'> & Pick<AuditRow, 'date'>;
 
-/** Pairs `fees` with the credits of their `kind`, and with reversals that name no charge. */
+/** Whether `credit` reverses a charge without saying which. */
+function isUnnamedReversal({ chargeType, description }: AuditRow): boolean {
+  return (chargeType === null || chargeType === 'other') && REVERSAL_WORDING.test(description);
+}
+
+/** Pairs `fees` with the credits of their `kind`, their linked refunds and unnamed reversals. */
 export function applyCredits<Item extends Fee>(
   input: AuditInput,
   kind: FindingKind,
   fees: readonly Item[],
 ): (Item & CreditedFee)[] {
   if (fees.length === 0) return [];
-  const credits = input.credits.filter(({ chargeType, description }) =>
-    chargeType === null ? REVERSAL_WORDING.test(description) : chargeType === kind,
+  const chargeIds = new Set<string | null>(fees.map(({ charge }) => charge.id));
+  const credits = input.credits.filter(
+    (credit) =>
+      credit.chargeType === kind || chargeIds.has(credit.linkedId) || isUnnamedReversal(credit),
   );
   const debits = fees.map((fee) => ({
     ...fee,
@@ -38,7 +45,7 @@ export function applyCredits<Item extends Fee>(
     id: getFindingId(kind, fee.charge),
     date: fee.charge.date,
   }));
-  return allocateCredits(debits, credits, input.claimedIds);
+  return allocateCredits(debits, credits, { chargeType: kind, claimedIds: input.claimedIds });
 }
 
 /** The amount of the finding is what is still uncredited, or the whole fee once it is reversed. */

@@ -27,6 +27,11 @@ it('identifies the charge by date, amount, merchant and digits, and invents no r
   expect(subject + body).not.toContain('reference');
 });
 
+it('names the fee in its request, so that it does not read as a dispute of the purchase', async () => {
+  const { body } = composeEmail({ ...(await createMarkupFlag()), ground: 'billingError' });
+  expect(body).toContain('Please reverse the currency conversion markup and the GST on it.');
+});
+
 it.each([
   ['hdfc', '2025-11-28', 'Commercial Banks', ['76', '23(7)', '25']],
   ['hdfc', '2025-11-27', 'Directions, 2022', ['10(b)']],

@@ -46,9 +46,15 @@ function describeRow({ date, description, merchant, amount, direction, ref }: Au
   );
 }
 
+function describeCharge(flag: Flag): string {
+  return flag.amount === 0
+    ? 'the GST on a fuel surcharge'
+    : `the ${getChargeName(flag).toLowerCase()}`;
+}
+
 function describeSum({ amount, gst, total }: Flag): string {
-  if (amount === 0) return `Amount: ${formatRupees(gst)} of GST.`;
-  return `Amount: ${formatRupees(amount)}, plus ${formatRupees(gst)} of GST at ${GST_PERCENT}%, ${formatRupees(total)} in all.`;
+  if (amount === 0) return `Amount to reverse: ${formatRupees(gst)} of GST.`;
+  return `Amount to reverse: ${formatRupees(amount)}, plus ${formatRupees(gst)} of GST at ${GST_PERCENT}%, ${formatRupees(total)} in all.`;
 }
 
 /** Cites the directions that applied to this kind of issuer on the date of the charge. */
@@ -83,7 +89,7 @@ export function composeEmail(flag: Flag) {
   const ref = charge.ref ?? purchase?.ref;
   const isComplaint = flag.outcome !== 'disclosed';
   const subjectParts = [
-    `Reversal request: ${getChargeName(flag)} of ${formatRupees(flag.total)}`,
+    `Request to reverse ${formatRupees(flag.total)}: ${getChargeName(flag)}`,
     purchase?.merchant,
     formatDate(charge.date),
     cardText,
@@ -91,11 +97,12 @@ export function composeEmail(flag: Flag) {
   ];
   const paragraphs = [
     'Dear Sir or Madam,',
-    `I am writing about a charge on my ${compact([getCardIssuer(card)?.name, cardText]).join(' ')}. My records show:`,
+    `I am writing about ${describeCharge(flag)} billed to my ${compact([getCardIssuer(card)?.name, cardText]).join(' ')}. My records show:`,
     listEvidence(flag).map(describeRow).join('\n'),
     flag.reason,
     dependsOnNotice(flag) && decision.isNoticeDenied && 'I received no notice of this charge.',
-    `${GROUNDS[flag.ground].request}\n${describeSum(flag)}`,
+    GROUNDS[flag.ground].buildRequest(describeCharge(flag)),
+    describeSum(flag),
     isComplaint && citeDirections(flag),
     isComplaint && COMPLAINT_CLOSING,
     'Yours faithfully,',

@@ -40,6 +40,7 @@ export type Ground =
   | 'billingError'
   | 'unconfirmed'
   | 'undisclosed'
+  | 'unexpectedRenewal'
   | 'excessRate'
   | 'freeCard'
   | 'waiverEarned'

@@ -16,14 +16,14 @@ export function describeEscalation(sentOn: IsoDate): string {
 
 /** What happens next, or what ended the flag. Empty when the status says it all. */
 export function describeProgress(flag: Flag, today: IsoDate): string {
-  const { status, reversedOn, watchUntil, decision } = flag;
+  const { status, outcome, reversedOn, watchUntil, decision } = flag;
   if (reversedOn) return `Credited on ${formatDate(reversedOn)}.`;
-  if (status === 'drafted') return 'Mark it sent once the email has gone, to get a reminder.';
-  if (status === 'watching') {
-    return watchUntil
-      ? `It becomes a claim if no credit comes by ${formatDate(watchUntil)}.`
-      : 'Set the card’s anniversary to check it.';
+  if (status === 'watching' && watchUntil) {
+    return `It becomes a claim if no credit comes by ${formatDate(watchUntil)}.`;
   }
+  // A request for goodwill is not a complaint, so it has no deadline or escalation.
+  if (outcome === 'disclosed') return '';
+  if (status === 'drafted') return 'Mark it sent once the email has gone, to get a reminder.';
   if (status !== 'sent' || !decision.sentOn) return '';
   const { replyDate } = getFollowUpDates(decision.sentOn);
   return today < replyDate

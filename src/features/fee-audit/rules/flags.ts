@@ -9,7 +9,7 @@ import { auditMarkups } from './auditMarkups';
 import type { AuditInput, Finding } from './finding';
 
 export type FlagStatus = FeeFlag['status'] | 'watching';
-export type FlagGroup = 'claims' | 'watching' | 'disclosed' | 'resolved' | 'dismissed';
+export type FlagGroup = 'claims' | 'sent' | 'watching' | 'disclosed' | 'resolved' | 'dismissed';
 
 /** A finding, with its card and what the user decided about it. */
 export interface Flag extends Finding {
@@ -26,10 +26,8 @@ export function createOpenDecision(id: string): FeeFlag {
 
 /** Returns null for a charge that the issuer credited in the ordinary course. */
 function getStatus(finding: Finding, decision: FeeFlag, today: IsoDate): FlagStatus | null {
-  const { reversedOn, watchUntil, missingInput, outcome } = finding;
-  const isWatched =
-    missingInput === 'anniversary' ||
-    (watchUntil !== undefined && (reversedOn ?? today) <= watchUntil);
+  const { reversedOn, watchUntil, outcome } = finding;
+  const isWatched = watchUntil !== undefined && (reversedOn ?? today) <= watchUntil;
   if (decision.status !== 'open') return reversedOn ? 'resolved' : decision.status;
   if (reversedOn) return isWatched || outcome === 'disclosed' ? null : 'resolved';
   return isWatched ? 'watching' : 'open';
@@ -50,9 +48,11 @@ export function auditCard(input: AuditInput, decisionsById: ReadonlyMap<string, 
   });
 }
 
+/** A drafted claim is still to be claimed, since its email may never have left the phone. */
 export function getFlagGroup({ status, outcome }: Flag): FlagGroup {
   if (status === 'watching' || status === 'resolved' || status === 'dismissed') return status;
-  return outcome === 'disclosed' ? 'disclosed' : 'claims';
+  if (outcome === 'disclosed') return 'disclosed';
+  return status === 'sent' ? 'sent' : 'claims';
 }
 
 export function selectGroup(flags: readonly Flag[], group: FlagGroup): Flag[] {

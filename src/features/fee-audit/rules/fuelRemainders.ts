@@ -25,7 +25,11 @@ export function listFuelRemainders(
     };
   });
   const gstCredits = input.credits.filter(({ chargeType }) => chargeType === 'gst');
-  return allocateCredits(gstDebits, gstCredits, input.claimedIds).flatMap((gstDebit): Finding[] => {
+  const allocations = allocateCredits(gstDebits, gstCredits, {
+    chargeType: 'gst',
+    claimedIds: input.claimedIds,
+  });
+  return allocations.flatMap((gstDebit): Finding[] => {
     const { surcharge, gstRows, credits } = gstDebit;
     const amount = getUncreditedAmount(surcharge);
     if (amount + gstDebit.amount === 0) return [];

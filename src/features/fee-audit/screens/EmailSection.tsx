@@ -12,7 +12,10 @@ export function EmailSection({ flag }: { flag: Flag }) {
   const decide = useAction(decideFlag);
   const address = getGrievanceEmail(flag.card);
   return (
-    <Section title="The email">
+    <Section
+      title="Email"
+      description="Sign it, and send it from the address that the bank has for you."
+    >
       <Row
         title={address ?? 'No address is known'}
         subtitle={

@@ -56,6 +56,7 @@ export function FeeAuditScreen() {
           <>
             <ClaimHeadline claims={selectGroup(flags, 'claims')} />
             <FlagGroupSection group="claims" flags={flags} />
+            <FlagGroupSection group="sent" flags={flags} />
             <FlagGroupSection group="watching" flags={flags} />
             <FlagGroupSection group="resolved" flags={flags} />
             <FlagGroupSection group="disclosed" flags={flags} />

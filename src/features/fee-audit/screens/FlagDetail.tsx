@@ -11,7 +11,7 @@ import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { listEvidence } from '../rules/composeEmail';
 import type { Outcome } from '../rules/finding';
-import type { Flag } from '../rules/flags';
+import { getFlagGroup, type Flag } from '../rules/flags';
 import { describeProgress } from '../rules/flagText';
 import { FlagLabels } from './FlagLabels';
 
@@ -24,20 +24,25 @@ const OUTCOME_EXPLANATIONS: Record<Outcome, string> = {
 function NextStepBanner({ flag }: { flag: Flag }) {
   const navigation = useAppNavigation();
   const progress = describeProgress(flag, useToday());
-  const { missingInput, status, card } = flag;
-  if (status === 'watching' && missingInput === 'anniversary') {
+  const { missingInput, card } = flag;
+  const isUnsentClaim = getFlagGroup(flag) === 'claims';
+  if (isUnsentClaim && missingInput === 'anniversary') {
     const openTerms = () =>
       navigation.navigate('CardTerms', { cardId: card.id, section: 'annualFee' });
     return (
-      <Banner message={progress} actions={[{ label: 'Set anniversary', onPress: openTerms }]} />
+      <Banner
+        tone="dueSoon"
+        message="It may be a normal renewal. Set the card’s anniversary to check."
+        actions={[{ label: 'Set anniversary', onPress: openTerms }]}
+      />
     );
   }
-  if (status === 'open' && missingInput === 'statement') {
+  if (isUnsentClaim && missingInput === 'statement') {
     const openImport = () => navigation.navigate('Import', { accountId: card.id });
     return (
       <Banner
         tone="dueSoon"
-        message="This could not be confirmed. A credit often sends no alert, and no imported statement covers all the weeks after the charge."
+        message="The bank may have credited this without an alert. Import the statements that followed it to be sure."
         actions={[{ label: 'Import statement', onPress: openImport }]}
       />
     );
@@ -65,14 +70,14 @@ export function FlagDetail({ flag }: { flag: Flag }) {
       </Headline>
       <Block gap="xs">
         <Text>{flag.reason}</Text>
-        {status === 'open' ? (
+        {status === 'open' && !flag.missingInput ? (
           <Text variant="detail" tone="muted">
             {OUTCOME_EXPLANATIONS[flag.outcome]}
           </Text>
         ) : null}
       </Block>
       <NextStepBanner flag={flag} />
-      <Section title="The rows behind it">
+      <Section title="Transactions">
         {listEvidence(flag).map((row) => (
           <Row
             key={row.id}

@@ -14,6 +14,7 @@ export const FLAG_GROUPS: Record<
     description: 'Before you send, compare the address with the one on your statement.',
     previewCount: 10,
   },
+  sent: { title: 'Awaiting a reply', previewCount: 10 },
   watching: { title: 'Watching', description: 'Not claims yet', previewCount: 3 },
   resolved: { title: 'Recovered', previewCount: 3 },
   disclosed: {

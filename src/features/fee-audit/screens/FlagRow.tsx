@@ -5,6 +5,7 @@ import { useAppNavigation } from '../../../hooks/navigation';
 import { useToday } from '../../../hooks/useToday';
 import { formatDate } from '../../../model/dateFormats';
 import { Amount } from '../../../ui/Amount';
+import { Button } from '../../../ui/Button';
 import { Divider, Inline } from '../../../ui/layout';
 import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
@@ -17,15 +18,18 @@ import { DraftEmailButton, StatusButton } from './FlagButtons';
 import { FlagLabels } from './FlagLabels';
 
 function formatSubtitle({ purchase, card, charge }: Flag): string {
-  return compact([purchase?.merchant, card.account.name, formatDate(charge.date)]).join(' · ');
+  return compact([formatDate(charge.date), card.account.name, purchase?.merchant]).join(' · ');
 }
 
 function ClaimRow({ flag, onPress }: { flag: Flag; onPress: () => void }) {
+  const navigation = useAppNavigation();
+  const openAnnualFeeTerms = () =>
+    navigation.navigate('CardTerms', { cardId: flag.card.id, section: 'annualFee' });
   const notes = compact([
     describeProgress(flag, useToday()),
     flag.missingInput === 'statement' && 'No statement confirms this yet.',
-    !getGrievanceEmail(flag.card) &&
-      'No address is known for this bank: use the one on your statement.',
+    flag.missingInput === 'anniversary' && 'It may be a normal renewal.',
+    !getGrievanceEmail(flag.card) && 'No address is known for this bank.',
   ]);
   return (
     <View>
@@ -49,6 +53,9 @@ function ClaimRow({ flag, onPress }: { flag: Flag; onPress: () => void }) {
       </Touchable>
       <View style={styles.actions}>
         <Inline>
+          {flag.status === 'open' && flag.missingInput === 'anniversary' ? (
+            <Button label="Set anniversary" onPress={openAnnualFeeTerms} />
+          ) : null}
           {flag.status === 'sent' ? (
             <StatusButton flag={flag} status="resolved" />
           ) : (
@@ -66,7 +73,8 @@ export function FlagRow({ flag }: { flag: Flag }) {
   const navigation = useAppNavigation();
   const progress = describeProgress(flag, useToday());
   const openFlag = () => navigation.navigate('FeeFlag', { flagId: flag.id });
-  if (getFlagGroup(flag) === 'claims') return <ClaimRow flag={flag} onPress={openFlag} />;
+  const group = getFlagGroup(flag);
+  if (group === 'claims' || group === 'sent') return <ClaimRow flag={flag} onPress={openFlag} />;
   return (
     <Row
       title={getChargeName(flag)}
