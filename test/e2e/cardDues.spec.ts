@@ -100,3 +100,14 @@ test('deleting a card keeps its transactions and can be undone', async ({ page, 
   await getButton(page, 'Undo').click();
   await expect(getCardRow(page)).toBeVisible();
 });
+
+test('a deleted card that is charged again can be restored', async ({ page, phone }) => {
+  await openCardDetail(page);
+  await getButton(page, 'Delete card').click();
+  await expect(getVisibleText(page, /^A card appears here/)).toBeVisible();
+  await phone.advanceTime(2 * HOUR_MS);
+  const body = 'Spent Rs.649 On HDFC Bank Card 4821 At NETFLIX On 2027-01-11:11:58:40.';
+  await phone.deliverSms({ sender: SENDER, body });
+  await getButton(page, 'Restore card').click();
+  await expect(getCardRow(page)).toBeVisible();
+});

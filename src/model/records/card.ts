@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 
 import { cardPeriodSchema } from '../cardPeriod';
-import { isoDateSchema } from '../dates';
+import { instantSchema, isoDateSchema } from '../dates';
 import { paiseSchema } from '../money';
 import { loungeQuotaSchema, loungeVisitSchema } from './lounge';
 import { DEFAULT_REWARD_PROGRAM, rewardProgramSchema } from './rewardProgram';
@@ -49,6 +49,8 @@ export const cardSchema = type({
   },
   loungeVisits: loungeVisitSchema.array(),
   rewardProgram: rewardProgramSchema,
+  /** When the user last deleted the card. It has meaning only while the account is archived. */
+  'deletedAt?': instantSchema,
 });
 export type Card = typeof cardSchema.infer;
 

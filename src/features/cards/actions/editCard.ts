@@ -1,6 +1,5 @@
 import type { AppContext } from '../../../db/appContext';
-import { UserError } from '../../../model/userError';
-import { getCard } from '../queries/listCards';
+import { getRequiredCard } from '../queries/listCards';
 import { listLimitPartners } from '../rules/limitUsage';
 import { updateCard, type CardChanges } from './updateCard';
 
@@ -10,8 +9,7 @@ export type CardEdit = CardChanges & { name?: string };
 export function editCard({ database }: AppContext, cardId: string, edit: CardEdit): Promise<void> {
   const { name, ...changes } = edit;
   return database.write(async (writer) => {
-    const card = await getCard(writer, cardId);
-    if (!card) throw new UserError('This card no longer exists.');
+    const card = await getRequiredCard(writer, cardId);
     if (name) await writer.upsertRecords('accounts', [{ ...card.account, name }]);
     await updateCard(writer, cardId, changes);
     if (changes.limit === undefined) return;

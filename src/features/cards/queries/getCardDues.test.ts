@@ -27,6 +27,7 @@ describe('a bill from the bank', () => {
     [24, 'overdue'],
     [34, 'overdue'],
     [70, 'overdue'],
+    [500, 'overdue'],
   ])('unpaid on day %i has the status %s', async (dayCount, expectedStatus) => {
     const card = await createBilledCard();
     const { dues } = await card.getDetail(addDays('2026-03-10', dayCount));
@@ -101,6 +102,19 @@ describe('a bill from the bank', () => {
     await card.addStatementNotice('2026-04-11', { totalDue: 700_00, dueDate: '2026-04-30' });
     await card.addPayment('2026-04-12', 700_00);
     expect((await card.getDetail('2026-04-13')).dues.status).toBe('clear');
+  });
+
+  it('paid late does not settle the new spend in the next estimate', async () => {
+    const card = await createBilledCard();
+    await card.addPurchase('2026-03-20', 600_00);
+    await card.addPayment('2026-04-12', 8000_00);
+    const { dues } = await card.getDetail('2026-04-13');
+    expect(dues).toMatchObject({ status: 'due', payableStatement: { remainingAmount: 600_00 } });
+  });
+
+  it('keeps its due date while later estimates include it unpaid', async () => {
+    const card = await createBilledCard();
+    expect((await card.getDetail('2026-09-13')).dues.unpaidSince).toBe('2026-03-30');
   });
 
   it('carries an overpayment into the next estimate', async () => {
@@ -193,6 +207,7 @@ describe('a card with no activity', () => {
     ['2026-03-09', 'clear'],
     ['2026-03-10', 'due'],
     ['2026-04-13', 'overdue'],
+    ['2027-08-13', 'overdue'],
   ])('on %s has the status %s', async (today, expectedStatus) => {
     const card = await createCardFixture();
     expect((await card.getDetail(today)).dues.status).toBe(expectedStatus);
@@ -203,10 +218,13 @@ describe('a card with no activity', () => {
     expect((await card.getDetail('2026-03-12')).dues.payableStatement?.remainingAmount).toBeNull();
   });
 
-  it('is clear once its bill is marked as paid', async () => {
-    const card = await createCardFixture({ paidStatementDates: ['2026-03-10'] });
-    expect((await card.getDetail('2026-04-05')).dues.status).toBe('clear');
-  });
+  it.each(['2026-04-05', '2026-05-20', '2027-08-13'])(
+    'is clear on %s once its first bill is marked as paid',
+    async (today) => {
+      const card = await createCardFixture({ paidStatementDates: ['2026-03-10'] });
+      expect((await card.getDetail(today)).dues.status).toBe('clear');
+    },
+  );
 });
 
 it('keeps a card clear that was paid and then unused for two years', async () => {

@@ -1,5 +1,11 @@
 import type { Reader } from '../../../db/reader';
-import { addMonthsToDate, getStartOfDay, type DateRange, type IsoDate } from '../../../model/dates';
+import {
+  addMonthsToDate,
+  getStartOfDay,
+  toLedgerDate,
+  type DateRange,
+  type IsoDate,
+} from '../../../model/dates';
 import { translateFilter } from '../../ledger/queries/translateFilter';
 import type { DailyTotal } from '../rules/dailyTotals';
 import { calculateDues, type CardDues } from '../rules/dues';
@@ -30,9 +36,13 @@ function listDailyTotals(reader: Reader, accountId: string, dateRange: DateRange
   );
 }
 
-async function hasTransactions(reader: Reader, accountId: string): Promise<boolean> {
+async function findLastTransactionDate(reader: Reader, accountId: string) {
   const { sql, params } = translateFilter({ accountId });
-  return (await reader.selectRows(`SELECT date ${sql} LIMIT 1`, params)).length > 0;
+  const [row] = await reader.selectRows<{ date: IsoDate }>(
+    `SELECT date ${sql} ORDER BY date DESC LIMIT 1`,
+    params,
+  );
+  return row?.date;
 }
 
 /** With the default `statements`, the result lists only as many as the status depends on. */
@@ -44,7 +54,17 @@ export async function getCardDues(
 ): Promise<CardDues> {
   const noticeCount = HISTORY_MONTH_COUNT * MAX_NOTICES_PER_STATEMENT;
   const notices = await listStatementNotices(reader, card.id, noticeCount);
-  const firstCycle = getPeriodRange('cycle', addMonthsToDate(today, -HISTORY_MONTH_COUNT), card);
+  const lastTransactionDate = await findLastTransactionDate(reader, card.id);
+  const lastBankNotice = notices.find(({ origin }) => origin !== 'user');
+  const lastActiveDate =
+    lastTransactionDate ?? toLedgerDate(lastBankNotice?.observedAt ?? card.account.createdAt);
+  // Counting back from today would drop the unpaid bill of a card that is no longer used.
+  const anchorDate = lastActiveDate < today ? lastActiveDate : today;
+  const firstCycle = getPeriodRange(
+    'cycle',
+    addMonthsToDate(anchorDate, -HISTORY_MONTH_COUNT),
+    card,
+  );
   const cutoffDate = statements === 'recent' ? findHistoryCutoff(card, notices, today) : null;
   const start = cutoffDate && cutoffDate > firstCycle.start ? cutoffDate : firstCycle.start;
   const range = { start, end: today };
@@ -54,7 +74,6 @@ export async function getCardDues(
     range,
     notices: notices.filter(({ observedAt }) => observedAt >= startTime),
     dailyTotals: await listDailyTotals(reader, card.id, range),
-    hasActivity:
-      notices.some(({ origin }) => origin !== 'user') || (await hasTransactions(reader, card.id)),
+    hasActivity: lastTransactionDate !== undefined || lastBankNotice !== undefined,
   });
 }

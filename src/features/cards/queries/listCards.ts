@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit';
 
 import type { Reader } from '../../../db/reader';
 import type { Account } from '../../../model/records/account';
+import { UserError } from '../../../model/userError';
 import { resolveCard, type ResolvedCard } from '../rules/resolveCard';
 import { listStatementNotices } from './listStatementNotices';
 
@@ -25,4 +26,10 @@ export async function listCards(reader: Reader): Promise<ResolvedCard[]> {
 export async function getCard(reader: Reader, cardId: string): Promise<ResolvedCard | null> {
   const account = await reader.getById('accounts', cardId);
   return account?.type === 'card' ? loadCard(reader, account) : null;
+}
+
+export async function getRequiredCard(reader: Reader, cardId: string): Promise<ResolvedCard> {
+  const card = await getCard(reader, cardId);
+  if (!card) throw new UserError('This card no longer exists.');
+  return card;
 }

@@ -1,9 +1,6 @@
-import { compact } from 'es-toolkit';
-
 import { formatDate, formatDayAndMonth } from '../../../model/dateFormats';
 import type { DateRange } from '../../../model/dates';
 import { formatWholeRupees, toPaise, type Paise } from '../../../model/money';
-import type { LimitUsage } from './limitUsage';
 import type { WaiverProgress } from './waiver';
 
 /** "11 Feb to 10 Mar" */
@@ -27,12 +24,4 @@ export function describeWaiverPace(waiver: WaiverProgress): string {
   if (waiver.monthlyPace === null) return 'Less than a month is left.';
   const position = waiver.spendRatio >= waiver.elapsedRatio ? 'On track' : 'Behind pace';
   return `${position}. That is ${formatRequiredSpend(waiver.monthlyPace)} a month from today.`;
-}
-
-/** "₹4,200 used, ₹95,800 left", for a card whose limit is unknown. Empty when neither is known. */
-export function describeLimitAmounts({ usedAmount, availableAmount }: LimitUsage): string {
-  return compact([
-    usedAmount !== null && `${formatWholeRupees(usedAmount)} used`,
-    availableAmount !== null && `${formatWholeRupees(availableAmount)} left`,
-  ]).join(', ');
 }

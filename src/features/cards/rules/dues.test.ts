@@ -47,7 +47,13 @@ const anyHistory = fc.record<CardHistory>({
 
 function getCurrentFigures(dues: CardDues) {
   return {
-    ...pick(dues, ['status', 'outstandingAmount', 'unbilledAmount', 'nextStatement']),
+    ...pick(dues, [
+      'status',
+      'unpaidSince',
+      'outstandingAmount',
+      'unbilledAmount',
+      'nextStatement',
+    ]),
     remainingAmount: dues.payableStatement?.remainingAmount,
   };
 }

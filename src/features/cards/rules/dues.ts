@@ -12,6 +12,8 @@ export interface CardDues {
   status: DueStatus;
   /** The unsettled statement that gives the card its status. Null when the status is `clear`. */
   dueStatement: Statement | null;
+  /** The due date of an older unpaid bill that `dueStatement` includes as an estimate. */
+  unpaidSince: IsoDate | null;
   /** The newest unsettled statement. Its total includes the unpaid rest of `dueStatement`. */
   payableStatement: Statement | null;
   /** The debits less refunds and cashback since the last statement. */
@@ -49,6 +51,18 @@ function findPayableStatement(
   return newerStatements.find(({ remainingAmount }) => remainingAmount) ?? dueStatement;
 }
 
+function findUnpaidSince(
+  statements: readonly Statement[],
+  dueStatement: Statement,
+): IsoDate | null {
+  let oldest = dueStatement;
+  for (const earlier of statements.slice(statements.indexOf(dueStatement) + 1)) {
+    if (!oldest.isEstimate || earlier.isSettled) break;
+    oldest = earlier;
+  }
+  return oldest === dueStatement ? null : oldest.dueDate;
+}
+
 export function calculateDues(history: CardHistory): CardDues {
   const { statementDay, dueOffsetDays, graceDays } = history.card;
   const today = history.range.end;
@@ -62,9 +76,10 @@ export function calculateDues(history: CardHistory): CardDues {
   return {
     status,
     dueStatement,
+    unpaidSince: dueStatement && findUnpaidSince(statements, dueStatement),
     payableStatement: dueStatement && findPayableStatement(statements, dueStatement),
     unbilledAmount: toPaise(openSummary.debits - openSummary.credits),
-    outstandingAmount: estimateTotal(history, openSummary),
+    outstandingAmount: history.hasActivity ? estimateTotal(openSummary) : null,
     nextStatement: cycle && { cycle, dueDate: addDays(cycle.end, dueOffsetDays) },
     statements,
   };

@@ -1,13 +1,15 @@
 import { compact } from 'es-toolkit';
 
-import { formatDayAndMonth, formatRelativeDate } from '../../../model/dateFormats';
+import { formatDate, formatDayAndMonth, formatRelativeDate } from '../../../model/dateFormats';
 import { addDays, type IsoDate } from '../../../model/dates';
 import { formatRupees } from '../../../model/money';
 import { formatQuantity } from '../../../model/text';
 import type { CardDues } from './dues';
 import type { Statement } from './settlement';
 
-export function describeDueDate({ dueStatement, nextStatement }: CardDues, today: IsoDate): string {
+export function describeDueDate(dues: CardDues, today: IsoDate): string {
+  const { dueStatement, unpaidSince, nextStatement } = dues;
+  if (unpaidSince) return `Unpaid since ${formatDate(unpaidSince)}`;
   if (dueStatement) {
     const { dueDate } = dueStatement;
     const prefix = dueDate < today ? 'Was due' : 'Pay by';

@@ -1,5 +1,5 @@
 import { toPaise, ZERO_PAISE, type Paise } from '../../../model/money';
-import { isEstimateCovered, SETTLEMENT_TOLERANCE, type Statement } from './settlement';
+import { ESTIMATE_SETTLEMENT_RATIO, SETTLEMENT_TOLERANCE, type Statement } from './settlement';
 
 /**
  * How much more the stated total is than the ledger explains; negative when it is less.
@@ -17,5 +17,5 @@ export function getUnexplainedAmount({ total, isEstimate, summary }: Statement):
 export function isMissingFromNextTotal(statement: Statement, nextStatement: Statement): boolean {
   const unexplainedAmount = getUnexplainedAmount(nextStatement);
   if (statement.remainingAmount === null || unexplainedAmount === null) return false;
-  return isEstimateCovered(statement.remainingAmount, 0 - unexplainedAmount);
+  return -unexplainedAmount >= statement.remainingAmount * ESTIMATE_SETTLEMENT_RATIO;
 }

@@ -4,7 +4,9 @@ import type { CycleSummary } from './dailyTotals';
 
 /** Banks round a total to the rupee. */
 export const SETTLEMENT_TOLERANCE = toPaise(1_00);
-const ESTIMATE_SETTLEMENT_RATIO = 0.9;
+export const ESTIMATE_SETTLEMENT_RATIO = 0.9;
+
+export type Estimate = Pick<CycleSummary, 'closingBalance' | 'debits'>;
 
 export interface ClosedStatement {
   /** `cycle.end` is the statement date. */
@@ -33,15 +35,22 @@ export function isAmountOwed(total: Paise | null): boolean {
   return total === null || total > SETTLEMENT_TOLERANCE;
 }
 
-export function isEstimateCovered(estimate: Paise, creditedAmount: number): boolean {
-  return creditedAmount >= estimate * ESTIMATE_SETTLEMENT_RATIO;
+/** The late payment of an earlier bill can reach the ratio while none of the new `debits` is paid. */
+export function isEstimateCovered(
+  { closingBalance, debits }: Estimate,
+  creditedAmount: number,
+): boolean {
+  const unpaidAmount = closingBalance - creditedAmount;
+  const areDebitsUnpaid = debits > 0 && unpaidAmount >= debits - SETTLEMENT_TOLERANCE;
+  return !areDebitsUnpaid && creditedAmount >= closingBalance * ESTIMATE_SETTLEMENT_RATIO;
 }
 
-function isCovered({ total, isEstimate }: ClosedStatement, payments: number, credits: number) {
+function isCovered(statement: ClosedStatement, payments: number, credits: number): boolean {
+  const { total, isEstimate, summary } = statement;
   if (total === null) return payments > 0;
   const creditedAmount = payments + credits;
   if (total - creditedAmount <= SETTLEMENT_TOLERANCE) return true;
-  return isEstimate && isEstimateCovered(total, creditedAmount);
+  return isEstimate && isEstimateCovered(summary, creditedAmount);
 }
 
 /** Applies later payments and credits to `closedStatements`. Returns them newest first. */

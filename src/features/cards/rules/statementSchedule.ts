@@ -76,22 +76,22 @@ export function listScheduledStatements(
   notices: readonly StatementNotice[],
   range: DateRange,
 ): ScheduledStatement[] {
-  const statements: ScheduledStatement[] = [];
-  function addStatement(date: IsoDate, statementNotices: StatementNotice[]): void {
-    const existing = statements.find((statement) => isSameStatement(statement.date, date));
-    if (existing) existing.notices.push(...statementNotices);
-    else statements.push({ date, notices: statementNotices });
-  }
-
+  const reportedStatements: ScheduledStatement[] = [];
+  const findReportedStatement = (date: IsoDate) =>
+    reportedStatements.find((statement) => isSameStatement(statement.date, date));
   for (const notice of sortBy(notices, [getAuthorityRank, 'observedAt'])) {
     const date = getClosingDate(notice, card);
-    if (date) addStatement(date, [notice]);
+    if (!date) continue;
+    const statement = findReportedStatement(date);
+    if (statement) statement.notices.push(notice);
+    else reportedStatements.push({ date, notices: [notice] });
   }
-  if (card.statementDay !== null) {
-    for (const date of listMonthlyDates(card.statementDay, range)) addStatement(date, []);
-  }
+  const monthlyDates = card.statementDay === null ? [] : listMonthlyDates(card.statementDay, range);
+  const unreportedStatements = monthlyDates
+    .filter((date) => !findReportedStatement(date))
+    .map((date) => ({ date, notices: [] }));
   return sortBy(
-    statements.filter(({ date }) => isInRange(date, range)),
+    [...reportedStatements, ...unreportedStatements].filter(({ date }) => isInRange(date, range)),
     ['date'],
   );
 }

@@ -27,10 +27,19 @@ function isInStatement(total: DailyTotal, { date, notices }: ScheduledStatement)
   return notices.every(({ observedAt }) => total.lastOccurredAt < observedAt);
 }
 
-/** Returns null where a total of zero would only mean that the ledger has no figure. */
-export function estimateTotal(history: CardHistory, summary: CycleSummary): Paise | null {
-  const hasOnlyUnconverted = summary.unconvertedCount > 0 && !isAmountOwed(summary.closingBalance);
-  return history.hasActivity && !hasOnlyUnconverted ? summary.closingBalance : null;
+/** Returns null when the only spend is foreign and has no rupee value yet. */
+export function estimateTotal({ unconvertedCount, closingBalance }: CycleSummary): Paise | null {
+  return unconvertedCount > 0 && !isAmountOwed(closingBalance) ? null : closingBalance;
+}
+
+/**
+ * On a card with no activity, the total is unknown for the first statement after the card was
+ * added, and for each later one that includes it unpaid.
+ */
+function isTotalUnknown({ card, hasActivity }: CardHistory, previous?: ClosedStatement): boolean {
+  if (hasActivity) return false;
+  if (!previous || previous.cycle.end < toLedgerDate(card.account.createdAt)) return true;
+  return previous.total === null && !previous.isMarkedPaid;
 }
 
 function closeStatement(
@@ -45,13 +54,14 @@ function closeStatement(
   const source =
     notices.find(({ totalDue }) => totalDue !== null) ??
     notices.find(({ origin }) => origin === 'user');
+  const estimatedTotal = isTotalUnknown(history, previous) ? null : estimateTotal(summary);
   return {
     cycle: {
       start: previous ? addDays(previous.cycle.end, 1) : getFirstCycleStart(card, date),
       end: date,
     },
     dueDate: notices.find(({ dueDate }) => dueDate)?.dueDate ?? addDays(date, card.dueOffsetDays),
-    total: source ? source.totalDue : estimateTotal(history, summary),
+    total: source ? source.totalDue : estimatedTotal,
     minimumDue: notices.find(({ minimumDue }) => minimumDue)?.minimumDue ?? null,
     isEstimate: !source,
     isFromBank: source !== undefined && source.origin !== 'user',

@@ -1,23 +1,24 @@
 import { useAppNavigation } from '../../../hooks/navigation';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useToday } from '../../../hooks/useToday';
-import { formatDayAndMonth, formatRelativeDate } from '../../../model/dateFormats';
+import { formatDate, formatRelativeDate } from '../../../model/dateFormats';
 import { Row } from '../../../ui/Row';
 import { listCardsWithDues, type CardWithDues } from '../queries/listCardsWithDues';
 import { isDueSoon } from '../rules/dues';
 import { BilledAmount } from './BilledAmount';
+import { DeletedCardBanners } from './DeletedCardBanners';
 import { getStatusTone, STATUS_NAMES } from './DueStatusLine';
 
 function CardAttentionRow({ card }: { card: CardWithDues }) {
   const navigation = useAppNavigation();
   const today = useToday();
-  const { status, dueStatement } = card.dues;
+  const { status, dueStatement, unpaidSince } = card.dues;
   if (!dueStatement || !isDueSoon(dueStatement, today)) return null;
   const tone = getStatusTone(card.dues, today);
   const dateText =
     status === 'due'
       ? formatRelativeDate(dueStatement.dueDate, today)
-      : `since ${formatDayAndMonth(dueStatement.dueDate)}`;
+      : `since ${formatDate(unpaidSince ?? dueStatement.dueDate)}`;
   return (
     <Row
       icon="credit-card-outline"
@@ -33,5 +34,12 @@ function CardAttentionRow({ card }: { card: CardWithDues }) {
 
 export function CardAttentionRows() {
   const { data: cards = [] } = useDatabaseQuery(listCardsWithDues, useToday());
-  return cards.map((card) => <CardAttentionRow key={card.id} card={card} />);
+  return (
+    <>
+      <DeletedCardBanners />
+      {cards.map((card) => (
+        <CardAttentionRow key={card.id} card={card} />
+      ))}
+    </>
+  );
 }

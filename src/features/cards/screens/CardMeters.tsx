@@ -1,11 +1,12 @@
+import { compact } from 'es-toolkit';
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatWholeRupees } from '../../../model/money';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
 import type { CardSummary } from '../queries/listCardSummaries';
-import { describeLimitAmounts } from '../rules/cardText';
 import type { WaiverProgress } from '../rules/waiver';
 
 function Meter(props: ComponentProps<typeof ProgressBar>) {
@@ -19,26 +20,25 @@ function Meter(props: ComponentProps<typeof ProgressBar>) {
   );
 }
 
-function LimitMeter({ card }: { card: CardSummary }) {
-  const { usedRatio } = card.limitUsage;
-  const name = card.limitPartnerNames.length > 0 ? 'Shared limit' : 'Limit';
-  if (usedRatio !== null) {
-    const label = `${name} ${Math.round(usedRatio * 100)}% used`;
-    return <Meter label={label} fraction={usedRatio} tone="muted" />;
-  }
-  const amountsText = describeLimitAmounts(card.limitUsage);
-  return amountsText === '' ? null : (
-    <Text variant="caption" tone="muted" style={styles.meter}>
-      {`${name}: ${amountsText}`}
-    </Text>
-  );
+/** "₹4,200 unbilled · ₹95,800 available" */
+function describeUsage({ dues, limitUsage: { availableAmount } }: CardSummary): string {
+  const hasUnbilledSpend = dues.nextStatement !== null && dues.unbilledAmount > 0;
+  return compact([
+    hasUnbilledSpend && `${formatWholeRupees(dues.unbilledAmount)} unbilled`,
+    availableAmount !== null && `${formatWholeRupees(availableAmount)} available`,
+  ]).join(' · ');
+}
+
+function LimitMeter({ usedRatio, isShared }: { usedRatio: number; isShared: boolean }) {
+  const label = `${Math.round(usedRatio * 100)}% of ${isShared ? 'shared limit' : 'limit'} used`;
+  return <Meter label={label} fraction={usedRatio} tone="muted" />;
 }
 
 function WaiverMeter({ waiver }: { waiver: WaiverProgress }) {
   if (waiver.isWaived) return <Meter label="Fee waived" fraction={1} tone="moneyIn" />;
   return (
     <Meter
-      label={`Fee waiver ${Math.min(99, Math.round(waiver.spendRatio * 100))}%`}
+      label={`${Math.floor(waiver.spendRatio * 100)}% of waiver spend`}
       fraction={waiver.spendRatio}
       markerFraction={waiver.elapsedRatio}
     />
@@ -46,13 +46,25 @@ function WaiverMeter({ waiver }: { waiver: WaiverProgress }) {
 }
 
 export function CardMeters({ card }: { card: CardSummary }) {
-  const { usedAmount, availableAmount } = card.limitUsage;
-  if (usedAmount === null && availableAmount === null && !card.waiver) return null;
+  const { waiver, limitPartnerNames } = card;
+  const { usedRatio } = card.limitUsage;
+  const usageText = usedRatio === null ? describeUsage(card) : '';
   return (
-    <View style={styles.meters}>
-      <LimitMeter card={card} />
-      {card.waiver ? <WaiverMeter waiver={card.waiver} /> : null}
-    </View>
+    <>
+      {usageText ? (
+        <Text variant="caption" tone="muted">
+          {usageText}
+        </Text>
+      ) : null}
+      {usedRatio !== null || waiver ? (
+        <View style={styles.meters}>
+          {usedRatio === null ? null : (
+            <LimitMeter usedRatio={usedRatio} isShared={limitPartnerNames.length > 0} />
+          )}
+          {waiver ? <WaiverMeter waiver={waiver} /> : null}
+        </View>
+      ) : null}
+    </>
   );
 }
 

@@ -14,6 +14,7 @@ import { Screen } from '../../../ui/Screen';
 import { listCardSummaries, type CardSummary } from '../queries/listCardSummaries';
 import { describeTotalDue } from '../rules/duesText';
 import { CardRow } from './CardRow';
+import { DeletedCardBanners } from './DeletedCardBanners';
 
 function TotalDueHeadline({ cards }: { cards: readonly CardSummary[] }) {
   const statements = compact(cards.map(({ dues }) => dues.payableStatement));
@@ -67,6 +68,7 @@ export function CardsScreen() {
       title="Cards"
       actions={query.data?.length ? <IconButton icon="plus" {...addAction} /> : null}
     >
+      <DeletedCardBanners />
       <QueryResult query={query}>
         {(cards) =>
           cards.length > 0 ? (

@@ -28,7 +28,7 @@ export function CycleSection({ card }: { card: CardDetail }) {
         <>
           <ValueRow label="Unbilled" value={formatRupees(unbilledAmount)} />
           <ValueRow label="This cycle" value={formatDateRange(nextStatement.cycle)} />
-          <ValueRow label="Its due date" value={formatDayAndMonth(nextStatement.dueDate)} />
+          <ValueRow label="Next bill due" value={formatDayAndMonth(nextStatement.dueDate)} />
         </>
       ) : (
         <ValueRow label="Statement day" value="Not known" tone="muted" />

@@ -12,16 +12,23 @@ import { ValueRow } from '../../../../ui/ValueRow';
 import { shareLimit } from '../../actions/shareLimit';
 import { listCards } from '../../queries/listCards';
 import type { CardSummary } from '../../queries/listCardSummaries';
-import { describeLimitAmounts } from '../../rules/cardText';
 import { listLimitPartners, type LimitUsage } from '../../rules/limitUsage';
 
 function LimitUsageRow(usage: LimitUsage) {
   const { limit, usedAmount, usedRatio, availableAmount } = usage;
-  if (limit === null)
-    return <ValueRow label="Limit" value={describeLimitAmounts(usage) || 'Not known'} />;
-  const limitText = formatWholeRupees(limit);
+  const limitText = limit === null ? 'Not known' : formatWholeRupees(limit);
   if (usedAmount === null || usedRatio === null || availableAmount === null) {
-    return <ValueRow label="Limit" value={limitText} />;
+    return (
+      <>
+        <ValueRow label="Credit limit" value={limitText} />
+        {availableAmount === null ? null : (
+          <ValueRow label="Available" value={formatWholeRupees(availableAmount)} />
+        )}
+        {usedAmount === null ? null : (
+          <ValueRow label="Outstanding" value={formatWholeRupees(usedAmount)} />
+        )}
+      </>
+    );
   }
   return (
     <Row

@@ -30,7 +30,7 @@ function RegionAccess({ region, entries }: { region: LoungeRegion; entries: Card
     return (
       <EmptyState
         icon="sofa-outline"
-        message={`No ${region} visits are known until you choose or edit a card that has them.`}
+        message={`No card has ${region} lounge visits in its terms yet.`}
         action={{ label: 'See my cards', onPress: () => navigation.goBack() }}
       />
     );

@@ -15,7 +15,7 @@ export function StatementsScreen({ route, navigation }: ScreenProps<'CardStateme
     <CardLoader cardId={cardId}>
       {({ account, dues }) => (
         <Screen title="Statements">
-          <Section title={account.name} description="The last 12 months">
+          <Section title={account.name}>
             {dues.statements.map((statement) => {
               const statementDate = statement.cycle.end;
               return (
