@@ -1,8 +1,8 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
 import type { Reader } from '../db/reader';
+import { getQueryId } from './queryKeys';
 import { useAppContext } from './useAppContext';
-import { getQueryId } from './useDatabaseQuery';
 import { useIsScreenFocused } from './useIsScreenFocused';
 
 interface PagedQuery<Page> {

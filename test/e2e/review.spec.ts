@@ -66,3 +66,13 @@ test('two alerts that were merged can be split into two payments', async ({ page
   await page.getByRole('tab', { name: 'Transactions' }).click();
   await expect(getAmountRows(page)).toHaveText([/₹620/, /₹620/]);
 });
+
+test('the form shows the stored amount after an edit was undone', async ({ page, phone }) => {
+  await reviewAlerts({ page, phone }, [CAFE_ALERT]);
+  await pressButtons(page, 'Edit');
+  await getTextField(page, 'Amount').fill('700');
+  await pressButtons(page, 'Save');
+  await expect(page.getByText('Nothing is left to review.')).toBeVisible();
+  await pressButtons(page, 'Undo', 'Edit');
+  await expect(getTextField(page, 'Amount')).toHaveValue('620');
+});
