@@ -18,10 +18,19 @@ function PermissionCheckbox({ phone, name, label }: PermissionCheckboxProps) {
 }
 
 export function PermissionSection({ phone }: { phone: DevPhone }) {
+  const isSmsSupported = usePhoneState(phone, () => phone.device.sms.isSupported);
+
+  async function togglePlatform() {
+    await phone.closeApp();
+    phone.setSmsSupported(!isSmsSupported);
+    phone.openApp();
+  }
+
   return (
     <Section title="Permissions">
       <PermissionCheckbox phone={phone} name="sms" label="SMS" />
       <PermissionCheckbox phone={phone} name="notifications" label="Notifications" />
+      <Checkbox label="iPhone" isChecked={!isSmsSupported} onChange={togglePlatform} />
     </Section>
   );
 }

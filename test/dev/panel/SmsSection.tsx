@@ -3,28 +3,42 @@ import { useState } from 'react';
 import type { IncomingSms } from '../../fakes/fakePhone';
 import type { DevPhone } from '../devPhone';
 import { usePhoneState } from '../usePhoneState';
+import { usePhoneTime } from '../usePhoneTime';
 import { Button, Section } from './controls';
 import { EXAMPLE_MESSAGES } from './exampleMessages';
 
-const HINTS_WITH_PERMISSION = {
-  draft: 'A bank alert becomes a notification and a transaction.',
-  delivered: 'Delivered. The same alert again counts only once.',
-};
-const HINTS_WITHOUT_PERMISSION = {
-  draft: 'First allow SMS in the app.',
-  delivered: 'The app did not see it. Allow SMS in the app, then deliver another.',
+const HINTS = {
+  granted: {
+    draft: 'A bank alert becomes a notification and a transaction.',
+    delivered: 'Delivered. A repeat counts only once, so pick or type another.',
+  },
+  denied: {
+    draft: 'First allow SMS in the app.',
+    delivered: 'The app did not see it. Allow SMS in the app, then deliver another.',
+  },
+  unsupported: {
+    draft: 'An iPhone lets no app read SMS.',
+    delivered: 'The app did not see it. Copy the text and paste it in the app.',
+  },
 };
 
-function SmsForm({ phone, isGranted }: { phone: DevPhone; isGranted: boolean }) {
+type SmsAccess = keyof typeof HINTS;
+
+function getSmsAccess(phone: DevPhone): SmsAccess {
+  if (!phone.device.sms.isSupported) return 'unsupported';
+  return phone.getPermission('sms') === 'granted' ? 'granted' : 'denied';
+}
+
+function SmsForm({ phone, access }: { phone: DevPhone; access: SmsAccess }) {
   const [message, setMessage] = useState(() => EXAMPLE_MESSAGES['Card spend'](phone.getTime()));
   const [deliveredMessage, setDeliveredMessage] = useState<IncomingSms | null>(null);
 
   async function deliverMessage() {
-    await phone.deliverSms(message);
     setDeliveredMessage(message);
+    await phone.deliverSms(message);
   }
 
-  const hints = isGranted ? HINTS_WITH_PERMISSION : HINTS_WITHOUT_PERMISSION;
+  const hints = HINTS[access];
   return (
     <Section title="Send this phone an SMS">
       {Object.entries(EXAMPLE_MESSAGES).map(([name, createMessage]) => (
@@ -48,7 +62,11 @@ function SmsForm({ phone, isGranted }: { phone: DevPhone; isGranted: boolean }) 
           onChange={(event) => setMessage({ ...message, body: event.target.value })}
         />
       </label>
-      <button className="dev-button primary" onClick={deliverMessage}>
+      <button
+        className="dev-button deliver"
+        data-primary={access === 'granted'}
+        onClick={deliverMessage}
+      >
         Deliver SMS
       </button>
       <p className="panel-hint" role="status">
@@ -59,7 +77,8 @@ function SmsForm({ phone, isGranted }: { phone: DevPhone; isGranted: boolean }) 
 }
 
 export function SmsSection({ phone }: { phone: DevPhone }) {
-  const isGranted = usePhoneState(phone, () => phone.getPermission('sms')) === 'granted';
-  // The key renews the example, since the app may already have read the old one from the inbox.
-  return <SmsForm key={String(isGranted)} phone={phone} isGranted={isGranted} />;
+  const access = usePhoneState(phone, () => getSmsAccess(phone));
+  const date = usePhoneTime(phone, { dateStyle: 'short' });
+  // The key renews the example, which states its date and may have been read from the inbox.
+  return <SmsForm key={`${date} ${access}`} phone={phone} access={access} />;
 }

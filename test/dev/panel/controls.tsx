@@ -26,12 +26,7 @@ interface ButtonProps {
 
 export function Button({ onClick, isDisabled, children }: ButtonProps) {
   return (
-    <button
-      className="dev-button"
-      disabled={isDisabled}
-
-      onClick={() => onClick()}
-    >
+    <button className="dev-button" disabled={isDisabled} onClick={() => onClick()}>
       {children}
     </button>
   );

@@ -48,6 +48,12 @@ export const EXAMPLE_MESSAGES = {
     foreign: { currency: 'USD', amount: 10_00 },
   }),
   'Gas bill': defineAlert(900, { account: HOUSEHOLD_ACCOUNT, payee: 'MAHANAGAR GAS LTD' }),
+  'Card payment': defineAlert(10_000, {
+    account: HDFC_CARD,
+    payee: '',
+    direction: 'credit',
+    kind: 'cardPayment',
+  }),
   'One-time code': () => ({
     sender: HDFC_CARD.sender,
     body: `OTP is 482915 for txn of INR 2499.00 at FLIPKART on card ending ${HDFC_CARD.digits}. Do not share it.`,

@@ -86,15 +86,17 @@
 .dev-button:disabled {
   cursor: default;
 }
-.dev-button.primary {
+.dev-button.deliver {
   width: 100%;
   min-height: 44px;
   margin-top: 4px;
+  font-size: 15px;
+  font-weight: 600;
+}
+.dev-button[data-primary='true'] {
   border: 0;
   background: var(--dev-accent);
   color: var(--dev-surface);
-  font-size: 15px;
-  font-weight: 600;
 }
 
 .notification {
