@@ -18,6 +18,9 @@ enableScreens();
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
+// Above this scale only the longest label shrinks to fit, and the labels differ in size.
+const MAX_LABEL_FONT_SCALE = 1.2;
+
 const TAB_ICONS: Record<keyof TabParamList, string> = {
   Home: 'home-variant',
   Transactions: 'text-box',
@@ -81,6 +84,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               tone={tone}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
             >
               {route.name}
             </Text>

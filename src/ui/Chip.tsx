@@ -3,7 +3,7 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { RADIUS, SPACING, TOUCH_TARGET } from './theme/tokens';
+import { PRESSED_OPACITY, RADIUS, SPACING, TOUCH_TARGET } from './theme/tokens';
 import { useTheme } from './theme/useTheme';
 
 interface ChipProps {
@@ -69,8 +69,9 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
     flexShrink: 1,
+    paddingVertical: SPACING.xs,
   },
-  pressed: { opacity: 0.6 },
+  pressed: { opacity: PRESSED_OPACITY },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,7 +2,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { Text } from './Text';
-import { SPACING, TOUCH_TARGET } from './theme/tokens';
+import { PRESSED_OPACITY, SPACING, TOUCH_TARGET } from './theme/tokens';
 
 export interface LabeledSwitchProps {
   label: string;
@@ -27,7 +27,7 @@ export function LabeledSwitch({
         tabIndex={-1}
         disabled={isDisabled}
         onPress={() => onChange(!value)}
-        style={styles.labels}
+        style={({ pressed }) => [styles.labels, pressed && styles.pressed]}
       >
         <Text>{label}</Text>
         {description ? (
@@ -50,4 +50,5 @@ export function LabeledSwitch({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   labels: { flex: 1, justifyContent: 'center', minHeight: TOUCH_TARGET, paddingRight: SPACING.lg },
+  pressed: { opacity: PRESSED_OPACITY },
 });

@@ -1,5 +1,5 @@
-import { use, type ReactNode } from 'react';
-import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import { use, useEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 
 import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { ContentVisibilityContext, PrivacyCover } from './PrivacyCover';
@@ -24,6 +24,12 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
   // A Modal is a window of its own, and would show above the lock screen or a screen that a
   // notification opens.
   const isVisible = useIsScreenFocused() && contentVisibility !== 'hidden';
+
+  // A keyboard that is already open would cover the overlay, which only avoids one that opens later.
+  useEffect(() => {
+    if (isVisible && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [isVisible]);
+
   return (
     <Modal
       visible={isVisible}

@@ -1,10 +1,11 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { TEXT_VARIANTS, type TextVariant, type Tone } from './theme/tokens';
+import { MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant, type Tone } from './theme/tokens';
 import { useTheme } from './theme/useTheme';
 
-// At this scale ₹99,99,99,999 in the figure variant still fits one line of a 360-point screen.
-const MAX_FIGURE_FONT_SCALE = 1.2;
+// At these scales a figure of ₹99,99,99,999, and a title between its header's buttons, still fit a
+// 360-point screen.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { figure: 1.2, title: 1.5 };
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -16,7 +17,7 @@ export function Text({ variant = 'body', tone = 'ink', align, style, ...props }:
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'figure' ? MAX_FIGURE_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...props}
       style={[TEXT_VARIANTS[variant], { color: colors[tone], textAlign: align }, style]}
     />

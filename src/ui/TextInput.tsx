@@ -6,7 +6,7 @@ import {
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 
-import { RADIUS, SPACING, TEXT_VARIANTS, TOUCH_TARGET } from './theme/tokens';
+import { MAX_FONT_SCALE, RADIUS, SPACING, TEXT_VARIANTS, TOUCH_TARGET } from './theme/tokens';
 import { useTheme } from './theme/useTheme';
 
 export interface TextInputProps extends NativeTextInputProps {
@@ -44,6 +44,7 @@ export function TextInput({
       {leading ? <View style={styles.leading}>{leading}</View> : null}
       <NativeTextInput
         aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.muted}
         cursorColor={colors.accent}
         keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -1,6 +1,8 @@
+import { DAY_MS } from '../../src/model/dates';
+import { DEBIT_SMS } from '../fixtures/messages';
 import { expect, test } from '../support/browserTest';
 import { expectAccessible } from '../support/expectAccessible';
-import { chooseOption, getTextField, pressButtons } from '../support/ledgerSteps';
+import { chooseOption, getTextField, pressButtons, storeSmallLedger } from '../support/ledgerSteps';
 import { buildAccount } from '../support/records';
 
 async function saveForm(page, phone) {
@@ -19,6 +21,32 @@ test('a first expense creates its account in the form', async ({ page, phone }) 
   expect(await saveForm(page, phone)).toMatchObject([
     { amount: 450_00, kind: 'purchase', date: '2027-01-15' },
   ]);
+});
+
+test('the form starts with the account whose transactions it was opened from', async ({
+  page,
+  phone,
+}) => {
+  await storeSmallLedger(phone);
+  await pressButtons(page, /^Purse/, 'Transactions', 'Add transaction');
+  await expect(page.getByRole('button', { name: 'Account: Purse' })).toBeVisible();
+});
+
+test('an unread alert that is entered by hand keeps its date and leaves the list', async ({
+  page,
+  phone,
+}) => {
+  await phone.upsertRecords('accounts', [buildAccount()]);
+  await phone.deliverSms({
+    ...DEBIT_SMS,
+    body: DEBIT_SMS.body.replace('450.00', '2,00,00,000.00'),
+  });
+  await phone.advanceTime(DAY_MS);
+  await pressButtons(page, '1 alert could not be read', /Over the ₹1 crore limit/, 'Enter by hand');
+  await getTextField(page, 'Amount').fill('2000');
+  await pressButtons(page, 'Save');
+  await expect(page.getByText('Every bank alert has been read.')).toBeVisible();
+  expect(await phone.listRecords('transactions')).toMatchObject([{ date: '2027-01-15' }]);
 });
 
 test.describe('with two accounts', () => {

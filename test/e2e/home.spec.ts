@@ -19,6 +19,14 @@ test('Home moves to a month that began while the app was in the background', asy
   await expect(page.getByRole('button', { name: 'Month: February 2027' })).toBeVisible();
 });
 
+test('Home offers pasting on a phone that cannot read SMS', async ({ page, phone }) => {
+  await phone.closeApp();
+  await phone.setSmsSupported(false);
+  await phone.openApp();
+  await page.getByRole('button', { name: 'Paste a message' }).click();
+  await expect(page.getByRole('textbox', { name: 'Bank alert' })).toBeVisible();
+});
+
 test.describe('with two months of spending', () => {
   test.beforeEach(({ phone }) => storeSmallLedger(phone));
 
@@ -59,6 +67,13 @@ test.describe('with two months of spending', () => {
     await expect(page.getByRole('heading', { name: 'Grocery' })).toBeVisible();
     await expect(page.getByRole('button', { name: 'Green Basket' })).toBeVisible();
     await expect(page.getByRole('button', { name: 'Udupi Corner' })).toBeHidden();
+  });
+
+  test('a touch above a bar shows its month', async ({ page }) => {
+    await page.getByRole('button', { name: 'Spend over 12 months' }).click();
+    // The plot takes the touch, and not the column.
+    await page.getByRole('img', { name: 'December 2026' }).click({ force: true });
+    await expect(page.getByText('December 2026: ₹11,500')).toBeVisible();
   });
 
   for (const { view, entryName, expectedMerchant } of [

@@ -59,7 +59,7 @@ test('a list scrolled past its first page keeps its position after a detail clos
 });
 
 test('discarding several transactions can be undone', async ({ page }) => {
-  await pressButtons(page, 'Select several');
+  await pressButtons(page, 'More actions', /^Select several/);
   await page.getByRole('checkbox', { name: 'Green Basket' }).click();
   await page.getByRole('checkbox', { name: 'Udupi Corner' }).click();
   await pressButtons(page, 'Discard');

@@ -1,10 +1,10 @@
+import { clamp } from 'es-toolkit';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 import { formatWholeRupees, type Paise } from '../../model/money';
 import { SPACING } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
-import { Touchable } from '../Touchable';
 import { BarCanvas, DeferredCanvas } from './DeferredCanvas';
 import { hasValueLabel } from './hasValueLabel';
 import { LegendItem } from './LegendItem';
@@ -32,17 +32,18 @@ interface BarChartProps {
   mean?: Paise;
   /** The meaning of a highlighted bar, such as "Peak month". */
   highlightLabel?: string;
-  /** By default a press shows the bar's value in the legend. */
-  onPressBar?: (key: string) => void;
 }
 
 function describeBar({ name, value }: ChartBar): string {
   return `${name}: ${formatWholeRupees(value)}`;
 }
 
-export function BarChart({ label, bars, mean, highlightLabel, onPressBar }: BarChartProps) {
+/** A bar is too narrow to aim at, so a touch or a drag anywhere in the plot selects the nearest. */
+export function BarChart({ label, bars, mean, highlightLabel }: BarChartProps) {
   const { colors } = useTheme();
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
+  const [plotWidth, setPlotWidth] = useState(0);
+  const columnWidth = plotWidth / bars.length;
   const selectedBar = bars.find((bar) => bar.key === selectedKey);
   const scale = createAmountScale([mean ?? 0, ...bars.map((bar) => bar.value)]);
   const hasHighlight = bars.some((bar) => bar.isHighlighted);
@@ -50,6 +51,11 @@ export function BarChart({ label, bars, mean, highlightLabel, onPressBar }: BarC
   function getBarColor(bar: ChartBar): string {
     if (bar === selectedBar) return colors.ink;
     return bar.isHighlighted || !hasHighlight ? colors.accent : colors.outline;
+  }
+
+  function selectBar({ nativeEvent }: GestureResponderEvent) {
+    const index = clamp(Math.floor(nativeEvent.locationX / columnWidth), 0, bars.length - 1);
+    setSelectedKey(bars[index]?.key ?? null);
   }
 
   const legend = (
@@ -67,7 +73,12 @@ export function BarChart({ label, bars, mean, highlightLabel, onPressBar }: BarC
   );
 
   return (
-    <Plot label={label} scale={scale} xAxis={<BarAxis bars={bars} />} legend={legend}>
+    <Plot
+      label={label}
+      scale={scale}
+      xAxis={<BarAxis bars={bars} columnWidth={columnWidth} />}
+      legend={legend}
+    >
       <DeferredCanvas>
         <BarCanvas
           bars={bars.map((bar) => ({
@@ -77,16 +88,23 @@ export function BarChart({ label, bars, mean, highlightLabel, onPressBar }: BarC
         />
       </DeferredCanvas>
       {mean ? <ReferenceLine fraction={scale.getFraction(mean)} /> : null}
-      <View style={[styles.columns, styles.fill]}>
+      <View
+        onLayout={(event) => setPlotWidth(event.nativeEvent.layout.width)}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={selectBar}
+        onResponderMove={selectBar}
+        style={[styles.columns, styles.touchTarget]}
+      >
         {bars.map((bar, index) => (
-          <Touchable
+          <View
             key={bar.key}
+            accessible
+            role="img"
             aria-label={
               bar.isHighlighted && highlightLabel
                 ? `${describeBar(bar)}, ${highlightLabel}`
                 : describeBar(bar)
             }
-            onPress={() => (onPressBar ?? setSelectedKey)(bar.key)}
             style={styles.column}
           >
             {hasValueLabel(bars, index) ? (
@@ -99,18 +117,17 @@ export function BarChart({ label, bars, mean, highlightLabel, onPressBar }: BarC
                 ]}
               />
             ) : null}
-          </Touchable>
+          </View>
         ))}
       </View>
     </Plot>
   );
 }
 
-function BarAxis({ bars }: Pick<BarChartProps, 'bars'>) {
-  const [width, setWidth] = useState(0);
-  const hasFullLabels = width / bars.length >= MIN_FULL_LABEL_WIDTH;
+function BarAxis({ bars, columnWidth }: { bars: readonly ChartBar[]; columnWidth: number }) {
+  const hasFullLabels = columnWidth >= MIN_FULL_LABEL_WIDTH;
   return (
-    <View style={styles.columns} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View style={styles.columns}>
       {bars.map(({ key, axisLabel, isHighlighted }) => (
         <PlotLabel
           key={key}
@@ -124,9 +141,10 @@ function BarAxis({ bars }: Pick<BarChartProps, 'bars'>) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  // `locationX` is relative to the touched view, so the columns must not take touches.
+  touchTarget: { flex: 1, pointerEvents: 'box-only' },
   columns: { flexDirection: 'row' },
-  column: { flex: 1, alignItems: 'center', overflow: 'visible' },
+  column: { flex: 1, alignItems: 'center' },
   valueLabel: { position: 'absolute', width: 48, marginBottom: SPACING.xs, textAlign: 'center' },
   axisLabel: { flex: 1, textAlign: 'center' },
 });

@@ -28,12 +28,13 @@ export function FeedbackProvider({ children }: PropsWithChildren) {
   }, []);
 
   useEffect(() => {
-    if (!message) return;
+    // A dialog covers the snackbar, so the timeout starts when the dialog closes.
+    if (!message || confirmation) return;
     AccessibilityInfo.announceForAccessibility(message.text);
     const timeoutMs = message.onUndo ? UNDO_TIMEOUT_MS : SNACKBAR_TIMEOUT_MS;
     const timer = setTimeout(() => setMessage(null), timeoutMs);
     return () => clearTimeout(timer);
-  }, [message]);
+  }, [message, confirmation]);
 
   const content = (
     <>

@@ -2,12 +2,12 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
 
 import { formatDateInput, parseTypedDate } from '../../model/typedDates';
 import { IconButton } from '../IconButton';
 import { Sheet } from '../Sheet';
+import { insertDateSeparators } from './insertDateSeparators';
 import { TextField } from './TextField';
 import { useField, type FieldProps } from './useField';
 
@@ -23,11 +23,6 @@ export function DateField<Values extends FieldValues, Output>(props: FieldProps<
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const typedDate = parseTypedDate(value);
 
-  function openCalendar() {
-    Keyboard.dismiss();
-    setIsCalendarOpen(true);
-  }
-
   // The calendar works with dates in the phone's own time zone.
   function selectDate({ date }: { date: Date | undefined }) {
     setIsCalendarOpen(false);
@@ -40,12 +35,13 @@ export function DateField<Values extends FieldValues, Output>(props: FieldProps<
         {...props}
         placeholder="DD/MM/YYYY"
         inputMode="decimal"
+        formatText={insertDateSeparators}
         trailing={
           <IconButton
             icon="calendar-outline"
             label="Open calendar"
             tone="accent"
-            onPress={openCalendar}
+            onPress={() => setIsCalendarOpen(true)}
           />
         }
       />

@@ -1,4 +1,4 @@
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -26,16 +26,10 @@ export function SelectButton({
 }: SelectButtonProps) {
   const { colors } = useTheme();
   const text = selectionText || placeholder;
-
-  function handlePress() {
-    Keyboard.dismiss();
-    onPress();
-  }
-
   return (
     <Touchable
       aria-label={`${label}: ${text}`}
-      onPress={handlePress}
+      onPress={onPress}
       style={[
         styles.box,
         { borderColor: hasError ? colors.late : colors.outline, backgroundColor: colors.surface },

@@ -5,13 +5,17 @@ import { FieldFrame } from './FieldFrame';
 import { useField, type FieldProps } from './useField';
 
 export type TextFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> &
-  Omit<TextInputProps, 'value' | 'onChangeText' | 'onBlur' | 'hasError' | 'ref'>;
+  Omit<TextInputProps, 'value' | 'onChangeText' | 'onBlur' | 'hasError' | 'ref'> & {
+    /** Applied to the text after each change. */
+    formatText?: (text: string) => string;
+  };
 
 export function TextField<Values extends FieldValues, Output>({
   control,
   name,
   label,
   hint,
+  formatText,
   ...inputProps
 }: TextFieldProps<Values, Output>) {
   const { value, error, onChange, onBlur, registerInput } = useField({ control, name }, '');
@@ -24,7 +28,7 @@ export function TextField<Values extends FieldValues, Output>({
         accessibilityHint={error ?? hint}
         value={value}
         hasError={error !== undefined}
-        onChangeText={onChange}
+        onChangeText={(text) => onChange(formatText?.(text) ?? text)}
         onBlur={onBlur}
       />
     </FieldFrame>

@@ -113,6 +113,7 @@ export const BACKDROP_COLOR = '#00000099';
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADIUS = 12;
 export const TOUCH_TARGET = 48;
+export const PRESSED_OPACITY = 0.6;
 
 export const FONT_FAMILIES = { regular: 'Inter_400Regular', semibold: 'Inter_600SemiBold' };
 
@@ -128,6 +129,9 @@ export const TEXT_VARIANTS = {
   caption: { fontFamily: regular, fontSize: 12, lineHeight: 16 },
   badge: { fontFamily: semibold, fontSize: 12, lineHeight: 16 },
 };
+
+/** iOS offers more than 3, at which an amount no longer fits one line. */
+export const MAX_FONT_SCALE = 2;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import { formatAmountInput } from '../../../model/inputs';
 import { parseRupees, type Paise } from '../../../model/money';
@@ -16,11 +15,6 @@ export function CalculatorAmountField<Values extends FieldValues, Output>(
   const { value, onChange } = useField(props, '');
   const [isOpen, setIsOpen] = useState(false);
 
-  function openCalculator() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   function fillAmount(amount: Paise) {
     setIsOpen(false);
     onChange(formatAmountInput(amount));
@@ -35,7 +29,7 @@ export function CalculatorAmountField<Values extends FieldValues, Output>(
             icon="calculator-variant-outline"
             label="Open calculator"
             tone="accent"
-            onPress={openCalculator}
+            onPress={() => setIsOpen(true)}
           />
         }
       />

@@ -1,12 +1,13 @@
 import { useAppNavigation } from '../../../hooks/navigation';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import type { IsoMonth } from '../../../model/dates';
 import { QueryResult } from '../../../ui/QueryResult';
 import { Section } from '../../../ui/Section';
 import { getAccountBalances } from '../../ledger/queries/getAccountBalances';
 import { BalanceRow } from '../../ledger/screens/accounts/BalanceRow';
 
 /** Leaves out cards, whose reported figure is an available limit and not the user's money. */
-export function BalanceSection() {
+export function BalanceSection({ month }: { month: IsoMonth }) {
   const navigation = useAppNavigation();
   const query = useDatabaseQuery(getAccountBalances);
   return (
@@ -15,7 +16,14 @@ export function BalanceSection() {
         const balances = allBalances.filter(({ account }) => account.type !== 'card');
         if (balances.length === 0) return null;
         return (
-          <Section title="Balances">
+          <Section
+            title="Balances"
+            action={{
+              label: 'See all',
+              accessibilityLabel: 'See all balances',
+              onPress: () => navigation.navigate('Breakdown', { month, view: 'balances' }),
+            }}
+          >
             {balances.map(({ account, balance }) => (
               <BalanceRow
                 key={account.id}

@@ -4,9 +4,7 @@ import { useAppNavigation } from '../../../hooks/navigation';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useToday } from '../../../hooks/useToday';
 import { getMonth, type IsoMonth } from '../../../model/dates';
-import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
-import { Block, Inline } from '../../../ui/layout';
 import { MonthPicker } from '../../../ui/MonthPicker';
 import { QueryResult } from '../../../ui/QueryResult';
 import { LinkRow } from '../../../ui/LinkRow';
@@ -19,6 +17,7 @@ import { AttentionRows } from './AttentionRows';
 import { BalanceSection } from './BalanceSection';
 import { CategorySection } from './CategorySection';
 import { EmptyMonth } from './EmptyMonth';
+import { QuickActions } from './QuickActions';
 import { SpendHeadline } from './SpendHeadline';
 
 export function HomeScreen() {
@@ -52,24 +51,7 @@ export function HomeScreen() {
         {(overview) => (
           <>
             <SpendHeadline overview={overview} />
-            <Block>
-              <Inline>
-                <Button
-                  isExpanded
-                  icon="credit-card-check-outline"
-                  label="Best card"
-                  onPress={() => navigation.navigate('BestCard')}
-                />
-                <Button
-                  isExpanded
-                  variant="secondary"
-                  icon="plus"
-                  label="Add"
-                  accessibilityLabel="Add transaction"
-                  onPress={() => navigation.navigate('AddTransaction')}
-                />
-              </Inline>
-            </Block>
+            <QuickActions />
             <PermissionBanner />
             <AttentionRows />
             {overview.entries.length > 0 ? (
@@ -77,7 +59,7 @@ export function HomeScreen() {
             ) : (
               <EmptyMonth month={overview.month} />
             )}
-            <BalanceSection />
+            <BalanceSection month={overview.month} />
             <MoreSection month={overview.month} />
           </>
         )}

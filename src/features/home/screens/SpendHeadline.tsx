@@ -1,22 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import { formatMonth } from '../../../model/dateFormats';
 import { Headline } from '../../../ui/Headline';
 import { Icon } from '../../../ui/Icon';
-import { Inline } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/tokens';
 import { describeUnconverted } from '../../ledger/rules/transactionText';
 import type { MonthOverview } from '../getMonthOverview';
 
 export function SpendHeadline({ overview }: { overview: MonthOverview }) {
-  const { total, unconverted, comparison } = overview;
+  const { month, total, unconverted, comparison } = overview;
   return (
-    <Headline label="Spent" value={total} caption={describeUnconverted(unconverted)}>
+    <Headline
+      label={`Spent in ${formatMonth(month)}`}
+      value={total}
+      caption={describeUnconverted(unconverted)}
+    >
       {comparison ? (
-        <Inline gap="xs">
+        <View style={styles.comparison}>
           <Icon name={`trending-${comparison.trend}`} tone="muted" size={18} />
-          <Text variant="detail" tone="muted">
+          <Text variant="detail" tone="muted" style={styles.text}>
             {comparison.text}
           </Text>
-        </Inline>
+        </View>
       ) : null}
     </Headline>
   );
 }
+
+const styles = StyleSheet.create({
+  comparison: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  text: { flex: 1 },
+});

@@ -54,7 +54,7 @@ function MonthList({ months, lastMonth }: { months: MonthSpend[]; lastMonth: Iso
       <Headline label={`Spent in the 12 months to ${formatMonth(lastMonth)}`} value={total} />
       <Section title={`You spent most in ${formatMonth(highestMonth)}`}>
         <Block>
-          <BarChart label="Spend by month" bars={bars} mean={mean} onPressBar={openMonth} />
+          <BarChart label="Spend by month" bars={bars} mean={mean} />
         </Block>
         {[...months].reverse().map(({ month, amount }) => (
           <Row

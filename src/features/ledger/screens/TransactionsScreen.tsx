@@ -7,7 +7,6 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { Block } from '../../../ui/layout';
 import { SearchInput } from '../../../ui/SearchInput';
 import type { TransactionFilter } from '../rules/transactionFilter';
-import { AddActions } from './list/AddActions';
 import { FilterBar, type FilterChoices } from './list/FilterBar';
 import { FilterTotal } from './list/FilterTotal';
 import { TransactionBrowser } from './list/TransactionBrowser';
@@ -53,12 +52,7 @@ export function TransactionsScreen() {
   );
 
   return (
-    <TransactionBrowser
-      title="Transactions"
-      filter={filter}
-      actions={<AddActions />}
-      emptyState={emptyState}
-    >
+    <TransactionBrowser title="Transactions" filter={filter} emptyState={emptyState}>
       <Block>
         <SearchInput
           label="Search merchant, note or amount"

@@ -13,7 +13,9 @@ declare module '../../../hooks/navigation' {
   interface RouteParams {
     TransactionList: { title: string; filter: TransactionFilter };
     TransactionDetail: { transactionId: string };
-    AddTransaction: { unreadNoticeId?: string; date?: string } | undefined;
+    AddTransaction:
+      | { accountId?: string; date?: string; unreadNoticeId?: string; unreadAlertText?: string }
+      | undefined;
     EditTransaction: { transactionId: string };
     Review: undefined;
     Accounts: undefined;

@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import { useAppNavigation } from '../../../../hooks/navigation';
 import { useDatabaseQuery } from '../../../../hooks/useDatabaseQuery';
-import { Button } from '../../../../ui/Button';
 import { EmptyState } from '../../../../ui/EmptyState';
+import { IconButton } from '../../../../ui/IconButton';
 import { QueryResult } from '../../../../ui/QueryResult';
 import { Screen } from '../../../../ui/Screen';
 import { Section } from '../../../../ui/Section';
@@ -16,10 +16,11 @@ import { BalanceRow } from './BalanceRow';
 export function AccountsScreen() {
   const query = useDatabaseQuery(listAccountOverviews);
   const [isAdding, setIsAdding] = useState(false);
+  const addAction = { label: 'Add an account', onPress: () => setIsAdding(true) };
   return (
     <Screen
       title="Accounts"
-      footer={<Button icon="plus" label="Add an account" onPress={() => setIsAdding(true)} />}
+      actions={query.data?.length ? <IconButton icon="plus" {...addAction} /> : null}
     >
       <QueryResult query={query}>
         {(overviews) => {
@@ -28,6 +29,7 @@ export function AccountsScreen() {
               <EmptyState
                 icon="bank-outline"
                 message="An account appears here with its first bank alert, or when you add it."
+                action={addAction}
               />
             );
           }

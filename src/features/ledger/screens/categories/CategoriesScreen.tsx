@@ -5,7 +5,6 @@ import { useAppNavigation } from '../../../../hooks/navigation';
 import { useAction } from '../../../../hooks/useAction';
 import { useDatabaseQuery } from '../../../../hooks/useDatabaseQuery';
 import { BUILT_IN_CATEGORIES, type Category } from '../../../../model/categories';
-import { Button } from '../../../../ui/Button';
 import { useFeedback } from '../../../../ui/feedback/useFeedback';
 import { IconButton } from '../../../../ui/IconButton';
 import { QueryResult } from '../../../../ui/QueryResult';
@@ -34,7 +33,7 @@ export function CategoriesScreen() {
   return (
     <Screen
       title="Categories"
-      footer={<Button icon="plus" label="Add a category" onPress={() => setOpenForm({})} />}
+      actions={<IconButton icon="plus" label="Add a category" onPress={() => setOpenForm({})} />}
     >
       <QueryResult query={query}>
         {({ customCategories }) =>

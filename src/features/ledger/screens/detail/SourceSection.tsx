@@ -17,7 +17,7 @@ function getSourceLabel(source: TransactionSource): { icon: string; title: strin
     case 'alert':
       return {
         icon: 'message-text-outline',
-        title: source.sender ? `Alert from ${source.sender}` : 'Pasted message',
+        title: source.sender ? 'Bank alert' : 'Pasted message',
         time: `${formatDate(toLedgerDate(source.receivedAt))}, ${formatTime(source.receivedAt)}`,
       };
     case 'row':
@@ -49,7 +49,11 @@ export function SourceSection({ transaction }: { transaction: Transaction }) {
             key={source.id}
             icon={icon}
             title={title}
-            subtitle={compact([source.description, time]).join('\n')}
+            subtitle={compact([
+              source.description,
+              time,
+              source.type === 'alert' && source.sender,
+            ]).join('\n')}
             trailing={
               <Text variant="detail" tone="muted">
                 {formatKnownAmount(source)}

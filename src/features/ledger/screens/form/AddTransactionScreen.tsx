@@ -1,14 +1,16 @@
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import type { Reader } from '../../../../db/reader';
 import { useAppNavigation, type RouteParams, type ScreenProps } from '../../../../hooks/navigation';
 import { useAction } from '../../../../hooks/useAction';
 import { useDatabaseQuery } from '../../../../hooks/useDatabaseQuery';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useToday } from '../../../../hooks/useToday';
 import { useUnsavedChangesGuard } from '../../../../hooks/useUnsavedChangesGuard';
-import type { Account } from '../../../../model/records/account';
+import type { IsoDate } from '../../../../model/dates';
 import { formatDateInput } from '../../../../model/typedDates';
+import { Banner } from '../../../../ui/Banner';
 import { Button } from '../../../../ui/Button';
 import { useFeedback } from '../../../../ui/feedback/useFeedback';
 import { ChoiceField } from '../../../../ui/fields/ChoiceField';
@@ -21,6 +23,7 @@ import { Screen } from '../../../../ui/Screen';
 import { CalculatorAmountField } from '../../../calculator/screens/CalculatorAmountField';
 import { addTransaction } from '../../actions/addTransaction';
 import { getLookups } from '../../queries/getLookups';
+import { getMostUsedAccountId } from '../../queries/getMostUsedAccountId';
 import { createEntryFormSchema, toManualEntry } from '../../rules/ledgerForms';
 import { isSpendKind } from '../../rules/spend';
 import type { Lookups } from '../../rules/transactionText';
@@ -41,8 +44,19 @@ const INCOME_KIND_OPTIONS = [
   { value: 'cashback', label: 'Cashback' },
 ];
 
+interface EntryFormData extends Lookups {
+  mostUsedAccountId: string | null;
+}
+
+async function loadEntryFormData(reader: Reader, today: IsoDate): Promise<EntryFormData> {
+  return {
+    ...(await getLookups(reader)),
+    mostUsedAccountId: await getMostUsedAccountId(reader, today),
+  };
+}
+
 export function AddTransactionScreen({ route }: ScreenProps<'AddTransaction'>) {
-  const query = useDatabaseQuery(getLookups);
+  const query = useDatabaseQuery(loadEntryFormData, useToday());
   if (query.data) return <EntryForm {...query.data} {...route.params} />;
   return (
     <Screen title={TITLE}>
@@ -51,17 +65,15 @@ export function AddTransactionScreen({ route }: ScreenProps<'AddTransaction'>) {
   );
 }
 
-function getDefaultAccountId(accounts: readonly Account[]): string {
-  const [firstAccount, ...otherAccounts] = accounts.filter(({ isArchived }) => !isArchived);
-  return firstAccount && otherAccounts.length === 0 ? firstAccount.id : '';
-}
-
 function EntryForm({
   accounts,
   categories,
+  mostUsedAccountId,
+  accountId,
   date,
   unreadNoticeId,
-}: Lookups & RouteParams['AddTransaction']) {
+  unreadAlertText,
+}: EntryFormData & RouteParams['AddTransaction']) {
   const navigation = useAppNavigation();
   const today = useToday();
   const { showSnackbar } = useFeedback();
@@ -72,7 +84,7 @@ function EntryForm({
     merchant: '',
     incomeKind: 'income',
     category: '',
-    accountId: getDefaultAccountId(accounts),
+    accountId: accountId ?? mostUsedAccountId ?? '',
     toAccountId: '',
     date: formatDateInput(date ?? today),
     note: '',
@@ -102,6 +114,7 @@ function EntryForm({
       title={TITLE}
       footer={<Button label="Save" isPending={save.isPending} onPress={submitForm} />}
     >
+      {unreadAlertText ? <Banner message={unreadAlertText} /> : null}
       <Block>
         <ChoiceField control={control} name="type" label="Type" options={TYPE_OPTIONS} />
         <CalculatorAmountField autoFocus control={control} name="amount" label="Amount" />
@@ -126,7 +139,7 @@ function EntryForm({
             control={control}
             name="category"
             label="Category"
-            placeholder="Decided by the merchant"
+            placeholder="Automatic"
             options={toCategoryOptions(categories)}
           />
         ) : null}

@@ -10,6 +10,7 @@ import { Screen } from '../../../../ui/Screen';
 import { getTransactionPage } from '../../queries/getTransactionPage';
 import type { TransactionFilter } from '../../rules/transactionFilter';
 import { TransactionRow } from '../TransactionRow';
+import { MoreActions } from './MoreActions';
 import { SelectionActions } from './SelectionActions';
 import { TransactionList } from './TransactionList';
 import { useSelection } from './useSelection';
@@ -17,7 +18,6 @@ import { useSelection } from './useSelection';
 interface TransactionBrowserProps {
   title: string;
   filter: TransactionFilter;
-  actions?: ReactNode;
   emptyState: ReactElement;
   /** Shown above the list. */
   children: ReactNode;
@@ -27,7 +27,6 @@ interface TransactionBrowserProps {
 export function TransactionBrowser({
   title,
   filter,
-  actions,
   emptyState,
   children,
 }: TransactionBrowserProps) {
@@ -42,13 +41,12 @@ export function TransactionBrowser({
     title,
     actions: (
       <>
+        <MoreActions onStartSelection={() => selectIds([])} />
         <IconButton
-          icon="checkbox-multiple-outline"
-          label="Select several"
-          isDisabled={transactions.length === 0}
-          onPress={() => selectIds([])}
+          icon="plus"
+          label="Add transaction"
+          onPress={() => navigation.navigate('AddTransaction', { accountId: filter.accountId })}
         />
-        {actions}
       </>
     ),
   };

@@ -9,6 +9,7 @@ import { formatDayHeading } from '../../../../model/dateFormats';
 import type { IsoDate } from '../../../../model/dates';
 import type { Transaction } from '../../../../model/records/transaction';
 import { QueryResult } from '../../../../ui/QueryResult';
+import { ScrollBody } from '../../../../ui/ScrollBody';
 import { Text } from '../../../../ui/Text';
 import { SPACING } from '../../../../ui/theme/tokens';
 import { getLookups } from '../../queries/getLookups';
@@ -40,7 +41,7 @@ export function TransactionList({
   const lookupsQuery = useDatabaseQuery(getLookups);
   const listRef = useRef<FlashListRef<IsoDate | Transaction>>(null);
   useScrollToTop(listRef);
-  if (transactions.length === 0) return emptyState;
+  if (transactions.length === 0) return <ScrollBody>{emptyState}</ScrollBody>;
 
   return (
     <QueryResult query={lookupsQuery}>

@@ -15,7 +15,7 @@ export function TransactionListScreen({ route, navigation }: ScreenProps<'Transa
           message="There are no transactions here."
           action={{
             label: 'Add a transaction',
-            onPress: () => navigation.navigate('AddTransaction'),
+            onPress: () => navigation.navigate('AddTransaction', { accountId: filter.accountId }),
           }}
         />
       }
