@@ -79,8 +79,10 @@ export function UpgradeScreen() {
       }
     >
       <Block gap="sm">
-        <Text variant="figure">{isPro ? 'You have Pro. Thank you.' : 'Pay once, keep it'}</Text>
-        <Text tone="muted">Pro pays for an app that has no ads and sells no data.</Text>
+        <Text variant="figure">{isPro ? 'You have Pro' : 'Pay once, keep it'}</Text>
+        <Text tone="muted">
+          {isPro ? 'Thank you. ' : ''}Pro pays for an app that has no ads and sells no data.
+        </Text>
       </Block>
       {message ? <Banner tone="dueSoon" message={message} /> : null}
       {Object.values(FEATURE_ROWS).map((row) => (

@@ -55,7 +55,7 @@ export function HistoryScanView({ onClose }: { onClose: () => void }) {
         <ProgressView
           title="Reading bank alerts"
           detail={progress ? describeProgress(progress) : undefined}
-          fraction={progress?.fraction ?? 0}
+          fraction={progress?.fraction}
           cancelLabel="Finish later"
           onCancel={onClose}
         />

@@ -11,7 +11,7 @@ import { findOriginalText, type UnreadAlert } from '../unreadAlerts';
 interface UnreadAlertSheetProps {
   alert: UnreadAlert;
   title: string;
-  onEnter: () => void;
+  onEnter: (text: string | undefined) => void;
   onDismiss: () => void;
   onClose: () => void;
 }
@@ -37,7 +37,7 @@ export function UnreadAlertSheet({
       onClose={onClose}
       footer={
         <Stack>
-          <Button label="Enter by hand" onPress={onEnter} />
+          <Button label="Enter by hand" onPress={() => onEnter(textQuery.data ?? undefined)} />
           <Button label="Dismiss" variant="text" onPress={onDismiss} />
         </Stack>
       }

@@ -44,9 +44,13 @@ export function UnreadAlertsScreen({ navigation }: ScreenProps<'UnreadAlerts'>) 
     });
   }
 
-  function enterAlert({ id, observedAt }: UnreadAlert): void {
+  function enterAlert({ id, observedAt }: UnreadAlert, text: string | undefined): void {
     setSelectedAlert(null);
-    navigation.navigate('AddTransaction', { unreadNoticeId: id, date: toLedgerDate(observedAt) });
+    navigation.navigate('AddTransaction', {
+      unreadNoticeId: id,
+      unreadAlertText: text,
+      date: toLedgerDate(observedAt),
+    });
   }
 
   const allAlerts = alertsQuery.data ?? [];
@@ -94,7 +98,7 @@ export function UnreadAlertsScreen({ navigation }: ScreenProps<'UnreadAlerts'>) 
         <UnreadAlertSheet
           alert={selectedAlert}
           title={getSenderName(selectedAlert)}
-          onEnter={() => enterAlert(selectedAlert)}
+          onEnter={(text) => enterAlert(selectedAlert, text)}
           onDismiss={() => dismissAlerts([selectedAlert])}
           onClose={() => setSelectedAlert(null)}
         />
