@@ -7,17 +7,19 @@ import {
   type Instant,
   type IsoDate,
 } from '../../../../../model/dates';
-import { parseDigits } from '../tokens/digits';
+import { listIntegers } from '../tokens/digits';
 
 /** `month` is 1 to 12. The parts may name no real date. */
 interface DateParts {
   year: number;
   month: number;
   day: number;
+  /** The count of days after the message's arrival. NaN when `month` or `day` is out of range. */
+  daysAhead: number;
 }
 
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
-const DATE_FIELDS = new RegExp(`\\d+|${MONTHS.join('|')}`, 'g');
+const MONTH_NAME = new RegExp(MONTHS.join('|'));
 const INDIA_EPOCH = getStartOfDay('1970-01-01');
 
 /** Allows for a bank's clock that has passed midnight before the phone's. */
@@ -25,48 +27,56 @@ const MAX_PAST_DAYS_AHEAD = 1;
 /** How far after its message a due date with no year may be. */
 const MAX_DUE_DAYS_AHEAD = 180;
 
-function countDaysAhead({ year, month, day }: DateParts, receivedAt: Instant): number {
-  return Math.ceil((INDIA_EPOCH + Date.UTC(year, month - 1, day) - receivedAt) / DAY_MS);
-}
-
-function parseParts(yearText: string, monthText: string, dayText: string): DateParts {
-  const year = parseDigits(yearText);
-  const month = parseDigits(monthText) || MONTHS.indexOf(monthText) + 1;
-  return { year: year < 100 ? 2000 + year : year, month, day: parseDigits(dayText) };
-}
-
-function isPlausible({ month, day }: DateParts): boolean {
-  return month >= 1 && month <= 12 && day >= 1 && day <= 31;
-}
-
-/** India writes the day first. Another order must be the only plausible one, or match the arrival. */
-function chooseOrder(
-  [first = '', second = '', third = '']: readonly string[],
+function createParts(
+  statedYear: number,
+  month: number,
+  day: number,
   receivedAt: Instant,
 ): DateParts {
-  if (first.length === 4) return parseParts(first, second, third);
-  const dayFirst = parseParts(third, second, first);
-  if (isNearArrival(dayFirst, receivedAt)) return dayFirst;
-  const monthFirst = parseParts(third, first, second);
-  const other = [monthFirst, parseParts(first, second, third)].find((parts) =>
-    isNearArrival(parts, receivedAt),
-  );
-  return other ?? (isPlausible(dayFirst) ? dayFirst : monthFirst);
+  const year = statedYear < 100 ? 2000 + statedYear : statedYear;
+  const isInRange = month >= 1 && month <= 12 && day >= 1 && day <= 31;
+  const start = isInRange ? INDIA_EPOCH + Date.UTC(year, month - 1, day) : NaN;
+  return { year, month, day, daysAhead: Math.ceil((start - receivedAt) / DAY_MS) };
 }
 
-function isNearArrival(parts: DateParts, receivedAt: Instant): boolean {
-  return isPlausible(parts) && Math.abs(countDaysAhead(parts, receivedAt)) <= 1;
+/** The numbers of a date as written. A month's name becomes the second one. */
+function listFields(text: string): number[] {
+  const integers = listIntegers(text);
+  const nameStart = integers.length < 3 ? text.search(MONTH_NAME) : -1;
+  if (nameStart < 0) return integers;
+  const [day = 0, year] = integers;
+  const month = MONTHS.indexOf(text.slice(nameStart, nameStart + 3)) + 1;
+  return year === undefined ? [day, month] : [day, month, year];
+}
+
+function isNearArrival({ daysAhead }: DateParts): boolean {
+  return Math.abs(daysAhead) <= 1;
+}
+
+/** India writes the day first. Another order must be the only one in range, or match the arrival. */
+function chooseOrder(
+  [first = 0, second = 0, third = 0]: readonly number[],
+  receivedAt: Instant,
+): DateParts {
+  if (first >= 100) return createParts(first, second, third, receivedAt);
+  const dayFirst = createParts(third, second, first, receivedAt);
+  if (isNearArrival(dayFirst)) return dayFirst;
+  const monthFirst = createParts(third, first, second, receivedAt);
+  const yearFirst = createParts(first, second, third, receivedAt);
+  const fallback = Number.isNaN(dayFirst.daysAhead) ? monthFirst : dayFirst;
+  return [monthFirst, yearFirst].find(isNearArrival) ?? fallback;
 }
 
 /** The latest date with this day and month that is at most `maxDaysAhead` after `receivedAt`. */
 function inferYear(
-  fields: readonly string[],
+  fields: readonly number[],
   receivedAt: Instant,
   maxDaysAhead: number,
 ): DateParts {
   const nextYear = new Date(receivedAt).getUTCFullYear() + 1;
-  const parts = chooseOrder([...fields, String(nextYear)], receivedAt);
-  while (isPlausible(parts) && countDaysAhead(parts, receivedAt) > maxDaysAhead) parts.year--;
+  let parts = chooseOrder([...fields, nextYear], receivedAt);
+  while (parts.daysAhead > maxDaysAhead)
+    parts = createParts(parts.year - 1, parts.month, parts.day, receivedAt);
   return parts;
 }
 
@@ -76,14 +86,14 @@ function parseRelativeDate(text: string, receivedAt: Instant): IsoDate {
 }
 
 function parseDate(text: string, receivedAt: Instant, tense: 'past' | 'due'): IsoDate | null {
-  const fields = text.match(DATE_FIELDS);
-  if (fields === null) return parseRelativeDate(text, receivedAt);
+  const fields = listFields(text);
+  if (fields.length === 0) return parseRelativeDate(text, receivedAt);
   const maxDaysAhead = tense === 'past' ? MAX_PAST_DAYS_AHEAD : MAX_DUE_DAYS_AHEAD;
   const parts =
     fields.length === 2
       ? inferYear(fields, receivedAt, maxDaysAhead)
       : chooseOrder(fields, receivedAt);
-  if (tense === 'past' && countDaysAhead(parts, receivedAt) > maxDaysAhead) return null;
+  if (tense === 'past' && parts.daysAhead > maxDaysAhead) return null;
   return createDate(parts.year, parts.month, parts.day);
 }
 

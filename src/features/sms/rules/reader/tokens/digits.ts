@@ -19,3 +19,20 @@ export function countDigits(text: string, start: number): number {
   }
   return end - start;
 }
+
+/** The value of each run of digits: "18-05-26" gives 18, 5 and 26. */
+export function listIntegers(text: string): number[] {
+  const integers: number[] = [];
+  let value: number | null = null;
+  for (let index = 0; index < text.length; index++) {
+    const digit = text.charCodeAt(index) - DIGIT_ZERO;
+    if (digit >= 0 && digit <= 9) {
+      value = (value ?? 0) * 10 + digit;
+    } else if (value !== null) {
+      integers.push(value);
+      value = null;
+    }
+  }
+  if (value !== null) integers.push(value);
+  return integers;
+}

@@ -47,12 +47,18 @@ export function scanNumber(
   mayBeHandle: boolean,
 ): Token {
   const digitCount = countDigits(text, start);
+  const following = text.charAt(start + digitCount);
+  const isPlainInteger = digitCount > YEAR_DIGITS && (following === ' ' || following === '/');
+  if (isPlainInteger) return createToken('number', text.slice(start, start + digitCount), start);
+
+  const mayBeMask =
+    following === 'x' || following === '*' || following === ' ' || following === '-';
   const isYear = digitCount === YEAR_DIGITS && text.startsWith('20', start);
   const value =
     (digitCount <= MAX_FIELD_DIGITS ? scanDateOrTime(text, start, previous) : null) ??
     (isYear ? scanPattern('date', DATE, text, start) : null) ??
     (mayBeHandle ? scanPattern('handle', HANDLE, text, start) : null) ??
-    scanPattern('mask', MASK, text, start);
+    (mayBeMask ? scanPattern('mask', MASK, text, start) : null);
   if (value !== null) return value;
 
   const numberEnd = matchAt(NUMBER, text, start);
