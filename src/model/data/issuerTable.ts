@@ -595,7 +595,7 @@ export const ISSUERS: readonly Issuer[] = [
     aliases: ['PPBL'],
     kind: 'bank',
     regulatoryClass: 'other',
-    headers: ['PAYTMB'],
+    headers: ['PAYTMB', 'PYTMBK'],
   },
   {
     id: 'jio-payments',

@@ -15,6 +15,8 @@ export const CUE_TERMS: readonly Term[] = [
     phrases: [
       'declined|failed|failure|unsuccessful|rejected|denied|bounced|dishonoured|dishonored',
       'returned|cancelled|canceled|aborted|insufficient|unable|incorrect|exceeds|invalid|voided',
+      'decline|fail|unsuccessfull|insuff',
+      'not enabled|allowed|permitted',
       'timed out',
       'wrong pin|cvv|otp|password|expiry',
       "not|didn't|couldn't go through",
@@ -57,17 +59,20 @@ export const CUE_TERMS: readonly Term[] = [
     phrases: [
       'created|registered|registration|activated|active|enabled|disabled|modified|changed|set|setup',
       'revoked|paused|resumed|deactivated|deleted|stopped|updated|creation|accepted',
-      'increased|enhanced|reduced|decreased|opened|renewed|sanctioned|dispatched|issued',
+      'increased|enhanced|reduced|decreased|opened|renewed|sanctioned|dispatched',
+      'is|was|successfully issued',
+      'has been issued',
+      'issued successfully',
     ],
   },
-  { tag: 'conversion', phrases: ['converted|conversion|eligible|qualifies'] },
+  { tag: 'conversion', phrases: ['converted|conversion|eligible|qualifies', 'emi booked|booking'] },
   {
     tag: 'summary',
     phrases: [
       'so far',
       'till date|now',
       'this|last month|week|quarter|year',
-      'total spend|spends',
+      'total spend|spends|spent',
       'last|previous payment|txn|transaction',
     ],
   },
@@ -87,8 +92,9 @@ export const CUE_TERMS: readonly Term[] = [
   {
     tag: 'code',
     phrases: [
-      'otp|pin|mpin|tpin|ipin|code|password|passcode|otac',
-      'one time password|passcode|pin|code',
+      'otp|o.t.p|pin|mpin|tpin|ipin|code|password|passcode|otac|eotp|smsotp|safekey',
+      'one time password|passcode|pin|code|key|pwd',
+      'secret number|key',
       'verification|security|secure|secret|authentication|activation|login|access code',
     ],
   },
@@ -164,6 +170,9 @@ export const CUE_TERMS: readonly Term[] = [
   // These open an instruction too, but also occur in names: Fast Call Taxi.
   {
     tag: 'contact',
-    phrases: ['call|sms|dial|click|tap|visit|contact|report|download|whatsapp|block'],
+    phrases: [
+      'call|sms|dial|click|tap|visit|contact|report|download|whatsapp|block',
+      'go|write|login to',
+    ],
   },
 ];

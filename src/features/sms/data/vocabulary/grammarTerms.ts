@@ -23,7 +23,11 @@ export const GRAMMAR_TERMS: readonly Term[] = [
   },
   {
     tag: 'not',
-    phrases: ["not|cannot|can't|couldn't|didn't|wasn't|isn't|hasn't|haven't|won't", 'not yet'],
+    phrases: [
+      "not|cannot|can't|couldn't|didn't|wasn't|isn't|hasn't|haven't|won't",
+      'not yet',
+      'no amount|amt|money|funds has|have|was|were|is been?',
+    ],
   },
   { tag: 'date', phrases: ["today|tomorrow|yesterday|yesterday's"] },
   {
@@ -35,12 +39,17 @@ export const GRAMMAR_TERMS: readonly Term[] = [
       'thank you',
       'you have|had|are|can',
       'due to',
+      'no dues',
+      'since the|your? last|previous statement|stmt',
+      'applicable gst|tax|taxes',
+      'eligible spend|spends|txns|transactions',
+      'next|coming|subsequent month|billing? statement|stmt',
       'as per your? request',
       'as requested',
       'registered email|e|mail|address|bank',
       'incl|including|inclusive|excl|excluding|exclusive|plus of? gst|tax|taxes|charges',
       'charges|chrgs|fee|fees|gst|taxes as|if? applicable',
-      'without|no using|entering? otp|pin otp|pin?',
+      'without|w/o|no using|entering? otp|pin otp|pin?',
     ],
   },
 ];

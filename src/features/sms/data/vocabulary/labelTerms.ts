@@ -38,7 +38,7 @@ export const LABEL_TERMS: readonly Term[] = [
   {
     tag: 'account',
     instrument: 'external',
-    phrases: [`loan|fastag|tag|demat|folio|policy ${ACCOUNT}|wallet?`],
+    phrases: [`loan|principal|fastag|tag|demat|folio|policy ${ACCOUNT}|wallet?`],
   },
   {
     tag: 'account',
@@ -53,15 +53,15 @@ export const LABEL_TERMS: readonly Term[] = [
   {
     tag: 'figureLabel',
     role: 'balance',
-    phrases: [`total|tot|ledger|combined|closing? ${BALANCE}`],
+    phrases: [`total|tot|ledger|combined|closing|a/c|ac? ${BALANCE}`, 'acbal'],
   },
   {
     tag: 'figureLabel',
     role: 'availableBalance',
     phrases: [
       `total|tot? ${AVAILABLE} ${BALANCE}|${AMOUNT}`,
-      `new|updated|current|curr|final|clear|clr|remaining|net|effective|a/c|ac ${BALANCE}`,
-      'available|avl|avbl|avlb|avlbl|avlbal|avblbal|availbal|acbal|clrbal',
+      `new|updated|current|curr|final|clear|clr|remaining|net|effective ${BALANCE}`,
+      'available|avl|avbl|avlb|avlbl|avlbal|avblbal|availbal|clrbal',
     ],
   },
   { tag: 'figureLabel', role: 'limit', phrases: [LIMIT] },
@@ -157,6 +157,7 @@ export const LABEL_TERMS: readonly Term[] = [
     tag: 'narrationCode',
     phrases: [
       'pur|trf|tfr|inw|inward|outward|mmt|bil|onl|vin|vps|ips|cms|mb|ib|ft|clg|inf|cam|ccw|tp|bd',
+      'mob? tpft',
     ],
   },
 ];

@@ -33,7 +33,7 @@ export const MOVEMENT_TERMS: readonly Term[] = [
     tag: 'generalVerb',
     direction: 'debit',
     phrases: [
-      'sent|paid|transferred|transfered|remitted|moved|used|billed',
+      'sent|paid|transferred|transfered|remitted|moved|swept|collected|used|billed',
       'for paying|using|spending',
     ],
   },
@@ -41,9 +41,10 @@ export const MOVEMENT_TERMS: readonly Term[] = [
     tag: 'generalVerb',
     direction: 'credit',
     phrases: [
-      'received|recieved|recd|rcvd|added|loaded|reloaded|disbursed|delivered',
+      'received|recieved|recd|rcvd|added|loaded|reloaded|disbursed|delivered|landed',
       'sent|paid you',
       'topped up',
+      'we got',
       'receipt of',
     ],
   },
@@ -65,6 +66,7 @@ export const MOVEMENT_TERMS: readonly Term[] = [
   },
   { tag: 'noun', direction: 'debit', phrases: ['debit|dr|purchase', 'spend of'] },
   { tag: 'noun', direction: 'debit', channel: 'atm', phrases: ['cash? withdrawal|wdl|withdrawl'] },
+  { tag: 'noun', direction: 'debit', channel: 'upi', phrases: ['upi lite top|topup up?'] },
   { tag: 'noun', direction: 'credit', phrases: ['credit|cr', 'cash? deposit'] },
   {
     tag: 'noun',
@@ -129,7 +131,7 @@ export const MOVEMENT_TERMS: readonly Term[] = [
     tag: 'channel',
     channel: 'bankTransfer',
     phrases: [
-      'neft|imps|rtgs|neftinward|ach|ecs|inft|tpt|netbanking|inb|cheque|chq',
+      'neft|imps|rtgs|neftinward|ach|achcr|achdr|ecs|inft|tpt|netbanking|inb|cheque|chq',
       'net|internet|online|mobile|mob banking|bk',
     ],
   },

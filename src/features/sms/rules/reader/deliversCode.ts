@@ -24,6 +24,8 @@ const NUMBER_LABELS = new TagSet(
 );
 const MIN_CODE_LENGTH = 4;
 const MAX_CODE_LENGTH = 8;
+const USUAL_CODE_SHAPE = /^\d{6}$/;
+const INSTRUCTIONS = ['use', 'enter', 'share'];
 
 function hasCodeShape({ tag, text, next }: Token): boolean {
   if (tag !== 'number' && tag !== 'identifier') return false;
@@ -58,7 +60,7 @@ function isCode(token: Token, codeName: Token | null): boolean {
   if (precedesCodeName(token)) return true;
 
   // A code need not be called one: "Enter 123456 to pay", "123456 is for your payment".
-  const isInstruction = previous.text === 'use' || previous.text === 'enter';
+  const isInstruction = INSTRUCTIONS.includes(previous.text);
   const opensClause =
     BREAKS.has(token.previous) && ['is', 'use', 'enter'].includes(token.next.text);
   // A number after a preposition is a phone number: "Keep your OTP safe. SMS STOP to 56767".
@@ -66,17 +68,43 @@ function isCode(token: Token, codeName: Token | null): boolean {
   return token.tag === 'number' && (isFreeNumber || isInstruction || opensClause);
 }
 
+/** After "OTP is", digits in any format are the code: "*123456*", "12 34 56". */
+function introducesValue(codeName: Token): boolean {
+  const { text, next: value } = codeName.next;
+  return (
+    isSpecificCodeName(codeName) &&
+    text === 'is' &&
+    (value.tag === 'number' || value.tag === 'mask')
+  );
+}
+
+/** "Do not share it" refers to a secret in this message, whatever the message calls it. */
+function warnsAboutOwnContent({ text, next }: Token): boolean {
+  return (
+    text.startsWith('do') && (next.tag === 'stop' || next.text === 'it' || next.text === 'this')
+  );
+}
+
 /** Whether the message carries a one-time code. One that only mentions codes does not. */
 export function deliversCode(first: Token): boolean {
   let codeName: Token | null = null;
   let isWarning = false;
+  let hasUsualCodeShape = false;
   for (let token = first; !token.isBoundary; token = token.next) {
     const { tag } = token;
-    if (tag === 'advice') isWarning = true;
-    else if (tag === 'stop' || tag === 'lineBreak') isWarning = false;
-    // "Never share it, your OTP is 123456"
-    else if (tag === 'code' && (!isWarning || token.next.text === 'is')) codeName = token;
-    else if (hasCodeShape(token) && isCode(token, codeName)) return true;
+    if (tag === 'advice') {
+      if (hasUsualCodeShape && warnsAboutOwnContent(token)) return true;
+      isWarning = true;
+    } else if (tag === 'stop' || tag === 'lineBreak') {
+      isWarning = false;
+    } else if (tag === 'code') {
+      if (introducesValue(token)) return true;
+      // "Never share it, your code is 123456"
+      if (!isWarning || token.next.text === 'is') codeName = token;
+    } else if (hasCodeShape(token)) {
+      if (isCode(token, codeName)) return true;
+      hasUsualCodeShape ||= USUAL_CODE_SHAPE.test(token.text);
+    }
   }
   return false;
 }

@@ -52,7 +52,7 @@ export function parseMessage(
   const parties = markParties(tokenized);
   const figures = findFigures(tokenized);
   const { text, first } = tokenized;
-  const accounts = findAccounts(first, source.issuerId);
+  const accounts = findAccounts(first, source);
 
   const dates: Token[] = [];
   const times: Token[] = [];

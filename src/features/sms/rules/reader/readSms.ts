@@ -7,9 +7,10 @@ import { readStatement } from './alerts/readStatement';
 import { readTransaction } from './alerts/readTransaction';
 import { deliversCode } from './deliversCode';
 import { identifySource } from './identifySource';
-import { findMovement, listCompletedVerbs, type Movement } from './movement/findMovement';
-import { findObjection } from './movement/findObjection';
-import { contradictsObjection, hasEvidence, mayBeTransaction } from './movement/hasEvidence';
+import { findMovement, type Movement } from './movement/findMovement';
+import { findIgnoredReason } from './movement/findIgnoredReason';
+import { contradictsIgnoredReason, hasEvidence, mayBeTransaction } from './movement/hasEvidence';
+import { listCompletedVerbs } from './movement/verbs';
 import { parseMessage, type ParsedMessage } from './parseMessage';
 import { ignoreMessage, UNCLEAR, type Reading } from './reading';
 import { hasTag } from './tokens/token';
@@ -37,11 +38,12 @@ function readNotice(message: ParsedMessage): Reading {
 }
 
 function readMovement(message: ParsedMessage, movement: Movement): Reading {
-  const objection = findObjection(message, movement);
-  if (objection === null && hasEvidence(message, movement))
+  const ignoredReason = findIgnoredReason(message, movement);
+  if (ignoredReason === null && hasEvidence(message, movement))
     return readTransaction(message, movement);
-  if (objection === 'oneTimeCode') return ignoreMessage(objection);
-  if (objection !== null && contradictsObjection(message, movement, objection)) return UNCLEAR;
+  if (ignoredReason === 'oneTimeCode') return ignoreMessage(ignoredReason);
+  if (ignoredReason !== null && contradictsIgnoredReason(message, movement, ignoredReason))
+    return UNCLEAR;
 
   const notice =
     readStatement(message) ??
@@ -49,7 +51,7 @@ function readMovement(message: ParsedMessage, movement: Movement): Reading {
     readBill(message) ??
     readPoints(message);
   if (notice !== null) return notice;
-  if (objection !== null) return ignoreMessage(objection);
+  if (ignoredReason !== null) return ignoreMessage(ignoredReason);
   return mayBeTransaction(message, movement) ? UNCLEAR : ignoreMessage('notice');
 }
 

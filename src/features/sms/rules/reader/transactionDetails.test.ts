@@ -14,6 +14,9 @@ describe('merchant', () => {
     ['A/c XX3071 debited Rs 90. Info: UPI/P2M/613800417265/TULSI/Some Bank', 'TULSI'],
     ['Rs 90 credited to A/c XX3071 for NEFT Cr-ABCD0001234-Irfan Dar-Rent', 'Irfan Dar'],
     ['Rs 90 sent from A/c XX3071 to rs2020.kiosk@okbank.Ref 613800417265', 'rs2020.kiosk@okbank'],
+    ['GET FIT refund of Rs 90 credited to Card XX5092. Total due Rs 900', 'GET FIT'],
+    ['Spent Rs 90\nCard XX5092\n18-05-26 10:15\nKIOSK, INC\nAvl Lmt Rs 900', 'KIOSK'],
+    ['Rs 90 debited from A/c XX3071. Go to Help Desk', null],
     ['Rs 90 debited from A/c XX3071 for NEFT transaction', null],
     ['Rs 90 debited from A/c XX3071 on 18-05-26 - Hilltop Sahakari', null],
   ])('reads %j', (body, merchant) => {
@@ -28,6 +31,11 @@ describe('merchant', () => {
     'Offer Zone',
     'CREDIT CORNER',
     'CITY CALL TAXI',
+    'Drive In Cinema',
+    'Tours and Payment Services',
+    'IRFAN S/O YUSUF',
+    'Mr. A K DAR',
+    'H R T C',
   ])('is not misled by the keyword in %s', (merchant) => {
     expect(readMessage(`Card XX5092 was used at ${merchant} for Rs 90 on 18-05-26`)).toMatchObject({
       direction: 'debit',
@@ -44,6 +52,13 @@ describe('merchant', () => {
 });
 
 describe('reference', () => {
+  test.each(['Loan Ref 40417265', 'via UPI Toll free:18000001234'])(
+    'is absent in "%s"',
+    (ending) => {
+      expect(readMessage(`Rs 90 debited from A/c XX3071 ${ending}`)).toMatchObject({ ref: null });
+    },
+  );
+
   test.each([
     ['(UPI Ref no. 613800417265)', '613800417265'],
     ['Txn ID: 7QK2M9ZD', '7QK2M9ZD'],

@@ -40,6 +40,7 @@ describe('amount', () => {
     ['725.10 INR', 725_10],
     ['Rs 725.000', 725_00],
     ['Rs .75', 75],
+    ['?725.00', 725_00],
   ])('reads %s', (figure, amount) => {
     expect(readMessage(`A/c XX3071 is debited by ${figure} on 18-05-26`)).toMatchObject({ amount });
   });
@@ -49,6 +50,21 @@ describe('amount', () => {
       amount: 725_00,
       account: { digits: '3071' },
     });
+  });
+
+  test.each([
+    ['¥725', 'JPY'],
+    ['฿725', 'THB'],
+    ['AU$725', 'AUD'],
+  ])('reads %s as %s', (figure, currency) => {
+    expect(readMessage(`Spent ${figure} on Card XX5092 at KIOSK`)).toMatchObject({
+      amount: null,
+      foreign: { currency, amount: 725_00 },
+    });
+  });
+
+  test('never reads an unknown currency symbol as rupees', () => {
+    expect(readMessage('Spent ₩7,250 on Card XX5092 at KIOSK')).toMatchObject({ kind: 'unread' });
   });
 
   test('skips a balance that comes first', () => {
@@ -106,6 +122,9 @@ describe('direction', () => {
     'Thanks for paying Rs 300 from A/c XX3071 to KIOSK',
     'Thank you for using Card XX3071 for Rs 300 at KIOSK',
     "You've grabbed snacks for Rs 300 at KIOSK on card ending 3071",
+    'Rs 300 spent at KIOSK on Credit Card XX3071 of Irfan Dar',
+    'Rs 300 added to your goal from A/c XX3071',
+    'Rs 300 loaded to your wallet using Card XX3071',
     'A late fee of Rs 300 was added to your Credit Card XX3071',
   ])('is debit in "%s"', (body) => {
     expect(readMessage(body)).toMatchObject({ direction: 'debit', account: { digits: '3071' } });
@@ -116,6 +135,8 @@ describe('direction', () => {
     'Irfan Dar has sent Rs 300 to your A/c XX3071',
     'Rs 300 debited from A/c XX3071 has been reversed',
     'Your payment of Rs 300 at KIOSK failed. It was refunded to A/c XX3071',
+    'Rs 300 was debited from A/c XX3071 in error. It has been reversed',
+    'Thank you for your payment of Rs 300 towards Credit Card XX3071 from A/c XX8840',
     'Interest of Rs 300 paid on your A/c XX3071',
     'Thank you for your payment of Rs 300 towards your Credit Card XX3071',
     'आपके खाते XX3071 में Rs 300 जमा किए गए।',
@@ -126,10 +147,20 @@ describe('direction', () => {
   test.each([
     'Cashback of Rs 300 on Credit Card XX3071 has been reversed',
     'Your payment of Rs 300 towards Credit Card XX3071 has been reversed',
+    'Auto debit of Rs 300 for your Credit Card XX3071 was successful',
+    'Rs 300 spent at KIOSK on Card XX3071, surcharge waived',
     'Transaction of Rs 300 on A/c XX3071. Ref 613800417265',
     'Rs 300 from A/c XX3071 was credited to A/c XX8840',
   ])('is left to the user in "%s"', (body) => {
     expect(readMessage(body)).toEqual({ kind: 'unread', reason: 'unclear' });
+  });
+
+  test('is credit when a card issuer names the bank account that paid it', () => {
+    const body = 'Payment of Rs 300 made from A/c XX8840 for your card XX3071';
+    expect(readMessage(body, { sender: 'VM-AMEXIN' })).toMatchObject({
+      direction: 'credit',
+      account: { digits: '3071' },
+    });
   });
 });
 

@@ -18,8 +18,8 @@ export function findChargeType(
   const amountStart = movement.amount.token.start;
   const hasPayee = hasParty(movement, 'at', 'to');
   if (charge.start < amountStart) return hasPayee && chargeType === 'other' ? null : chargeType;
-  // After the amount, a charge may be an aside: "sent to Asha, charges Rs 5".
-  const isAside =
+  // After the amount, a charge may have its own figure: "sent to Asha, charges Rs 5".
+  const isSeparateCharge =
     movement.parties.some(
       ({ role, last }) => (role === 'at' || role === 'to') && last.end < charge.start,
     ) ||
@@ -27,5 +27,5 @@ export function findChargeType(
       ({ token }) =>
         token === charge.next || (token === charge.next.next && charge.next.tag === 'of'),
     );
-  return isAside ? null : chargeType;
+  return isSeparateCharge ? null : chargeType;
 }

@@ -1,7 +1,7 @@
 import type { Alert } from '../../../../../model/alert';
 import { toPaise } from '../../../../../model/money';
 import type { Movement } from '../movement/findMovement';
-import { findObjection } from '../movement/findObjection';
+import { findIgnoredReason } from '../movement/findIgnoredReason';
 import type { ParsedMessage } from '../parseMessage';
 import { findFigure, isRupees, type Figure } from '../spans/figures';
 import { hasTag } from '../tokens/token';
@@ -62,7 +62,7 @@ export function readReceipt(message: ParsedMessage, movement: Movement): Alert |
   const isRefund = keywords.some(
     ({ meaning }) => meaning.kind === 'refund' || meaning.kind === 'cashback',
   );
-  return (isPaid || isSuccess) && !isRefund && findObjection(message, movement) === null
+  return (isPaid || isSuccess) && !isRefund && findIgnoredReason(message, movement) === null
     ? createBillerAlert(message, 'billPaid', movement.amount)
     : null;
 }

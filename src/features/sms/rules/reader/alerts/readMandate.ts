@@ -8,7 +8,7 @@ import { createAccountHint, findOwnAccount } from './accountHint';
 import { findDueDate } from './findDueDate';
 import { findMerchant } from './findMerchant';
 
-const OBJECTIONS = new TagSet('failure', 'not', 'request', 'offer', 'hold', 'conversion');
+const EXCLUDING_CUES = new TagSet('failure', 'not', 'request', 'offer', 'hold', 'conversion');
 const INSTALMENT_WORDS = ['emi', 'sip', 'debit', 'instalment', 'installment'];
 
 /** Reads a bank's notice that it will debit an automatic payment. */
@@ -18,7 +18,7 @@ export function readMandate(message: ParsedMessage, movement: Movement): Alert |
   if (
     upcoming === undefined ||
     !isRupees(amount) ||
-    keywords.some((token) => OBJECTIONS.has(token))
+    keywords.some((token) => EXCLUDING_CUES.has(token))
   )
     return null;
   if (listAmountNouns(movement).some(({ meaning }) => meaning.chargeType ?? meaning.kind))

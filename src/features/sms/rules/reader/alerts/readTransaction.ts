@@ -12,7 +12,7 @@ import { TagSet } from '../tokens/token';
 import { createAccountHint, findOwnAccount } from './accountHint';
 import { classifyTransaction } from './classifyTransaction';
 import { findMerchant, findNumberAfterMerchant } from './findMerchant';
-import { findStatedMoment } from './findStatedMoment';
+import { findStatedDateTime } from './findStatedDateTime';
 import { findBalances } from './readBalance';
 
 const EQUIVALENT_FILLERS = new TagSet('comma', 'lineBreak', 'word', 'to', 'filler');
@@ -20,12 +20,15 @@ const EQUIVALENT_FILLERS = new TagSet('comma', 'lineBreak', 'word', 'to', 'fille
 /** A foreign spend may state its rupee value too: "USD 10 (INR 850)", "USD 10 posted as INR 850". */
 function findAmounts(
   { figures }: ParsedMessage,
-  { amount }: Movement,
+  { amount, verbs }: Movement,
 ): { rupees?: Money; foreign?: Money } {
-  const neighbour = EQUIVALENT_FILLERS.skipAfter(amount.token);
+  const nextToken = EQUIVALENT_FILLERS.skipAfter(amount.token);
   const equivalent = figures.find(
     ({ token, money }) =>
-      (token === neighbour || token.previous.text === 'as') && money.hundredths > 0,
+      (token === nextToken ||
+        token.previous.text === 'as' ||
+        (token !== amount.token && token.next === verbs[0])) &&
+      money.hundredths > 0,
   )?.money;
   const isEquivalentInRupees = equivalent?.currency === 'INR';
   return amount.money.currency === 'INR'
@@ -50,7 +53,7 @@ function findCounterpartyDigits(
   return counterparty?.digits ?? null;
 }
 
-/** Reads a movement that nothing in the wording objects to. */
+/** Reads a movement that has enough evidence and no reason to be ignored. */
 export function readTransaction(message: ParsedMessage, movement: Movement): Reading {
   if (isConfirmation(message, movement)) return ignoreMessage('confirmation');
   const { hundredths } = movement.amount.money;
@@ -76,9 +79,12 @@ export function readTransaction(message: ParsedMessage, movement: Movement): Rea
     account,
     merchant,
   });
+  // A remittance from abroad reaches the account only when the bank converts it.
+  const isUnconverted = rupees === undefined && account.type === 'bank' && statedKind !== 'refund';
+  if (direction === 'credit' && isUnconverted) return UNCLEAR;
   // Only a credit card is repaid.
   if (direction === 'credit' && statedKind === 'cardPayment') account.type = 'card';
-  const { statedDate, statedTime } = findStatedMoment(message, movement, statedKind);
+  const { statedDate, statedTime } = findStatedDateTime(message, movement, statedKind);
   const { balance, availableLimit } = findBalances(message, account);
   return {
     kind: 'transaction',

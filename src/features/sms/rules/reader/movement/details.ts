@@ -1,11 +1,29 @@
-import { countDaysBetween, toLedgerDate } from '../../../../../model/dates';
+import { DAY_MS, getStartOfDay } from '../../../../../model/dates';
 import type { ParsedMessage } from '../parseMessage';
-import { isTrackable } from '../spans/accounts';
+import { hasDigits, isTrackable } from '../spans/accounts';
 import { parsePastDate } from '../spans/dates';
-import { hasTag } from '../tokens/token';
+import { hasTag, TagSet, type Token } from '../tokens/token';
 import type { Movement } from './findMovement';
 
-const MAX_ALERT_DELAY_DAYS = 2;
+/** From the start of the stated day. */
+const MAX_ALERT_DELAY_MS = 3 * DAY_MS;
+const PAYMENT_NAMES = new TagSet('noun', 'channel', 'mandate', 'bill');
+
+/** "Thank you for using…" names a payment too. */
+export function isPaymentName(token: Token): boolean {
+  return (
+    PAYMENT_NAMES.has(token) ||
+    (token.tag === 'success' && ['using', 'paying'].includes(token.next.text))
+  );
+}
+
+/** "A/c XX1234 debited", "credited to card XX1234" */
+export function isPostedToAccount({ verbs, trackableAccounts }: Movement): boolean {
+  return (
+    verbs[0]?.tag === 'verb' &&
+    trackableAccounts.some((account) => hasDigits(account) && account.direction !== null)
+  );
+}
 
 export function hasAdvice({ advice }: ParsedMessage, purpose: 'dispute' | 'terms'): boolean {
   return advice.some(({ meaning }) => meaning.purpose === purpose);
@@ -34,11 +52,16 @@ export function countDetails(message: ParsedMessage, movement: Movement): number
 }
 
 /** An offer can name a card, a shop and a date too, but it has none of these. */
+export function hasAlertOnlyDetail(message: ParsedMessage): boolean {
+  return message.reference !== null || hasBalance(message) || hasAdvice(message, 'dispute');
+}
+
+/** A detail that only alerts have, or a recent date outside an offer. */
 export function hasPostingDetail(message: ParsedMessage): boolean {
-  const { dates, reference, receivedAt } = message;
-  if (reference !== null || hasBalance(message) || hasAdvice(message, 'dispute')) return true;
+  if (hasAlertOnlyDetail(message)) return true;
+  const { dates, receivedAt } = message;
   const token = dates.find(({ text }) => text !== 'today');
   const date =
     token === undefined || hasOffer(message) ? null : parsePastDate(token.text, receivedAt);
-  return date !== null && countDaysBetween(date, toLedgerDate(receivedAt)) <= MAX_ALERT_DELAY_DAYS;
+  return date !== null && receivedAt - getStartOfDay(date) < MAX_ALERT_DELAY_MS;
 }

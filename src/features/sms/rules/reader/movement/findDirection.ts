@@ -1,25 +1,22 @@
 import type { Direction } from '../../../../../model/records/transaction';
 import type { ParsedMessage } from '../parseMessage';
-import { isCard } from '../spans/accounts';
-import { hasTag } from '../tokens/token';
-import { hasParty, listAmountNouns, type Movement } from './findMovement';
+import { hasDigits, isCard } from '../spans/accounts';
+import { TagSet, type Token } from '../tokens/token';
+import { listAmountNouns, type Movement } from './findMovement';
+import {
+  findHolderDirection,
+  findTransferDirection,
+  isUnnamedCardPayment,
+} from './findTransferDirection';
 
-/** The direction of the accounts called "your", when they agree. */
-function findHolderDirection({ trackableAccounts }: Movement): Direction | null {
-  const accounts = trackableAccounts.filter(
-    ({ owner, direction }) => owner === 'holder' && direction !== null,
-  );
-  const first = accounts[0]?.direction ?? null;
-  return accounts.every(({ direction }) => direction === first) ? first : null;
-}
+const VERB_FILLERS = new TagSet('auxiliary', 'success');
 
-/** A payment that names a card and no shop. It may settle the card's bill, or be made with it. */
-function isUnnamedCardPayment(movement: Movement): boolean {
-  return (
-    movement.trackableAccounts.some((account) => isCard(account) && account.introducer !== 'via') &&
-    movement.keywords.some(({ text }) => text.endsWith('payment') || text === 'bill') &&
-    !hasParty(movement, 'at', 'to', 'for', 'on', 'label')
-  );
+/** A later verb that is not about the amount: "…, surcharge waived", "UPI/Asha/refunded". */
+function hasOtherSubject(text: string, { amount }: Movement, verb: Token): boolean {
+  const { tag, start, meaning } = VERB_FILLERS.skipBefore(verb);
+  if (start <= amount.token.start) return false;
+  if (tag === 'name') return text[verb.start - 1] === '/';
+  return tag === 'money' || (meaning.kind ?? meaning.chargeType) !== undefined;
 }
 
 /** The reversal of a credit takes money away, and banks word it like any other reversal. */
@@ -32,13 +29,15 @@ function mayReverseCredit(movement: Movement): boolean {
   );
 }
 
-function findVerbDirection(movement: Movement): Direction | null {
+function findVerbDirection({ text }: ParsedMessage, movement: Movement): Direction | null {
   const { verbs, trackableAccounts } = movement;
+  const direction = verbs[0]?.meaning.direction ?? null;
+  const opposingVerbs = verbs.filter(({ meaning }) => meaning.direction !== direction);
+  if (opposingVerbs.some((verb) => hasOtherSubject(text, movement, verb))) return null;
   if (verbs.some(({ meaning }) => meaning.kind === 'refund'))
     return mayReverseCredit(movement) ? null : 'credit';
 
-  const direction = verbs[0]?.meaning.direction ?? null;
-  if (verbs.some(({ meaning }) => meaning.direction !== direction)) {
+  if (opposingVerbs.length > 0) {
     return (
       findHolderDirection(movement) ??
       trackableAccounts.find((account) => account.direction)?.direction ??
@@ -66,45 +65,27 @@ function findNounDirection({ source }: ParsedMessage, movement: Movement): Direc
   return isCharged ? 'debit' : 'credit';
 }
 
-function settlesCardBill({ trackableAccounts, keywords }: Movement): boolean {
+/** "Rs 500 added to your goal from A/c XX1234": the only numbered account is the one that paid. */
+function isOutgoingTopUp(
+  { source }: ParsedMessage,
+  { verbs, trackableAccounts }: Movement,
+): boolean {
+  const isTopUp = verbs[0]?.text === 'added' || verbs[0]?.text === 'loaded';
+  if (!isTopUp || source.accountType === 'wallet') return false;
+  const numbered = trackableAccounts.filter(hasDigits);
   return (
-    trackableAccounts.some(
-      ({ direction, introducer, last }) =>
-        direction === 'credit' || introducer === 'for' || last.next.tag === 'bill',
-    ) || keywords.some(({ text }) => text.startsWith('thank') || text === 'repayment')
+    numbered.length > 0 &&
+    numbered.every(({ direction, introducer }) => direction === 'debit' || introducer === 'via')
   );
-}
-
-/** For "sent", "received", "payment" and "transfer", the prepositions decide. */
-function findTransferDirection(movement: Movement): Direction | null {
-  const accounts = movement.trackableAccounts;
-  const holderDirection = findHolderDirection(movement);
-  const verbDirection = movement.verbs[0]?.meaning.direction;
-  if (verbDirection === 'credit') return holderDirection ?? 'credit';
-
-  const hasSource = accounts.some(({ direction }) => direction === 'debit');
-  if (hasSource) return accounts.some(isCard) ? 'debit' : (holderDirection ?? 'debit');
-  if (hasParty(movement, 'at', 'to')) return 'debit';
-  const hasDestination = accounts.some(({ direction }) => direction === 'credit');
-  if (holderDirection === 'credit' || (hasDestination && hasParty(movement, 'from', 'by')))
-    return 'credit';
-  if (isUnnamedCardPayment(movement)) {
-    // An automatic payment "for your card" may be a subscription charged to it.
-    return settlesCardBill(movement) && !hasTag(movement.keywords, 'mandate') ? 'credit' : null;
-  }
-
-  const isSpend =
-    hasParty(movement, 'for', 'on', 'label') ||
-    accounts.some((account) => isCard(account) || account.instrument === 'debitCard');
-  return verbDirection ?? (isSpend ? 'debit' : null);
 }
 
 /** The direction from the holder's side, or null when the wording leaves it open. */
 export function findDirection(message: ParsedMessage, movement: Movement): Direction | null {
   const verb = movement.verbs[0];
-  if (verb?.tag === 'verb') return findVerbDirection(movement);
+  if (verb?.tag === 'verb') return findVerbDirection(message, movement);
 
   const nounDirection = findNounDirection(message, movement);
+  if (nounDirection === null && isOutgoingTopUp(message, movement)) return 'debit';
   const direction = nounDirection ?? findTransferDirection(movement);
   // "Fee of Rs 500 received", "Txn of Rs 500 at Acme: reversal successful"
   const isContradicted =

@@ -2,7 +2,8 @@ import type { ParsedMessage } from '../parseMessage';
 import { isTrackable, type AccountMention } from '../spans/accounts';
 import type { Figure } from '../spans/figures';
 import type { Party, PartyRole } from '../spans/party';
-import { TagSet, type Token } from '../tokens/token';
+import { hasTag, TagSet, type Token } from '../tokens/token';
+import { isLaterReversal, listAdjacentVerbs, listCompletedVerbs } from './verbs';
 
 /** The part of a message that may say that money moved. */
 export interface Movement {
@@ -20,81 +21,64 @@ export interface Movement {
 
 const NOUN_PHRASE_WORDS = new TagSet('of', 'noun', 'your', 'filler', 'channel', 'word');
 const CONTEXT_INTRODUCERS = new TagSet('for', 'on', 'towards');
-const CLAUSE_STARTS = new TagSet('stop', 'lineBreak', 'auxiliary');
-// An alert states its amount early. The bound keeps the time linear in the number of figures.
-const MAX_CANDIDATE_AMOUNTS = 5;
-const MAX_HEADLINE_LENGTH = 40;
 
-/** The verbs that no "will", "to be" or "not" governs. */
-export function listCompletedVerbs(first: Token): Token[] {
-  const verbs: Token[] = [];
-  let isCompleted = true;
-  for (let token = first; !token.isBoundary; token = token.next) {
-    const { tag } = token;
-    if (tag === 'future' || tag === 'not') isCompleted = false;
-    else if (!isCompleted) isCompleted = CLAUSE_STARTS.has(token);
-    else if (tag === 'verb' || tag === 'generalVerb') verbs.push(token);
-  }
-  return verbs;
-}
+// An alert states its amount early. The bound keeps the time linear in the number of figures.
+const MAX_CANDIDATE_FIGURES = 6;
 
 /** In "for your purchase of Rs 900, Rs 9 was credited", the first figure is only context. */
-function isContext({ token }: Figure): boolean {
+export function isContext({ token }: Figure): boolean {
   return (
     token.previous.tag === 'of' && CONTEXT_INTRODUCERS.has(NOUN_PHRASE_WORDS.skipBefore(token))
   );
 }
 
+/** Like `filter`, but copies nothing when every item passes, as in most alerts. */
+function filterOrReuse<Item>(items: Item[], predicate: (item: Item) => boolean): Item[] {
+  return items.every(predicate) ? items : items.filter(predicate);
+}
+
 function createMovement(message: ParsedMessage, amount: Figure, verbs: Token[]): Movement {
   const { sentence } = amount.token;
   const lastSentence = Math.max(sentence, verbs.at(-1)?.sentence ?? sentence);
-  const specificVerbs = verbs.filter(({ tag }) => tag === 'verb');
   return {
     amount,
-    verbs: specificVerbs.length > 0 ? specificVerbs : verbs,
+    verbs: hasTag(verbs, 'verb') ? filterOrReuse(verbs, ({ tag }) => tag === 'verb') : verbs,
     firstSentence: Math.min(sentence, verbs[0]?.sentence ?? sentence),
     lastSentence,
-    keywords: message.keywords.filter((keyword) => keyword.sentence <= lastSentence),
-    parties: message.parties.filter(({ first }) => first.sentence <= lastSentence),
-    trackableAccounts: message.accounts.filter(
+    keywords: filterOrReuse(message.keywords, (keyword) => keyword.sentence <= lastSentence),
+    parties: filterOrReuse(message.parties, ({ first }) => first.sentence <= lastSentence),
+    trackableAccounts: filterOrReuse(
+      message.accounts,
       (account) => account.first.sentence <= lastSentence && isTrackable(account),
     ),
   };
 }
 
-/** A verb in a headline ("Amount deducted! Rs 500…") or in the next sentence ("It was reversed"). */
-function isAdjacentVerb(verb: Token, amount: Token): boolean {
-  if (verb.sentence === amount.sentence + 1) return verb.tag === 'verb';
-  const isHeadline =
-    verb.end <= MAX_HEADLINE_LENGTH && (verb.next.tag === 'stop' || verb.next.tag === 'success');
-  return (
-    verb.sentence === amount.sentence - 1 && (isHeadline || amount.previous.tag === 'amountLabel')
-  );
-}
-
 /** Pairs an unlabelled figure with the verbs of its sentence, or else of a sentence beside it. */
 export function findMovement(message: ParsedMessage): Movement | null {
-  const amounts = message.figures
-    .filter(({ role }) => role === 'amount' || role === 'total')
-    .slice(0, MAX_CANDIDATE_AMOUNTS);
+  const amounts = message.figures.filter(
+    ({ role }, index) => index < MAX_CANDIDATE_FIGURES && (role === 'amount' || role === 'total'),
+  );
   const firstAmount = amounts[0];
   if (firstAmount === undefined) return null;
 
   const verbs = listCompletedVerbs(message.first);
   for (const amount of amounts) {
     const { sentence } = amount.token;
-    const ownVerbs = verbs.filter((verb) => verb.sentence === sentence);
-    if (ownVerbs.length === 0) continue;
+    if (!verbs.some((verb) => verb.sentence === sentence)) continue;
     const subject = amounts.find(
       (figure) => figure.token.sentence === sentence && !isContext(figure),
     );
-    return createMovement(message, subject ?? amount, ownVerbs);
+    return createMovement(
+      message,
+      subject ?? amount,
+      filterOrReuse(
+        verbs,
+        (verb) => verb.sentence === sentence || isLaterReversal(verb, amount.token),
+      ),
+    );
   }
-  return createMovement(
-    message,
-    firstAmount,
-    verbs.filter((verb) => isAdjacentVerb(verb, firstAmount.token)),
-  );
+  return createMovement(message, firstAmount, listAdjacentVerbs(verbs, firstAmount.token));
 }
 
 export function hasParty({ parties }: Movement, ...roles: PartyRole[]): boolean {

@@ -2,28 +2,27 @@ import type { ParsedMessage } from '../parseMessage';
 import type { IgnoredReason } from '../reading';
 import { hasDigits } from '../spans/accounts';
 import { parsePastDate } from '../spans/dates';
-import { hasTag, TagSet, type Token } from '../tokens/token';
-import { countDetails, hasBalance, hasOffer, hasPostingDetail } from './details';
-import { hasParty, listAmountNouns, type Movement } from './findMovement';
-import { hasUnknownPredicate } from './hasUnknownPredicate';
+import { hasTag } from '../tokens/token';
+import {
+  countDetails,
+  hasAdvice,
+  hasAlertOnlyDetail,
+  hasBalance,
+  hasOffer,
+  hasPostingDetail,
+  isPaymentName,
+} from './details';
+import { hasParty, isContext, listAmountNouns, type Movement } from './findMovement';
+import { hasEvidenceForVerb } from './hasEvidenceForVerb';
+import { hasUnknownPredicate } from './unknownWords';
 
-const PAYMENT_NAMES = new TagSet('noun', 'channel', 'mandate', 'bill');
 const MAX_AMOUNT_COUNT = 2;
 
-/** "Thank you for using…" names a payment too. */
-function isPaymentName(token: Token): boolean {
-  return (
-    PAYMENT_NAMES.has(token) ||
-    (token.tag === 'success' && ['using', 'paying'].includes(token.next.text))
-  );
-}
-
-function hasEvidenceForVerb(message: ParsedMessage, movement: Movement, verb: Token): boolean {
-  // "You have spent Rs 48,000 on your card" is a total.
-  const mayBeTotal = verb.text === 'spent' || verb.text === 'used';
-  if (!mayBeTotal && message.accounts.some(hasDigits)) return true;
-  const mayBeOffer = hasOffer(message) && !movement.keywords.some(isPaymentName);
-  return countDetails(message, movement) >= (mayBeTotal || mayBeOffer ? 2 : 1);
+/** "Please deposit Rs 500", "Transfer Rs 500 to…" */
+function mayBeInstruction({ amount }: Movement): boolean {
+  const { text, previous } = amount.token.previous;
+  const opensSentence = previous.tag === 'stop' || previous.tag === 'prose';
+  return opensSentence && (text === 'deposit' || text === 'transfer');
 }
 
 /** Banks announce bills, mandates, fees, refunds and cashback before the money moves. */
@@ -52,9 +51,17 @@ function hasEvidenceWithoutVerb(message: ParsedMessage, movement: Movement): boo
     return detailCount >= (hasOffer(message) ? 2 : 1);
 
   const isList = message.figures.filter(({ role }) => role === 'amount').length > MAX_AMOUNT_COUNT;
-  if (isList || mayBeAnnouncement(message, movement)) return false;
+  if (isList || mayBeInstruction(movement) || mayBeAnnouncement(message, movement)) return false;
   if (isHolderAction && !hasOffer(message)) return true;
-  return detailCount >= (namesPayment ? 2 : 3) && hasPostingDetail(message);
+  // The subject is something else: "Cancellation for txn of Rs 500", "Limit Rs 900, up by Rs 500".
+  const isSecondary = namesPayment
+    ? isContext(movement.amount)
+    : message.figures[0] !== movement.amount;
+  if (isSecondary && !hasAdvice(message, 'dispute')) return false;
+  if (!hasPostingDetail(message)) return false;
+  if (namesPayment) return detailCount >= 2;
+  // With no word for a payment at all, a date alone does not show that there was one.
+  return detailCount >= 3 && (hasParty(movement, 'at') || hasAlertOnlyDetail(message));
 }
 
 /** Whether the message says enough to book. The weaker its wording, the more details it needs. */
@@ -79,14 +86,14 @@ export function mayBeTransaction(message: ParsedMessage, movement: Movement): bo
 }
 
 /** "Rs 500 debited from your account. The payment failed." says both, so the user decides. */
-export function contradictsObjection(
+export function contradictsIgnoredReason(
   message: ParsedMessage,
   { verbs, amount }: Movement,
-  objection: IgnoredReason,
+  ignoredReason: IgnoredReason,
 ): boolean {
   const verb = verbs[0];
   if (verb?.tag !== 'verb' || verb.sentence !== amount.token.sentence) return false;
-  return objection === 'failed'
+  return ignoredReason === 'failed'
     ? verb.meaning.direction === 'debit'
     : message.reference !== null || hasBalance(message);
 }

@@ -1,24 +1,20 @@
 import type { ParsedMessage } from '../parseMessage';
-import type { Token } from '../tokens/token';
 import type { Movement } from './findMovement';
-
-/** The payer's own remark ends a narration: "UPI/Asha/cancelled ticket". */
-function isRemark({ parties }: ParsedMessage, token: Token): boolean {
-  return (
-    token.previous.tag !== 'auxiliary' &&
-    parties.some(
-      ({ role, last }) =>
-        role === 'narration' && last.sentence === token.sentence && last.end < token.start,
-    )
-  );
-}
+import { isRemark } from './isRemark';
 
 /** A failed payment moves no money, but its refund does, and so does the fee for it. */
-export function isFailure(message: ParsedMessage, { verbs, keywords }: Movement): boolean {
-  const failure = message.keywords.find(({ tag }) => tag === 'failure');
+export function isFailure(message: ParsedMessage, movement: Movement): boolean {
+  const { verbs, keywords } = movement;
+  // "Declined charges" names a fee.
+  const failure = message.keywords.find(
+    ({ tag, next }) => tag === 'failure' && next.meaning.chargeType === undefined,
+  );
   if (failure === undefined) return false;
   if (verbs[0]?.tag !== 'verb') return true;
-  if (verbs.some(({ meaning }) => meaning.kind === 'refund') || isRemark(message, failure))
+  if (
+    verbs.some(({ meaning }) => meaning.kind === 'refund') ||
+    isRemark(message, movement, failure)
+  )
     return false;
 
   const credit = verbs.find(({ meaning }) => meaning.direction === 'credit');

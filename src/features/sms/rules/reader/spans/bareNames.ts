@@ -24,6 +24,12 @@ function findSubjectRole(first: Token, last: Token): PartyRole | null {
   return verb.text === 'received' ? 'to' : 'from';
 }
 
+/** On the line after a time, punctuation may cut the name short: "Acme, Inc". */
+function isOwnLine({ previous }: Token, { next }: Token): boolean {
+  if (previous.tag !== 'lineBreak') return false;
+  return previous.previous.tag === 'time' ? BREAKS.has(next) : next.tag === 'lineBreak';
+}
+
 /** Null when the tokens from `first` to `last` are probably not a name. */
 export function findBareNameRole(text: string, first: Token, last: Token): PartyRole | null {
   const { previous } = first;
@@ -32,7 +38,7 @@ export function findBareNameRole(text: string, first: Token, last: Token): Party
   const isSignature =
     endsMessage && (BREAKS.has(previous) || getGapBefore(text, first).includes('-'));
   if (isSignature) return null;
-  if (previous.tag === 'lineBreak' && next.tag === 'lineBreak') return 'line';
+  if (isOwnLine(first, last)) return 'line';
 
   if (first.tag !== 'handle' && !isCapitalized(text, first)) {
     return previous.tag === 'comma' && next.text === 'credited'

@@ -36,6 +36,8 @@ function isBareMoney(text: string, token: Token): boolean {
 
 /** The role from a label that follows the figure: "Rs 500 is due", "Rs 500 Acme voucher". */
 function findTrailingRole(token: Token): FigureRole {
+  // "You have used Rs 500 of your limit"
+  if (token.previous.text === 'used' && token.next.tag === 'of') return 'other';
   const gift = BRAND_WORDS.skipAfter(token);
   if (
     RATE_WORDS.includes(token.next.text) ||

@@ -5,7 +5,7 @@ import { getGapBefore, type Token } from '../tokens/token';
 export interface Money {
   /** An ISO 4217 code. */
   currency: string;
-  /** Never negative. NaN when the digits are malformed, as in "12,50". */
+  /** Never negative. NaN when the digits are malformed ("12,50") or the symbol is unknown. */
   hundredths: number;
   /** A minus sign, or the "Cr" or "Dr" beside the digits. */
   sign: 'minus' | 'cr' | 'dr' | null;
@@ -15,6 +15,8 @@ export interface Money {
 const STRAY_DIGITS = /[,.]\d+(?![\d/:a-z-])/iy;
 /** Prefixes such as "rs." and "inr " hold no sign and no decimal point. */
 const PLAIN_PREFIX = /^[^ .-]*\.? ?$/;
+/** A known symbol is part of a `money` token, so one before a `number` is unknown. */
+const CURRENCY_SYMBOL = /[\u20a0-\u20cf]/;
 
 function hasStrayDigits(text: string, { end }: Token): boolean {
   return text[end] !== ' ' && matchAt(STRAY_DIGITS, text, end) > 0;
@@ -53,9 +55,10 @@ export function readMoney(text: string, token: Token): Money {
     // "USD .50" is half a dollar, but "Rs.50" is fifty rupees.
     if (digits.length <= 2 && /[ .]\.$/.test(prefix)) digits = `.${digits}`;
   }
+  const isUnreadable = hasStrayDigits(text, token) || (isNumber && CURRENCY_SYMBOL.test(prefix));
   return {
     currency: (isNumber ? findTrailingCurrency(text, token) : token.word.currency) ?? 'INR',
-    hundredths: hasStrayDigits(text, token) ? NaN : parseHundredths(digits),
+    hundredths: isUnreadable ? NaN : parseHundredths(digits),
     sign,
   };
 }

@@ -1,5 +1,5 @@
 import { NAME_ABBREVIATIONS } from '../../../data/vocabulary/grammarTerms';
-import { getGapBefore, PREPOSITIONS, TagSet, type Token } from '../tokens/token';
+import { BREAKS, getGapBefore, PREPOSITIONS, TagSet, type Token } from '../tokens/token';
 
 const MAX_NAME_TOKENS = 9;
 const MAX_NAME_NUMBER_DIGITS = 5;
@@ -56,10 +56,25 @@ function isUpperCase(text: string, token: Token): boolean {
 /** The full stops of "R.K. Stores", "Pvt. Ltd" and "Amazon.in". */
 function isStopWithinName({ text, previous, next }: Token): boolean {
   if (text !== '.') return false;
-  if (next.start === previous.end + 1) return next.tag === 'word' || next.text === 'in';
-  return (
-    next.tag === 'word' && (previous.text.length === 1 || NAME_ABBREVIATIONS.has(previous.text))
-  );
+  const precedesWord = next.tag === 'word' || next.text === 'a';
+  if (next.start === previous.end + 1)
+    return precedesWord || next.tag === 'identifier' || next.text === 'in';
+  return precedesWord && (previous.text.length === 1 || NAME_ABBREVIATIONS.has(previous.text));
+}
+
+/** "Bank of Goa", "Cards and Payment Services", "A TO Z MART", "Check In Hotels", "Acme.in" */
+function isConnectorWithinName(text: string, token: Token): boolean {
+  const { tag, next } = token;
+  const precedesName = next.tag === 'word' || next.text === 'the';
+  if (tag === 'of' || tag === 'and') {
+    const precedesNoun = next.tag === 'noun' && next.next.tag === 'word';
+    return (precedesName || precedesNoun) && isCapitalized(text, next);
+  }
+  if (text[token.start - 1] === '.') return true;
+  // Card networks end a name with the country code IN.
+  if (tag === 'in' && isCapitalized(text, token))
+    return precedesName || BREAKS.has(next) || next.tag === 'verb' || next.tag === 'noun';
+  return precedesName && isUpperCase(text, token);
 }
 
 function isNameToken(text: string, token: Token): boolean {
@@ -75,14 +90,12 @@ function isNameToken(text: string, token: Token): boolean {
   }
   if (tag === 'link' || NAME_TERMINATORS.has(token)) return false;
 
-  const precedesName = next.tag === 'word' || next.text === 'the';
-  if (tag === 'of' || tag === 'and') return precedesName && isCapitalized(text, next);
-  if (PREPOSITIONS.has(token))
-    return text[token.start - 1] === '.' || (precedesName && isUpperCase(text, token));
+  if (tag === 'of' || tag === 'and' || PREPOSITIONS.has(token))
+    return isConnectorWithinName(text, token);
   // Banks write their own wording in lower case, so only a capitalized keyword can be a name's.
   if (!isCapitalized(text, token)) return false;
   if (tag === 'prose' && isUpperCase(text, token)) return text[token.end] !== ':';
-  if (LEADING_KEYWORDS.has(token)) return precedesName && text[token.end] === ' ';
+  if (LEADING_KEYWORDS.has(token)) return next.tag === 'word' && text[token.end] === ' ';
   return !LABELS.has(token) || !VALUES.has(LABEL_FILLERS.skipAfter(token));
 }
 

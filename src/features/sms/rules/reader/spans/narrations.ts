@@ -4,7 +4,7 @@ import { getGapBefore, type Token } from '../tokens/token';
 const SEPARATOR = /[/*:_-]/;
 const MAX_CODE_COUNT = 8;
 
-function isCode({ tag }: Token): boolean {
+export function isNarrationCode({ tag }: Token): boolean {
   return tag === 'channel' || tag === 'narrationCode';
 }
 
@@ -18,11 +18,11 @@ export function followsSeparator(text: string, token: Token): boolean {
 }
 
 function isCodeField(text: string, token: Token): boolean {
-  if (isCode(token) || token.tag === 'mask') return true;
+  if (isNarrationCode(token) || token.tag === 'mask') return true;
   if (token.tag === 'number') return token.text.length > 3 || followsSeparator(text, token.next);
   if (token.tag === 'identifier') return /\d{4}/.test(token.text);
   const { next } = token;
-  if (isKeyword(token)) return isCode(next) || followsSeparator(text, next);
+  if (isKeyword(token)) return isNarrationCode(next) || followsSeparator(text, next);
   // A direction letter ("ACH D- ACME"), or a bank's code before the reference.
   const isBankCode = token.text.length === 4 && next.tag === 'number' && next.text.length === 12;
   return (
@@ -35,7 +35,7 @@ export function skipNarrationCodes(text: string, start: Token): Token {
   // A terminal may put full stops or its own number before a name: "at ..ACME".
   const isPadding = start.tag === 'stop' || (start.tag === 'number' && start.text.length > 5);
   if (isPadding && start.previous.tag === 'at') return start.next;
-  if (!isCode(start) && !isKeyword(start)) return start;
+  if (!isNarrationCode(start) && !isKeyword(start)) return start;
 
   let token = start;
   let hasSeparator = false;

@@ -1,12 +1,13 @@
-import { getGapBefore, hasTag, type Token, type TokenizedText } from '../tokens/token';
+import { getGapBefore, hasTag, TagSet, type Token, type TokenizedText } from '../tokens/token';
 import { findBareNameRole } from './bareNames';
 import { isCapitalized, listNameTokens } from './names';
-import { skipNarrationCodes } from './narrations';
+import { isNarrationCode, skipNarrationCodes } from './narrations';
 import type { Party, PartyRole } from './party';
 
 const MAX_NAME_LENGTH = 64;
 const SLASH = /\//;
 const NARRATION_SEPARATOR = /[/*:-]/;
+const NAME_STARTS = new TagSet('word', 'handle', 'issuer');
 
 /** The role of a name that follows `token`. A name may begin only after these. */
 function getRoleAfter({ tag }: Token): PartyRole | undefined {
@@ -46,9 +47,13 @@ function getRoleAfter({ tag }: Token): PartyRole | undefined {
 function canBeginName(text: string, first: Token, role: PartyRole): boolean {
   if (getRoleAfter(first) !== undefined) return false;
   const introducer = first.previous;
-  // A sentence that begins with a keyword is the bank's own wording.
-  if (role === 'bare' && introducer.tag === 'stop')
-    return first.tag === 'word' || first.tag === 'handle' || first.tag === 'issuer';
+  // A sentence that begins with a keyword is the bank's own wording, except in "Get Fit refund of".
+  if (role === 'bare' && introducer.tag === 'stop') {
+    return (
+      NAME_STARTS.has(first) ||
+      (introducer.isBoundary && NAME_STARTS.skipAfter(first).text === 'refund')
+    );
+  }
   // "Your VPA asha@bank" is the holder's own.
   if (introducer.tag === 'partyLabel') return introducer.previous.tag !== 'your';
   // A sentence that begins with "To" or "For" states a purpose.
@@ -61,7 +66,7 @@ function canBeginName(text: string, first: Token, role: PartyRole): boolean {
 function isDistinctive({ tag, text, meaning }: Token, role: PartyRole): boolean {
   if (tag === 'word') return text.length > 1 || role === 'at' || role === 'to' || role === 'line';
   if (tag === 'identifier') return /[a-z]{5}|^\D*\d{1,3}\D*$/.test(text);
-  if (tag === 'link') return role === 'at' || role === 'on';
+  if (tag === 'link') return role === 'at' || role === 'on' || role === 'line';
   if (role === 'at') return tag !== 'channel' && tag !== 'number';
   if (meaning.issuerId === undefined) return tag === 'handle' || tag === 'contact';
   return tag === 'issuer'
@@ -99,8 +104,7 @@ function readParty(text: string, start: Token, introducedRole: PartyRole): Party
 function findIntroducedRole(text: string, token: Token): PartyRole | undefined {
   const role = getRoleAfter(token.previous);
   if (role !== undefined) return role;
-  const isCode = token.tag === 'channel' || token.tag === 'narrationCode';
-  if (isCode && skipNarrationCodes(text, token) !== token) return 'narration';
+  if (isNarrationCode(token) && skipNarrationCodes(text, token) !== token) return 'narration';
   return token.tag === 'handle' && token.previous.tag === 'filler' ? 'for' : undefined;
 }
 
@@ -115,11 +119,11 @@ export function markParties({ text, first }: TokenizedText): Party[] {
     const party = role === undefined ? null : readParty(text, token, role);
     if (party === null) continue;
     parties.push(party);
-    // A name that is only a guess keeps its keywords' meaning. One before a balance is certain.
-    const isGuess =
+    // A tentative name keeps its keywords' meaning. One before a balance is certain.
+    const isTentative =
       party.role === 'line' ||
       (party.role === 'bare' && (party.last.next.meaning.role ?? 'other') === 'other');
-    if (isGuess) continue;
+    if (isTentative) continue;
     for (token = party.first; token !== party.last; token = token.next) token.tag = 'name';
     token.tag = 'name';
   }

@@ -11,13 +11,13 @@ export function matchAt(pattern: RegExp, text: string, start: number): number {
   return pattern.test(text) ? pattern.lastIndex : 0;
 }
 
-/** Also matches "a/c", "you've", a currency symbol and a word in another script. */
+/** Also matches "a/c", "s/o", "you've", a currency symbol and a word in another script. */
 export const WORD = createPattern(
-  /a\/c(?:ct?)?|[om]\/s\b|w\/d\b/.source,
+  /a\/c(?:ct?)?|[om]\/s\b|w\/d\b|[cdsw]\/o\b|o\.t\.p\b/.source,
   // A label joined to its narration: "InfoACH*".
   /info(?=[a-z]{3,4}\*|neft|rtgs|imps|upi)/.source,
-  /[a-z\u00c0-\u1fff]+(?:'[a-z]{1,2}\b|\$)?/.source,
-  /[₹$€£]/.source,
+  /[a-z\u00c0-\u1fff]+(?:'[a-z]{1,2}\b|[$¥])?/.source,
+  /[₹$€£¥]/.source,
 );
 export const ALPHANUMERIC = /[a-z\d]+/y;
 export const HANDLE =

@@ -6,12 +6,16 @@ const VALUES = new TagSet('money', 'number', 'identifier');
 
 function opensAdvice(token: Token): boolean {
   const { previous } = token;
-  if (token.tag === 'advice') return previous.tag !== 'at';
+  // The "T C" of "K S R T C" is not "T&C".
+  const followsInitial =
+    token.text === 't' && previous.tag === 'word' && previous.text.length === 1;
+  if (token.tag === 'advice') return previous.tag !== 'at' && !followsInitial;
   if (token.tag !== 'contact') return false;
   const next = CONTACT_FILLERS.skipAfter(token);
   if (next.tag === 'number' || next.tag === 'link' || previous.tag === 'prose') return true;
-  // A line or a clause may begin with a payee: "; SMS Medicals credited".
-  return previous.tag === 'stop' || (BREAKS.has(previous) && next.tag !== 'word');
+  // A message, a line or a clause may begin with a payee: "; SMS Medicals credited".
+  const followsSentence = previous.tag === 'stop' && !previous.isBoundary;
+  return followsSentence || (BREAKS.has(previous) && next.tag !== 'word');
 }
 
 function closesAdvice(token: Token): boolean {

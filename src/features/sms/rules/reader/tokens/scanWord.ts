@@ -23,15 +23,20 @@ function createWordToken(text: string, start: number, end: number): Token {
   return createToken('word', wordText, start, LEXICON.get(wordText));
 }
 
+/** Most words end at a space and begin no value, so they need none of the patterns. */
+function isPlainWord(text: string, { start, end, word }: Token): boolean {
+  return text[end] === ' ' && word.currency === null && !word.isMonth && text[start] !== 'x';
+}
+
 /** Whether the word may be more or less than this run of plain letters. */
 function mayBeIrregular(text: string, letters: Token): boolean {
   const following = text.charAt(letters.end);
-  if (following === ' ') return false;
   return (
     following === '/' ||
     following === "'" ||
     following === '$' ||
     following > '~' ||
+    letters.text === 'o' ||
     letters.text.startsWith('info')
   );
 }
@@ -77,6 +82,7 @@ function scanJoinedValue(text: string, token: Token, mayBeHandle: boolean): Toke
 /** Reads the token that begins with a letter or a currency symbol at `start`. */
 export function scanWord(text: string, start: number, mayBeHandle: boolean): Token | null {
   let token = scanLetters(text, start);
+  if (isPlainWord(text, token)) return token;
   if (mayBeIrregular(text, token)) {
     const end = matchAt(WORD, text, start);
     if (end === 0) return null;

@@ -1,9 +1,17 @@
 import type { ParsedMessage } from '../parseMessage';
 import type { IgnoredReason } from '../reading';
-import { hasTag, TagSet, type Tag, type Token } from '../tokens/token';
+import { TagSet, type Tag, type Token } from '../tokens/token';
 import type { Movement } from './findMovement';
 import { hasAdvice, hasBalance } from './details';
 import { isFailure } from './isFailure';
+import { isRemark } from './isRemark';
+import {
+  hasOtherObject,
+  isMandateRegistration,
+  isNonCashCredit,
+  isPromisedCredit,
+  isUnclearedCheque,
+} from './nonPayments';
 
 const REASONS = new Map<Tag, IgnoredReason>([
   ['not', 'failed'],
@@ -42,7 +50,15 @@ const CUES_AFTER_GENERAL_VERB = new TagSet(
   'summary',
 );
 const CUES_AFTER_POSTING = new TagSet('pending', 'hold');
-const CUES_AFTER_NOUN = new TagSet('future', 'pending', 'due', 'request', 'hold', 'conversion');
+const CUES_AFTER_NOUN = new TagSet(
+  'future',
+  'pending',
+  'due',
+  'request',
+  'hold',
+  'conversion',
+  'code',
+);
 const CLAUSE_ENDS = new TagSet('stop', 'lineBreak', 'comma', 'and', 'figureLabel');
 
 /** In "payment of Rs 500 towards your statement received", the statement is not the subject. */
@@ -51,6 +67,7 @@ function isPurpose(cue: Token, { amount }: Movement): boolean {
 }
 
 function findVerbCue(movement: Movement, verb: Token): Token | undefined {
+  if (!movement.keywords.some(({ tag }) => REASONS.has(tag))) return undefined;
   const isGeneral = verb.tag === 'generalVerb';
   const last = verb.start > movement.amount.token.start ? verb : movement.amount.token;
   // In "Rs 500 spent at Acme is eligible for EMI", the last predicate of the clause decides.
@@ -61,13 +78,16 @@ function findVerbCue(movement: Movement, verb: Token): Token | undefined {
   const cuesAfter = isGeneral ? CUES_AFTER_GENERAL_VERB : CUES_AFTER_VERB;
   return movement.keywords.find((cue) => {
     if (cue.sentence < movement.firstSentence || cue.start > clauseEnd.start) return false;
+    // "Cashback of Rs 500 for the Acme offer has been credited"
+    if (cue.text === 'offer' && !isGeneral && cue.next === verb.previous) return false;
     if (cue.tag === 'summary' && verb.text === 'spent') return true;
     return (cue.start < last.start ? cuesBefore : cuesAfter).has(cue) && !isPurpose(cue, movement);
   });
 }
 
 function findNounCue(message: ParsedMessage, movement: Movement): Token | undefined {
-  const isSuccess = hasTag(movement.keywords, 'success');
+  const success = movement.keywords.find(({ tag }) => tag === 'success');
+  const isSuccess = success !== undefined;
   const isDisputable = hasAdvice(message, 'dispute');
   const laterCues =
     isDisputable || hasBalance(message) || message.reference !== null
@@ -75,45 +95,30 @@ function findNounCue(message: ParsedMessage, movement: Movement): Token | undefi
       : CUES_AFTER_NOUN;
   return message.keywords.find((cue) => {
     if (cue.sentence > movement.lastSentence) return !isSuccess && laterCues.has(cue);
+    // "…has been processed and will reflect in your statement"
+    if (isSuccess && cue.start > success.start && cue.next.text === 'reflect') return false;
     // "Enjoy your meal! Your payment of…"
     const isGreeting = cue.tag === 'offer' && cue.sentence < movement.firstSentence && isDisputable;
     return REASONS.has(cue.tag) && !isGreeting && !(isSuccess && isPurpose(cue, movement));
   });
 }
 
-/** "Refund initiated", or "Your refund is processed. It will be credited in 5 days." */
-function isPromisedCredit(message: ParsedMessage, { keywords }: Movement): boolean {
-  if (!keywords.some(({ meaning }) => meaning.direction === 'credit') || hasBalance(message))
-    return false;
-  return (
-    hasTag(keywords, 'initiated') ||
-    (hasTag(message.keywords, 'future') && hasTag(message.keywords, 'verb'))
-  );
-}
-
-/** In "Mandate for Rs 500 approved", the mandate was approved and no payment. */
-function isMandateRegistration({ keywords, amount }: Movement): boolean {
-  return (
-    keywords.some(
-      ({ tag, text, start }) =>
-        tag === 'mandate' && start < amount.token.start && !text.startsWith('auto'),
-    ) &&
-    keywords.some(
-      ({ text }) => text === 'approved' || text === 'received' || text === 'confirmed',
-    ) &&
-    !keywords.some(({ tag }) => tag === 'noun' || tag === 'verb')
-  );
-}
-
 /** Why the movement is not a transaction, or null when nothing in the wording says so. */
-export function findObjection(message: ParsedMessage, movement: Movement): IgnoredReason | null {
+export function findIgnoredReason(
+  message: ParsedMessage,
+  movement: Movement,
+): IgnoredReason | null {
   if (isFailure(message, movement)) return 'failed';
   if (isMandateRegistration(movement)) return 'notice';
   const verb = movement.verbs[0];
   const cue = verb === undefined ? findNounCue(message, movement) : findVerbCue(movement, verb);
-  if (cue !== undefined) return REASONS.get(cue.tag) ?? null;
+  if (cue !== undefined) {
+    const isInNarration = verb?.tag === 'verb' && isRemark(message, movement, cue);
+    return isInNarration ? null : (REASONS.get(cue.tag) ?? null);
+  }
   if (verb === undefined) return isPromisedCredit(message, movement) ? 'notYetMoved' : null;
-  // In "Biller added for Rs 5,000", what was added is not the money.
-  const addsOtherThing = verb.text === 'added' && verb.next.end < movement.amount.token.start;
-  return addsOtherThing ? 'notice' : null;
+  if (isUnclearedCheque(message, verb)) return 'notYetMoved';
+  return isNonCashCredit(movement, verb) || hasOtherObject(message, movement, verb)
+    ? 'notice'
+    : null;
 }

@@ -15,7 +15,7 @@ function refersToPurchase({ tag, text, meaning }: Token): boolean {
  * A refund or cashback may also state when its purchase was made. Its own date and time follow its
  * verb, before any "for the transaction of…".
  */
-function excludePurchaseMoments(tokens: readonly Token[], { verbs, amount }: Movement): Token[] {
+function excludePurchaseTokens(tokens: readonly Token[], { verbs, amount }: Movement): Token[] {
   const verb = verbs.find(({ meaning }) => meaning.direction === 'credit') ?? amount.token;
   let last = verb;
   while (!last.next.isBoundary && !refersToPurchase(last.next)) last = last.next;
@@ -28,14 +28,14 @@ function isOtherDate({ previous }: Token): boolean {
 }
 
 /** When the money moved, if the message says. */
-export function findStatedMoment(
+export function findStatedDateTime(
   message: ParsedMessage,
   movement: Movement,
   kind: TransactionKind | null,
 ): Pick<TransactionAlert, 'statedDate' | 'statedTime'> {
   const followsPurchase = kind === 'refund' || kind === 'cashback';
-  const dates = followsPurchase ? excludePurchaseMoments(message.dates, movement) : message.dates;
-  const times = followsPurchase ? excludePurchaseMoments(message.times, movement) : message.times;
+  const dates = followsPurchase ? excludePurchaseTokens(message.dates, movement) : message.dates;
+  const times = followsPurchase ? excludePurchaseTokens(message.times, movement) : message.times;
   // A narration may hold a date of its own, so one after "on" wins.
   const ownDates = dates.filter((token) => !isOtherDate(token));
   const date = ownDates.find(({ previous }) => previous.tag === 'on') ?? ownDates[0];
