@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 
 import { KEYWORD_GROUPS } from '../data/keywords';
 import { cleanName, removeGatewayPrefix, separateCity, toTitleCase } from './cleanName';
@@ -8,6 +8,8 @@ import { parseNarration, type Narration } from './parseNarration';
 import { findPhrases } from './phraseIndex';
 import { getHandleName } from './upiHandle';
 import { splitWords, toMerchantKey } from './words';
+
+const MAX_CACHE_SIZE = 2000;
 
 const getKeywordIndex = once(
   () =>
@@ -73,13 +75,18 @@ function identifyPayee(narration: Narration): Merchant {
   };
 }
 
-/**
- * Names and classifies the other party of a transaction. `description` is a payee from an alert,
- * a UPI handle, or a statement's narration.
- */
-export function identifyMerchant(description: string): Merchant {
+const identifyDescription = memoize((description: string): Merchant => {
   const narration = parseNarration(description);
   const merchant = identifyPayee(narration);
   const hasGateway = removeGatewayPrefix(narration.payee) !== narration.payee;
   return { ...merchant, channel: narration.channel ?? (hasGateway ? 'online' : merchant.channel) };
+});
+
+/**
+ * Names and classifies the other party of a transaction. `description` is a payee from an alert,
+ * a UPI handle, or a statement's narration.
+ */
+export function identifyMerchant(description: string): Readonly<Merchant> {
+  if (identifyDescription.cache.size >= MAX_CACHE_SIZE) identifyDescription.cache.clear();
+  return identifyDescription(description);
 }

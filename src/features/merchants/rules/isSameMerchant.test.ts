@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { isDifferentMerchant, isSameMerchant } from './isSameMerchant';
 
 it.each([
+  ['THE KONKAN', 'KONKAN TIFFINS'],
   ['GOOGLEPLAY', 'Google Play'],
   ['BUNDL TECHNOLOGIES', 'swiggy@icici'],
   ['AMAZON', 'AMAZON PAY INDIA PRIVA'],
@@ -26,6 +27,8 @@ it.each([
 
 it.each([
   ['', 'SWIGGY'],
+  ['TO TRANSFER', 'KONKAN TIFFINS'],
+  ['SALARY KONKAN TIFFINS JUN', 'KONKAN TIFFINS'],
   ['q204817365@ybl', 'KONKAN TIFFINS'],
 ])('cannot compare "%s" with %s', (first, second) => {
   expect([isSameMerchant(first, second), isDifferentMerchant(first, second)]).toEqual([

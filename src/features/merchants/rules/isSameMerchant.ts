@@ -1,3 +1,4 @@
+import { TRANSFER_WORDS } from '../data/narrationWords';
 import { cleanName } from './cleanName';
 import { identifyMerchant } from './identifyMerchant';
 import { isKnownMerchant } from './knownMerchants';
@@ -5,16 +6,24 @@ import { parseNarration } from './parseNarration';
 import { toMerchantKey } from './words';
 
 const MIN_PREFIX_LENGTH = 4;
+const MIN_SUBSTRING_LENGTH = 6;
 
 function describeParty(description: string) {
   const { name, key } = identifyMerchant(description);
   const { payee, handle } = parseNarration(description);
-  return { name, key, handle, payeeKey: toMerchantKey(cleanName(payee)) };
+  const isUnnamed = payee.split(' ').every((word) => TRANSFER_WORDS.has(word.toLowerCase()));
+  const payeeKey = isUnnamed ? '' : toMerchantKey(cleanName(payee).replace(/^the /i, ''));
+  return { name, key, handle, payeeKey };
 }
 
 function isPrefixOfOther(first: string, second: string): boolean {
   const isLongEnough = Math.min(first.length, second.length) >= MIN_PREFIX_LENGTH;
   return isLongEnough && (first.startsWith(second) || second.startsWith(first));
+}
+
+function isSubstringOfOther(first: string, second: string): boolean {
+  const isLongEnough = Math.min(first.length, second.length) >= MIN_SUBSTRING_LENGTH;
+  return isLongEnough && (first.includes(second) || second.includes(first));
 }
 
 function compareMerchants(firstText: string, secondText: string): 'same' | 'different' | 'unknown' {
@@ -32,6 +41,7 @@ function compareMerchants(firstText: string, secondText: string): 'same' | 'diff
     isPrefixOfOther(first.payeeKey, second.payeeKey) ||
     isPrefixOfOther(first.handle ?? '', second.handle ?? '');
   if (isTruncatedCopy) return 'same';
+  if (isSubstringOfOther(first.payeeKey, second.payeeKey)) return 'unknown';
 
   // A handle need not resemble its owner's name.
   const hasTwoNames = first.payeeKey !== '' && second.payeeKey !== '';
@@ -44,7 +54,7 @@ export function isSameMerchant(first: string, second: string): boolean {
   return compareMerchants(first, second) === 'same';
 }
 
-/** False too where the descriptions cannot be compared: one is empty, or is only a handle. */
+/** False too where the descriptions cannot be compared: one names no party, or only a handle. */
 export function isDifferentMerchant(first: string, second: string): boolean {
   return compareMerchants(first, second) === 'different';
 }
