@@ -157,3 +157,15 @@ it('does not read the debit card in a row as the destination of a transfer', asy
 
   expect(await listKinds(ledger)).toEqual(['purchase', 'purchase']);
 });
+
+it('gives a debit that is worded as a reversal the kind of the equal credit before it', async () => {
+  const ledger = await createTestLedger();
+  const rows = [
+    buildCreditRow({ description: 'SALARY JUN' }),
+    buildRow({ description: 'REVERSAL SALARY JUN' }),
+  ];
+
+  await ledger.importRows(rows, { hint: BANK });
+
+  expect(await listKinds(ledger)).toEqual(['income', 'income']);
+});

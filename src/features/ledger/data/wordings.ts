@@ -31,8 +31,11 @@ export const CHARGE_WORDINGS: readonly (readonly [ChargeType, RegExp])[] = [
       '(?:[ics]|ut)?gst(?!\\W*(?:payment|pmt|challan|cpin|portal|road))|goods (?:&|and) services? tax',
     ),
   ],
-  ['fuelSurcharge', /\b(?:fuel|petrol?)\W+(?:\w+ )?(?:surch|cashback rebate)|\bsurcharge waiver/i],
-  ['dccMarkup', /\bdcc\W+(?:mark|trans|txn|fee|charge)|dynamic currency conv/i],
+  [
+    'fuelSurcharge',
+    /\b(?:fuel|petrol?)\W+(?:\w+ )?(?:surch|cashback rebate)|\bsurcharge (?:waiver|(?:on|for) (?:fuel|petrol))/i,
+  ],
+  ['dccMarkup', /\bdcc\W+(?:mark|trans|txn|fee|charge|rev)|dynamic currency conv/i],
   [
     'forexMarkup',
     new RegExp(
@@ -58,7 +61,7 @@ export const CHARGE_WORDINGS: readonly (readonly [ChargeType, RegExp])[] = [
   [
     'other',
     matchLeading(
-      'fee on \\w+ (?:transactions?|txns?)|' +
+      `fee on \\w+ (?:transactions?|txns?)|${CHARGE} (?:reversal|reversed|waiver|waived)|` +
         '(?:(?:sms|alerts?|instaalert|imps|neft|rtgs|n?ach|ecs|chq|cheque|book|return|rtn|bounce|atm|wdl|' +
         'cash|advance|over ?limit|processing|procng|emi|service|maintenance|annual|consolidated|dcard|' +
         'redemption|rewards?|replacement|rent(?:al)?|transaction|txn|non|min|bal(?:ance)?|[aqm]{2}b|card)\\W*){1,4}' +
@@ -86,6 +89,8 @@ export const CHARGE_LABELS: Record<
   other: { label: 'Bank charge' },
 };
 
+export const REVERSAL_WORDING = /\b(?:reversal|reversed|rvsl)\b/i;
+
 export const ATM_WORDING =
   /^(?:to\W+)?(?:atm|atw|nwd|eaw|atl|nfs|cwdr)(?![a-z])|\b(?:atm|cash)\W*(?:wdl|withdrawal)\b|^cash advance/i;
 
@@ -93,7 +98,7 @@ export const ATM_WORDING =
 export const KIND_WORDINGS: readonly Wording[] = [
   {
     pattern:
-      /\bemi\W+prin|\b(?:smart)?emi\b.{1,40}\bprincipal\b|\bprincipal\b.{1,40}\bemi\b|\b(?:fp|flexipay|encash) emi\b|\bemi\W+\d+ ?(?:\/|of) ?\d|\bprincipal amount|\binstall?ment principal/i,
+      /\bemi\W+(?:prin|conversion rev)|\b(?:smart)?emi\b.{1,40}\bprincipal\b|\bprincipal\b.{1,40}\bemi\b|\b(?:fp|flexipay|encash) emi\b|\bemi\W+\d+ ?(?:\/|of) ?\d|\bprincipal amount|\binstall?ment principal/i,
     kind: 'emiPrincipal',
     isCard: true,
     label: 'EMI principal',
@@ -112,7 +117,7 @@ export const KIND_WORDINGS: readonly Wording[] = [
     label: 'Cashback',
   },
   {
-    pattern: /\bcash ?back\W+(?:reversal|reversed|debit)/i,
+    pattern: /\bcash ?back\W+(?:reversal|reversed|debit)|\breversal of cash ?back/i,
     kind: 'cashback',
     direction: 'debit',
     label: 'Cashback',
@@ -147,7 +152,7 @@ export const KIND_WORDINGS: readonly Wording[] = [
   },
   {
     pattern:
-      /credit ?ca?rd|\bcc ?(?:pay|bill|autopay|[\dx]{12})|\bcard (?:bill|dues)|billpay.{0,20}\dx{4}|\b(?:sbi ?cards?|bobcards?|onecard|american express)\b/i,
+      /credit ?ca?rd|\bcrd\W?pmnt|\b(?:amex|axis|hdfc|icici|kotak|rbl|bank) card pay|\bcc ?(?:pay|bill|autopay|[\dx]{12})|\bcard (?:bill|dues)|billpay.{0,20}\dx{4}|\b(?:sbi ?cards?|bobcards?|onecard|american express)\b/i,
     kind: 'cardPayment',
     direction: 'debit',
     isCard: false,

@@ -18,7 +18,12 @@ const ADJUSTED_AMOUNT_RANK = 10;
 const UNCONFIRMED_MERCHANT_RANK = 0.5;
 
 /** Banks word these kinds freely, and there is no merchant to compare. */
-const MERCHANTLESS_KINDS: readonly TransactionKind[] = ['cardPayment', 'cashback', 'emiPrincipal'];
+const MERCHANTLESS_KINDS: readonly TransactionKind[] = [
+  'cardPayment',
+  'transfer',
+  'cashback',
+  'emiPrincipal',
+];
 
 function isMerchantless({ kind, chargeType, channel }: Transaction): boolean {
   return MERCHANTLESS_KINDS.includes(kind) || chargeType !== null || channel === 'atm';

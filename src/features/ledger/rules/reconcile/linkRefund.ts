@@ -1,4 +1,5 @@
 import type { Transaction } from '../../../../model/records/transaction';
+import { REVERSAL_WORDING } from '../../data/wordings';
 import { applyUnlessEdited } from '../applyEdits';
 import { isSpendKind } from '../spend';
 import { hasSharedReference, isWithinDays, sortByProximity } from './comparisons';
@@ -23,9 +24,15 @@ function putRefund(draft: LedgerDraft, creditId: string, debit: Transaction): vo
   draft.putTransaction(inheritFromDebit(draft.getTransaction(creditId), debit));
 }
 
-/** An earlier credit with the debit's reference and amount, such as a payment that bounced. */
+function isReversalOf(debit: Transaction, credit: Transaction): boolean {
+  if (REVERSAL_WORDING.test(debit.description)) return true;
+  // An EMI's conversion credit repeats the reference of its purchase.
+  return credit.kind !== 'emiPrincipal' && hasSharedReference(credit, debit);
+}
+
+/** The earlier credit of the same amount that `debit` reverses, such as a payment that bounced. */
 function findReversedCredit(draft: LedgerDraft, debit: Transaction): Transaction | undefined {
-  if (debit.kind !== 'purchase' || debit.ref === null) return undefined;
+  if (debit.kind !== 'purchase') return undefined;
   const credits = draft
     .listOppositeByAmount(debit)
     .filter(
@@ -33,9 +40,8 @@ function findReversedCredit(draft: LedgerDraft, debit: Transaction): Transaction
         credit.accountId === debit.accountId &&
         credit.status !== 'discarded' &&
         credit.kind !== 'refund' &&
-        credit.kind !== 'emiPrincipal' &&
         credit.occurredAt <= debit.occurredAt &&
-        hasSharedReference(credit, debit) &&
+        isReversalOf(debit, credit) &&
         isWithinDays(credit.date, debit.date, NEARBY_DAYS),
     );
   return sortByProximity(credits, debit)[0];
