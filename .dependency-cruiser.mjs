@@ -1,7 +1,7 @@
 const FEATURE = '^src/features/[^/]+';
 const SCREENS = `${FEATURE}/screens/`;
 const PURE_CODE = [`${FEATURE}/(rules|data)/`, '^src/model/'];
-const UI_CODE = [SCREENS, '^src/(ui|hooks)/', '\\.tsx$'];
+const UI_CODE = [SCREENS, '^src/(ui|hooks)/', '^src/app/queryClient', '\\.tsx$'];
 
 /** The rules and actions of a feature import only features in earlier entries. */
 const FEATURE_LAYERS = [
