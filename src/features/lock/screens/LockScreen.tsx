@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 
 import type { Session } from '../../../db/session';
 import { Button } from '../../../ui/Button';
@@ -15,6 +15,16 @@ interface LockScreenProps {
   session: Session;
   /** Shows the biometric prompt. On success the parent unmounts this screen. */
   onUnlock: () => Promise<unknown>;
+}
+
+/** Makes Android's back button leave the app instead of popping the hidden screens. */
+function subscribeToBackButton(): (() => void) | undefined {
+  if (Platform.OS !== 'android') return undefined;
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    BackHandler.exitApp();
+    return true;
+  });
+  return () => subscription.remove();
 }
 
 /** Prompts once by itself. After a failure it waits for the user's next attempt. */
@@ -36,6 +46,7 @@ export function LockScreen({ session, onUnlock }: LockScreenProps) {
 
   const showFirstPrompt = useEffectEvent(showPrompt);
   useEffect(() => showFirstPrompt(), []);
+  useEffect(() => subscribeToBackButton(), []);
 
   return (
     <Screen
