@@ -5,6 +5,7 @@ import type { Session } from '../../../db/session';
 import { useCancellableWork } from '../../../hooks/useCancellableWork';
 import { getUserMessage } from '../../../ui/feedback/getUserMessage';
 import { useFeedback } from '../../../ui/feedback/useFeedback';
+import { catchUpInbox } from '../../sms/inbox/catchUpInbox';
 import { readBackup, type Backup } from '../readBackup';
 import { restoreBackup } from '../restoreBackup';
 
@@ -52,6 +53,12 @@ export function useRestore(session: Session): Restore {
     else await session.replaceLedger(fillDatabase);
     close();
     showSnackbar('Backup restored');
+    // The inbox may hold alerts from after the backup.
+    const database = await session.getDatabaseIfUnlocked();
+    if (!database) return;
+    await catchUpInbox({ database, device: session.device }).catch((error: unknown) =>
+      showSnackbar(getUserMessage(error)),
+    );
   }
 
   return {
