@@ -24,7 +24,7 @@ const NUMBER_LABELS = new TagSet(
 );
 const MIN_CODE_LENGTH = 4;
 const MAX_CODE_LENGTH = 8;
-const USUAL_CODE_SHAPE = /^\d{6}$/;
+export const USUAL_CODE_SHAPE = /^\d{6}$/;
 const INSTRUCTIONS = ['use', 'enter', 'share'];
 
 function hasCodeShape({ tag, text, next }: Token): boolean {

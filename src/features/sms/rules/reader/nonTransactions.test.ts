@@ -100,6 +100,7 @@ test.each([
   'Your OTP is *481516*',
   'Your OTP is 48 15 16',
   'Your OTP is KQWPZM',
+  'Key in 481516 to proceed',
   'Share 481516 with the agent',
   'Authorisation code: 481516. Do not share it',
 ])('a payment that ends in "%s" delivers a code', (ending) => {

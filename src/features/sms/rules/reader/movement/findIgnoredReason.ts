@@ -11,6 +11,7 @@ import {
   isNonCashCredit,
   isPromisedCredit,
   isUnclearedCheque,
+  mayAwaitCode,
 } from './nonPayments';
 
 const REASONS = new Map<Tag, IgnoredReason>([
@@ -116,6 +117,7 @@ export function findIgnoredReason(
     const isInNarration = verb?.tag === 'verb' && isRemark(message, movement, cue);
     return isInNarration ? null : (REASONS.get(cue.tag) ?? null);
   }
+  if (verb === undefined && mayAwaitCode(message, movement)) return 'oneTimeCode';
   if (verb === undefined) return isPromisedCredit(message, movement) ? 'notYetMoved' : null;
   if (isUnclearedCheque(message, verb)) return 'notYetMoved';
   return isNonCashCredit(movement, verb) || hasOtherObject(message, movement, verb)

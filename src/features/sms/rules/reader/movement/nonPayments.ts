@@ -1,8 +1,9 @@
-// Wordings that report something as done, though no money has moved.
+// Wordings that resemble a completed payment, though no money has moved.
+import { USUAL_CODE_SHAPE } from '../deliversCode';
 import type { ParsedMessage } from '../parseMessage';
 import { isCapitalized } from '../spans/names';
 import { hasTag, listSentenceTokens, TagSet, type Token } from '../tokens/token';
-import { hasBalance } from './details';
+import { hasAlertOnlyDetail, hasBalance } from './details';
 import type { Movement } from './findMovement';
 
 const DESTINATION_FILLERS = new TagSet('to', 'your', 'filler', 'issuer', 'account');
@@ -13,6 +14,13 @@ const OBJECT_WORDS = new TagSet(
   'word',
   'noun',
   'points',
+  'figureLabel',
+);
+const NUMBER_LABELS = new TagSet(
+  'account',
+  'numberLabel',
+  'otherIdLabel',
+  'consumerLabel',
   'figureLabel',
 );
 const CHEQUE_WORDS = ['cheque', 'chq'];
@@ -77,4 +85,15 @@ export function isNonCashCredit({ amount, keywords }: Movement, verb: Token): bo
   // A fee that is added to a bill is a charge.
   if (tag === 'bill') return !hasTag(keywords, 'noun');
   return verb.next.end < start || meaning.role === 'limit' || meaning.role === 'other';
+}
+
+/** A payment that nothing reports as done, then an unexplained six-digit number, awaits that code. */
+export function mayAwaitCode(message: ParsedMessage, { amount, keywords }: Movement): boolean {
+  if (hasTag(keywords, 'success') || hasAlertOnlyDetail(message)) return false;
+  for (let token = amount.token; !token.isBoundary; token = token.next) {
+    const isUnexplained =
+      token.sentence > amount.token.sentence && !NUMBER_LABELS.has(token.previous);
+    if (isUnexplained && USUAL_CODE_SHAPE.test(token.text)) return true;
+  }
+  return false;
 }
