@@ -93,6 +93,7 @@ export const CUE_TERMS: readonly Term[] = [
     tag: 'code',
     phrases: [
       'otp|o.t.p|pin|mpin|tpin|ipin|code|password|passcode|otac|eotp|smsotp|safekey',
+      'dynamic cvv',
       'one time password|passcode|pin|code|key|pwd',
       'secret number|key',
       'verification|security|secure|secret|authentication|activation|login|access code',

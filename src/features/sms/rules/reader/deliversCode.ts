@@ -27,11 +27,11 @@ const MAX_CODE_LENGTH = 8;
 export const USUAL_CODE_SHAPE = /^\d{6}$/;
 const INSTRUCTIONS = ['use', 'enter', 'share'];
 
-function hasCodeShape({ tag, text, next }: Token): boolean {
+function hasCodeShape({ tag, text, previous, next }: Token): boolean {
   if (tag !== 'number' && tag !== 'identifier') return false;
-  // "123 456" is one code.
-  if (text.length < MIN_CODE_LENGTH) return text.length === 3 && next.tag === 'number';
-  return text.length <= MAX_CODE_LENGTH && !/[.,]/.test(text);
+  // "123 456" is one code, and a dynamic CVV has three digits.
+  if (text.length === 3) return next.tag === 'number' || previous.text === 'is';
+  return text.length >= MIN_CODE_LENGTH && text.length <= MAX_CODE_LENGTH && !/[.,]/.test(text);
 }
 
 /** "123456 is your Acme Bank OTP" */

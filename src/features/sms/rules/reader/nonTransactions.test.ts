@@ -109,3 +109,10 @@ test.each([
     reason: 'oneTimeCode',
   });
 });
+
+test('ignores a dynamic CVV as a one-time code', () => {
+  expect(readMessage('Your dynamic CVV for txn of Rs 500 at AJIO on Card 6120 is 482')).toEqual({
+    kind: 'ignored',
+    reason: 'oneTimeCode',
+  });
+});
