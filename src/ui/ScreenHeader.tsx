@@ -30,6 +30,6 @@ export function ScreenHeader({ title, actions, onBack }: ScreenHeaderProps) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, padding: SPACING.xs },
-  title: { flex: 1, marginHorizontal: SPACING.xs },
+  title: { flex: 1, minWidth: 0, marginHorizontal: SPACING.xs },
   leadingTitle: { marginLeft: SPACING.md },
 });

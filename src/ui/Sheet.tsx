@@ -56,7 +56,7 @@ export function Sheet({
             actions={<IconButton icon="close" label="Close" onPress={onClose} />}
           />
           {isScrollable ? (
-            <ScrollBody>{children}</ScrollBody>
+            <ScrollBody style={styles.content}>{children}</ScrollBody>
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
@@ -76,5 +76,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS,
     borderTopRightRadius: RADIUS,
   },
+  content: { paddingBottom: SPACING.sm },
   fill: { flex: 1 },
 });

@@ -29,7 +29,7 @@ export function StatusLabel({ label, tone = 'muted', icon }: StatusLabelProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   badge: {
     flexShrink: 1,
     gap: SPACING.xs,

@@ -13,7 +13,7 @@ const BUTTONS_BY_SCREEN = {
   'A transaction': [/^Dining/, /^Udupi Corner/],
   'The edit form': [/to review/, 'Edit'],
   Categories: ['Settings', 'Categories'],
-  'Past messages': ['Settings', 'Read past alerts'],
+  'Past messages': ['Settings', 'Read past messages'],
   About: ['Settings', 'About'],
 };
 

@@ -14,7 +14,7 @@ async function saveForm(page, phone) {
 test('a first expense creates its account in the form', async ({ page, phone }) => {
   await pressButtons(page, 'Add transaction');
   await getTextField(page, 'Amount').fill('₹ 450');
-  await pressButtons(page, /^Account:/, 'Add an account');
+  await pressButtons(page, /^Account:/);
   await page.getByRole('radio', { name: 'Cash' }).click();
   await pressButtons(page, 'Add account');
   await expect(page.getByRole('button', { name: 'Account: Cash' })).toBeVisible();
@@ -43,6 +43,8 @@ test('an unread alert that is entered by hand keeps its date and leaves the list
   });
   await phone.advanceTime(DAY_MS);
   await pressButtons(page, '1 alert could not be read', /Over the ₹1 crore limit/, 'Enter by hand');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText('2,00,00,000.00')).toBeVisible();
   await getTextField(page, 'Amount').fill('2000');
   await pressButtons(page, 'Save');
   await expect(page.getByText('Every bank alert has been read.')).toBeVisible();
@@ -64,6 +66,7 @@ test.describe('with two accounts', () => {
     ['Amount', '', 'Enter an amount'],
     ['Amount', '0', 'Enter an amount above ₹0'],
     ['Amount', '1,00,00,001', 'Enter an amount up to ₹1 crore'],
+    ['Amount', '1÷0', 'Enter an amount like 450 or 1,250.50'],
     ['Date', '31/11/2026', 'Enter a real date as DD/MM/YYYY'],
     ['Date', '16/01/2027', 'Enter today or an earlier date'],
   ]) {

@@ -26,7 +26,7 @@ test('a notification keeps what was typed in an open form', async ({ page, phone
   await getTextField(page, 'Amount').fill('75');
   await openAlertNotification(phone);
   await expect(page.getByRole('heading', { name: 'Review' })).toBeVisible();
-  await pressButtons(page, 'Back');
+  await pressButtons(page, 'Approve', 'Done');
   await expect(getTextField(page, 'Amount')).toHaveValue('75');
 });
 

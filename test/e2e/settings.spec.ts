@@ -19,7 +19,7 @@ test('each row of Settings opens a screen that leads back', async ({ page }) => 
     'Calculator',
     'Paste a message',
     'SMS senders',
-    'Read past alerts',
+    'Read past messages',
     'Unread alerts',
     'Import a statement',
     'About',

@@ -11,7 +11,7 @@ import { useField, type FieldProps } from './useField';
 interface SelectFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
   options: readonly Option[];
   placeholder?: string;
-  /** A button below the options, such as "Add an account". It closes the sheet. */
+  /** A button below the options, such as "Add an account". Without options, the field runs it. */
   action?: ButtonAction;
   /** Called after the user has chosen a value. */
   onSelect?: (value: string) => void;
@@ -43,7 +43,7 @@ export function SelectField<Values extends FieldValues, Output>(
         placeholder={placeholder}
         icon={selectedOption?.icon}
         hasError={error !== undefined}
-        onPress={() => setIsOpen(true)}
+        onPress={action && options.length === 0 ? runAction : () => setIsOpen(true)}
       />
       <OptionSheet
         title={label}

@@ -9,8 +9,8 @@ import { Headline } from '../../../ui/Headline';
 import { QueryResult } from '../../../ui/QueryResult';
 import { Section } from '../../../ui/Section';
 import { getAccountBalances, type AccountBalance } from '../../ledger/queries/getAccountBalances';
-import { addShares } from '../rules/spendShares';
 import { BalanceRow } from '../../ledger/screens/accounts/BalanceRow';
+import { addShares } from '../rules/spendShares';
 import { ShareBar } from './ShareBar';
 
 export function BalanceBreakdown() {
@@ -88,7 +88,8 @@ function RankedBalances({ title, balances }: { title: string; balances: AccountB
             })
           }
         >
-          {balance ? <ShareBar share={share} /> : null}
+          {/* On a card, a bar would be read as the part of its limit that is used. */}
+          {balance && account.type !== 'card' ? <ShareBar share={share} /> : null}
         </BalanceRow>
       ))}
     </Section>

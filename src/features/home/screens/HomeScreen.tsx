@@ -41,7 +41,8 @@ export function HomeScreen() {
       }
     >
       <MonthPicker
-        month={month}
+        // The label changes together with the figures below it.
+        month={query.data?.month ?? month}
         maxMonth={currentMonth}
         onChange={(selectedMonth) =>
           setPastMonth(selectedMonth < currentMonth ? selectedMonth : null)

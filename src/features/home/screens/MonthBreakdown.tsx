@@ -40,7 +40,11 @@ export function MonthBreakdown({ month, onChangeMonth }: MonthBreakdownProps) {
           overview={overview}
           header={
             <>
-              <MonthPicker month={month} maxMonth={getMonth(today)} onChange={onChangeMonth} />
+              <MonthPicker
+                month={overview.month}
+                maxMonth={getMonth(today)}
+                onChange={onChangeMonth}
+              />
               <SpendHeadline overview={overview} />
               <Block>
                 <ChipChoice

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatMonth } from '../../../model/dateFormats';
 import { Headline } from '../../../ui/Headline';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
@@ -9,13 +8,9 @@ import { describeUnconverted } from '../../ledger/rules/transactionText';
 import type { MonthOverview } from '../getMonthOverview';
 
 export function SpendHeadline({ overview }: { overview: MonthOverview }) {
-  const { month, total, unconverted, comparison } = overview;
+  const { total, unconverted, comparison } = overview;
   return (
-    <Headline
-      label={`Spent in ${formatMonth(month)}`}
-      value={total}
-      caption={describeUnconverted(unconverted)}
-    >
+    <Headline label="Spent" value={total} caption={describeUnconverted(unconverted)}>
       {comparison ? (
         <View style={styles.comparison}>
           <Icon name={`trending-${comparison.trend}`} tone="muted" size={18} />

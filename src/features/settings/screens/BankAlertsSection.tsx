@@ -1,6 +1,5 @@
 import { useAppContext } from '../../../hooks/useAppContext';
 import { LinkRow } from '../../../ui/LinkRow';
-import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
 import { ProBadge } from '../../pro/screens/ProBadge';
 
@@ -12,13 +11,14 @@ export function BankAlertsSection() {
       {sms.isSupported ? (
         <>
           <LinkRow icon="message-check-outline" title="SMS senders" route="SenderAllowlist" />
-          <LinkRow icon="history" title="Read past alerts" route="InboxScan" />
+          <LinkRow icon="history" title="Read past messages" route="InboxScan" />
           <LinkRow icon="message-question-outline" title="Unread alerts" route="UnreadAlerts" />
-          <Row
+          <LinkRow
             icon="gesture-tap"
             title="One-tap save"
             subtitle="Save from a notification without opening the app"
             action={<ProBadge feature="oneTapSave" />}
+            route="Upgrade"
           />
         </>
       ) : null}

@@ -15,7 +15,7 @@ function describeAgenda({ open }: Agenda): string {
     counts.due ? `${counts.due} coming up` : '',
     counts.confirm ? `${counts.confirm} to confirm` : '',
   ];
-  return compact(parts).join(' · ') || 'Nothing more is due';
+  return compact(parts).join(' · ') || 'None of the bills you added is due';
 }
 
 export function BillsSummary({

@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useAppNavigation } from '../../../../hooks/navigation';
 import { usePagedQuery } from '../../../../hooks/usePagedQuery';
 import { formatCount } from '../../../../model/money';
-import { Button } from '../../../../ui/Button';
 import { IconButton } from '../../../../ui/IconButton';
 import { QueryResult } from '../../../../ui/QueryResult';
 import { Screen } from '../../../../ui/Screen';
@@ -53,8 +52,8 @@ export function TransactionBrowser({
   const selectingProps = {
     title: `${formatCount(selectedTransactions.length)} selected`,
     actions: (
-      <Button
-        variant="text"
+      <IconButton
+        icon="select-all"
         label="Select all shown"
         onPress={() => selectIds(transactions.map(({ id }) => id))}
       />
