@@ -57,7 +57,7 @@ test.describe('editing a card', () => {
       'Spend that waives it': '60000',
       Anniversary: '15/03/2024',
     });
-    await expect(getVisibleText(page, '₹38,000 more by 14 Mar 2027 waives it')).toBeVisible();
+    await expect(getVisibleText(page, '₹38,000 more by 14 Mar 2027 waives the fee')).toBeVisible();
     await expectAccessible(page);
   });
 

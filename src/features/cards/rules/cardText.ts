@@ -16,12 +16,12 @@ export function formatRequiredSpend(amount: Paise): string {
 export function describeWaiver({ isWaived, remainingSpend, cardYear }: WaiverProgress): string {
   return isWaived
     ? 'Fee waived: you reached the target'
-    : `${formatRequiredSpend(remainingSpend)} more by ${formatDate(cardYear.end)} waives it`;
+    : `${formatRequiredSpend(remainingSpend)} more by ${formatDate(cardYear.end)} waives the fee`;
 }
 
 export function describeWaiverPace(waiver: WaiverProgress): string {
   if (waiver.isWaived) return 'Some banks charge the fee first and reverse it within 30 days.';
   if (waiver.monthlyPace === null) return 'Less than a month is left.';
   const position = waiver.spendRatio >= waiver.elapsedRatio ? 'On track' : 'Behind pace';
-  return `${position}. That is ${formatRequiredSpend(waiver.monthlyPace)} a month from today.`;
+  return `${position}. It takes ${formatRequiredSpend(waiver.monthlyPace)} a month from today.`;
 }

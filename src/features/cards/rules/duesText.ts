@@ -20,13 +20,25 @@ export function describeDueDate(dues: CardDues, today: IsoDate): string {
     : 'Statement day not known';
 }
 
-/** "3 bills, 1 estimated" */
+/** The status of `dueStatement` in one line. */
+export function describeDueStatus(
+  card: { dues: CardDues; graceDays: number },
+  { dueDate }: Statement,
+  today: IsoDate,
+): string {
+  const { status, unpaidSince } = card.dues;
+  if (status === 'overdue') return `Overdue since ${formatDate(unpaidSince ?? dueDate)}`;
+  if (status !== 'pastDue') return `Due ${formatRelativeDate(dueDate, today)}`;
+  return `Past due, late fee after ${formatDayAndMonth(addDays(dueDate, card.graceDays))}`;
+}
+
+/** "On 3 cards, 1 estimated" */
 export function describeTotalDue(statements: readonly Statement[]): string {
-  if (statements.length === 0) return 'No bill is waiting';
+  if (statements.length === 0) return 'No card has a bill to pay';
   const unknownCount = statements.filter(({ total }) => total === null).length;
   const estimateCount = statements.filter(({ total, isEstimate }) => total && isEstimate).length;
   return compact([
-    formatQuantity(statements.length, 'bill'),
+    `On ${formatQuantity(statements.length, 'card')}`,
     estimateCount > 0 && `${estimateCount} estimated`,
     unknownCount > 0 && `${unknownCount} of unknown amount`,
   ]).join(', ');

@@ -1,30 +1,27 @@
 import { useAppNavigation } from '../../../hooks/navigation';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { useToday } from '../../../hooks/useToday';
-import { formatDate, formatRelativeDate } from '../../../model/dateFormats';
 import { Row } from '../../../ui/Row';
 import { listCardsWithDues, type CardWithDues } from '../queries/listCardsWithDues';
 import { isDueSoon } from '../rules/dues';
+import { describeDueStatus } from '../rules/duesText';
 import { BilledAmount } from './BilledAmount';
 import { DeletedCardBanners } from './DeletedCardBanners';
-import { getStatusTone, STATUS_NAMES } from './DueStatusLine';
+import { getStatusTone } from './DueStatusLine';
 
 function CardAttentionRow({ card }: { card: CardWithDues }) {
   const navigation = useAppNavigation();
   const today = useToday();
-  const { status, dueStatement, unpaidSince } = card.dues;
+  const { dueStatement } = card.dues;
   if (!dueStatement || !isDueSoon(dueStatement, today)) return null;
   const tone = getStatusTone(card.dues, today);
-  const dateText =
-    status === 'due'
-      ? formatRelativeDate(dueStatement.dueDate, today)
-      : `since ${formatDate(unpaidSince ?? dueStatement.dueDate)}`;
+  const statusText = describeDueStatus(card, dueStatement, today);
   return (
     <Row
       icon="credit-card-outline"
       iconTone={tone}
       title={card.account.name}
-      subtitle={`${STATUS_NAMES[status]} ${dateText}${card.paymentHint ? ' · Paid?' : ''}`}
+      subtitle={card.paymentHint ? `${statusText} · Paid?` : statusText}
       subtitleTone={tone}
       trailing={<BilledAmount dues={card.dues} />}
       onPress={() => navigation.navigate('CardDetail', { cardId: card.id })}

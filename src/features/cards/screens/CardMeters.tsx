@@ -38,7 +38,7 @@ function WaiverMeter({ waiver }: { waiver: WaiverProgress }) {
   if (waiver.isWaived) return <Meter label="Fee waived" fraction={1} tone="moneyIn" />;
   return (
     <Meter
-      label={`${Math.floor(waiver.spendRatio * 100)}% of waiver spend`}
+      label={`Fee waiver ${Math.floor(waiver.spendRatio * 100)}% reached`}
       fraction={waiver.spendRatio}
       markerFraction={waiver.elapsedRatio}
     />

@@ -58,7 +58,13 @@ export function CardRow({ card }: { card: CardSummary }) {
 
 const styles = StyleSheet.create({
   body: { gap: SPACING.sm, padding: SPACING.lg },
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
-  name: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
+  },
+  name: { flexGrow: 1, flexBasis: '55%' },
   setup: { alignItems: 'flex-start', marginTop: -SPACING.md, paddingHorizontal: SPACING.xs },
 });

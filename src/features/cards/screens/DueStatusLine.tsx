@@ -8,7 +8,7 @@ import type { CardWithDues } from '../queries/listCardsWithDues';
 import { describeDueDate } from '../rules/duesText';
 import { isDueSoon, type CardDues, type DueStatus } from '../rules/dues';
 
-export const STATUS_NAMES: Record<DueStatus, string> = {
+const STATUS_NAMES: Record<DueStatus, string> = {
   overdue: 'Overdue',
   pastDue: 'Past due',
   due: 'Due',

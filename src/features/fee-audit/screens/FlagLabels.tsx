@@ -6,13 +6,12 @@ import type { Flag, FlagStatus } from '../rules/flags';
 
 const OUTCOME_LABELS: Record<Outcome, { label: string; tone: Tone }> = {
   owed: { label: 'Owed to you', tone: 'moneyIn' },
-  query: { label: 'Query', tone: 'dueSoon' },
+  query: { label: 'Query for the bank', tone: 'dueSoon' },
   disclosed: { label: 'Disclosed cost', tone: 'muted' },
 };
 
-const STATUS_LABELS: Record<FlagStatus, { label: string; tone: Tone }> = {
+const STATUS_LABELS: Record<Exclude<FlagStatus, 'open'>, { label: string; tone: Tone }> = {
   watching: { label: 'Watching', tone: 'muted' },
-  open: { label: 'Open', tone: 'muted' },
   drafted: { label: 'Drafted', tone: 'accent' },
   sent: { label: 'Sent', tone: 'accent' },
   resolved: { label: 'Resolved', tone: 'moneyIn' },
@@ -24,7 +23,7 @@ export function FlagLabels({ flag }: { flag: Flag }) {
   return (
     <Inline>
       {hasOutcome ? <StatusLabel {...OUTCOME_LABELS[flag.outcome]} /> : null}
-      <StatusLabel {...STATUS_LABELS[flag.status]} />
+      {flag.status === 'open' ? null : <StatusLabel {...STATUS_LABELS[flag.status]} />}
     </Inline>
   );
 }

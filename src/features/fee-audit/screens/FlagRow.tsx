@@ -89,7 +89,12 @@ export function FlagRow({ flag }: { flag: Flag }) {
 
 const styles = StyleSheet.create({
   body: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  heading: { flexDirection: 'row', gap: SPACING.md },
-  titles: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
+  },
+  titles: { flexGrow: 1, flexBasis: '55%' },
   actions: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });
