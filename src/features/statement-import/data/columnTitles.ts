@@ -8,7 +8,7 @@ export interface TitleRule {
   rank: number;
 }
 
-const DEBIT = String.raw`\b(debit(s|ed)?|dr|withdraw\w*|(paid|money|amount) out|outflow|spent)\b`;
+const DEBIT = String.raw`\b(debit(s|ed)?|dr|withdr\w*|(paid|money|amount) out|outflow|spent)\b`;
 const CREDIT = String.raw`\b(credit(s|ed)?|cr|deposit\w*|(paid|money) in|inflow|received|receipts)\b`;
 
 /** The first rule that matches a title applies. */
@@ -43,13 +43,17 @@ export const TITLE_RULES: readonly TitleRule[] = (
     [/^(notes?|memo|comments?|name)$/, 'description', 4],
     [/\b(intl|international|foreign|forex|fx|fcy|original|source|usd)\b/, 'foreign', 0],
     [new RegExp(`^(?=.*${DEBIT})(?=.*${CREDIT})`), 'amount', 2],
-    [new RegExp(`${DEBIT}(?! card)|^out$`), 'debit', 0],
+    [new RegExp(`${DEBIT}(?! card)|^(out|spends?)( rs| inr)?$`), 'debit', 0],
     [new RegExp(`${CREDIT}(?! card)|^in$`), 'credit', 0],
-    [/^(?=.*\b(amounts?|amt)\b)(?=.*\b(inr|rs|bill\w*)\b)(?!.*\b(sign|type)\b)/, 'amount', 0],
+    [
+      /^(?=.*\b(amounts?|amt)\b)(?=.*\b(inr|rs|bill\w*|local|settle\w*|converted)\b)(?!.*\b(sign|type)\b)/,
+      'amount',
+      0,
+    ],
     [/\b(amounts?|amt)\b(?! (sign|type))|^(inr|rs|rupees|(transaction|txn) value)$/, 'amount', 1],
   ] as const
 ).map(([pattern, role, rank]) => ({ pattern, role, rank }));
 
-/** Titles of tables that have dates and amounts but no transactions: loans, deposits, mandates. */
+/** Titles of tables that have dates and amounts but no transactions: loans, deposits, mandates, tax. */
 export const OTHER_TABLE_TITLE =
-  /\b(tenure|tenor|instal+ments?|loan|maturity|principal|frequency|interest rate|rate of interest|emi amount|(of|balance|pending|remaining) emis)\b/;
+  /\b(tenure|tenor|instal+ments?|loan|maturity|principal|frequency|interest rate|rate of interest|emi (amount|(start|end) date)|(of|balance|pending|remaining) emis|taxable|tds)\b/;

@@ -1,13 +1,23 @@
-import type { CellObject, WorkBook } from '@e965/xlsx';
-import { attempt, sumBy } from 'es-toolkit';
+import type { CellObject, Range, WorkBook } from '@e965/xlsx';
+import { attempt, groupBy, sumBy } from 'es-toolkit';
 import type { UnzipFileInfo } from 'fflate';
 
 import { mapInChunks, type WorkOptions } from '../../../model/progress';
 import { UserError } from '../../../model/userError';
 import { REFUSALS } from '../data/refusals';
 import { MAX_LINE_COUNT, MAX_UNPACKED_BYTES } from '../rules/limits';
-import { createGridLine, type StatementDocument } from '../rules/lines/document';
+import {
+  createGridLine,
+  type Cell,
+  type Line,
+  type StatementDocument,
+} from '../rules/lines/document';
 import { requireSpreadsheetLibrary, requireZipLibrary } from './libraries';
+
+interface SheetRow extends Pick<Line, 'number' | 'page'> {
+  cells: CellObject[];
+  mergedRanges?: Range[];
+}
 
 /** Checks the directory of a ZIP file without unpacking an entry. */
 export function checkWorkbookArchive(bytes: Uint8Array): void {
@@ -56,6 +66,19 @@ function formatCell(cell: CellObject | undefined): string {
   return value.getTime() > 0 ? value.toISOString().slice(0, 10) : '';
 }
 
+/** A merged amount may start at the left of its title, so it gets the span of its whole range. */
+function widenMergedAmount(cell: Cell, mergedRanges: readonly Range[]): Cell {
+  const range =
+    cell.kind === 'amount' && mergedRanges.find(({ s: start }) => start.c === cell.left);
+  return range ? { ...cell, right: range.e.c + 1 } : cell;
+}
+
+function createSheetLine({ cells, mergedRanges, number, page }: SheetRow): Line {
+  const line = createGridLine(Array.from(cells, formatCell), number, page);
+  if (!mergedRanges) return line;
+  return { ...line, cells: line.cells.map((cell) => widenMergedAmount(cell, mergedRanges)) };
+}
+
 /** Reads every visible sheet of an XLS, XLSX or ODS workbook, or of an HTML or XML table. */
 export async function loadSpreadsheet(
   content: Uint8Array | string,
@@ -64,15 +87,15 @@ export async function loadSpreadsheet(
   const workbook = readWorkbook(content);
   const rows = workbook.SheetNames.flatMap((name, sheetIndex) => {
     if (workbook.Workbook?.Sheets?.[sheetIndex]?.Hidden) return [];
-    const sheetRows: (CellObject[] | undefined)[] = workbook.Sheets[name]?.['!data'] ?? [];
+    const sheet = workbook.Sheets[name];
+    const sheetRows: (CellObject[] | undefined)[] = sheet?.['!data'] ?? [];
+    const rangesByRow = groupBy(sheet?.['!merges'] ?? [], ({ s: start }) => start.r);
     return sheetRows.flatMap((cells, index) =>
-      cells ? { cells, number: index + 1, page: sheetIndex + 1 } : [],
+      cells
+        ? { cells, mergedRanges: rangesByRow[index], number: index + 1, page: sheetIndex + 1 }
+        : [],
     );
   });
-  const lines = await mapInChunks(
-    rows,
-    ({ cells, number, page }) => createGridLine(Array.from(cells, formatCell), number, page),
-    options,
-  );
+  const lines = await mapInChunks(rows, createSheetLine, options);
   return { format: 'spreadsheet', lines: lines.filter((line) => line.cells.length > 0) };
 }

@@ -16,6 +16,9 @@ export function listWarnings(statement: Statement): string[] {
   if (layout.source === 'content' && balanceCheck.status !== 'matched') {
     warnings.push('The columns have no familiar titles, so they were guessed. Check the amounts.');
   }
+  if (statement.suspectedTotal && balanceCheck.status !== 'matched') {
+    warnings.push(`“${statement.suspectedTotal}” has no date. Untick it if it is a total.`);
+  }
   if (dateOrder.basis === 'assumed') {
     const example = dateOrder.order === 'dayFirst' ? '3 April' : '4 March';
     warnings.push(`The dates could be day first or month first. 03/04 is read as ${example}.`);

@@ -12,19 +12,22 @@ import {
 } from './rows/checkBalances';
 import { collectEntries } from './rows/collectEntries';
 import type { FailedRow, StatementRow } from './rows/entry';
+import { findSuspectedTotal } from './rows/findSuspectedTotal';
 import { resolveDates } from './rows/resolveDates';
-import { settleDateOrder, type DateOrderDecision } from './rows/settleDateOrder';
-import { reverseRows, settleDirections } from './rows/settleDirections';
+import { inferDateOrder, type DateOrderDecision } from './rows/inferDateOrder';
+import { reverseRows, inferDirections } from './rows/inferDirections';
 import { detectAccount, type DetectedAccount } from './summary/detectAccount';
 import {
+  findLatestDate,
   readBankBalances,
   readCardBalances,
   readSummary,
   type StatementSummary,
 } from './summary/readSummary';
-import { findWrittenSummary, listSummaryDates } from './summary/findWrittenSummary';
+import { findRawSummary, listSummaryDates } from './summary/findRawSummary';
 import { listSummaryLines } from './summary/listSummaryLines';
 import type { Layout } from './table/readTable';
+import { unstackDates } from './table/unstackDates';
 import { resolveDate, type DateOrder } from './values/dateText';
 
 /** The user's corrections to what the reader detects. */
@@ -43,25 +46,28 @@ export interface Statement {
   layout: Layout;
   dateOrder: DateOrderDecision;
   isDirectionAssumed: boolean;
+  /** The description of a row with no date that may be a total, if there is one. */
+  suspectedTotal: string | null;
   balanceCheck: BalanceCheck;
 }
 
 /** Reads the rows and the summary of any bank's statement. Throws UserError to refuse it. */
 export async function readStatement(
-  document: StatementDocument,
+  loadedDocument: StatementDocument,
   choices: ReadingChoices = {},
   options: WorkOptions = {},
 ): Promise<Statement> {
+  const document = unstackDates(loadedDocument);
   const { layout, entries, failedRows, openingBalance, headerPages } = await collectEntries(
     document,
     choices.columnMappings ?? {},
     scaleProgress(options, 0, 0.7),
   );
-  const written = findWrittenSummary(listSummaryLines(document, entries));
-  const getSummary = memoize((order: DateOrder) => readSummary(written, order));
+  const rawSummary = findRawSummary(listSummaryLines(document, entries));
+  const getSummary = memoize((order: DateOrder) => readSummary(rawSummary, order));
 
   const rowDates = entries.map(({ dateParts }) => dateParts);
-  const detectedOrder = settleDateOrder(rowDates, listSummaryDates(written), (parts, order) => {
+  const detectedOrder = inferDateOrder(rowDates, listSummaryDates(rawSummary), (parts, order) => {
     const { period } = getSummary(order);
     const date = period && resolveDate(parts, { order, latestDate: period.end });
     return !!date && isInRange(date, period);
@@ -70,24 +76,24 @@ export async function readStatement(
   const summary = getSummary(order);
   const resolved = await resolveDates(
     entries,
-    { order, summary, headerPages },
+    { order, summary, latestDate: findLatestDate(rawSummary, summary), headerPages },
     scaleProgress(options, 0.7, 0.8),
   );
   const undirectedRows = sortOldestFirst(resolved.filter((row) => 'date' in row));
   await yieldToEventLoop(options, 0.9);
 
   const hasRunningBalance = undirectedRows.some(({ balance }) => balance !== null);
-  const account = detectAccount(written, { hasRunningBalance });
+  const account = detectAccount(rawSummary, { hasRunningBalance });
   const isCard = account.type === 'card';
-  const stated = isCard ? readCardBalances(written) : readBankBalances(written);
+  const stated = isCard ? readCardBalances(rawSummary) : readBankBalances(rawSummary);
   const balances = { ...stated, opening: openingBalance ?? stated.opening };
   const areColumnsInferred =
     layout.source === 'content' && layout.columns.some(({ role }) => role === 'debit');
-  const settled = settleDirections(isCard ? negateOwedBalances(undirectedRows) : undirectedRows, {
+  const directed = inferDirections(isCard ? negateOwedBalances(undirectedRows) : undirectedRows, {
     balances,
     areColumnsInferred,
   });
-  const rows = choices.isDirectionReversed ? reverseRows(settled.rows) : settled.rows;
+  const rows = choices.isDirectionReversed ? reverseRows(directed.rows) : directed.rows;
 
   return {
     rows,
@@ -99,7 +105,8 @@ export async function readStatement(
     account,
     layout,
     dateOrder: { ...detectedOrder, order },
-    isDirectionAssumed: settled.isAssumed,
+    isDirectionAssumed: directed.isAssumed,
+    suspectedTotal: findSuspectedTotal(entries),
     balanceCheck: checkBalances(rows, balances),
   };
 }

@@ -3,6 +3,7 @@ import { formatCount } from '../../../model/money';
 import { formatQuantity } from '../../../model/text';
 import { Button } from '../../../ui/Button';
 import { Headline } from '../../../ui/Headline';
+import { ProgressView } from '../../../ui/ProgressView';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
 import { ValueRow } from '../../../ui/ValueRow';
@@ -20,7 +21,7 @@ interface ResultStepProps {
 
 export function ResultStep({ draft, result, onRestart }: ResultStepProps) {
   const navigation = useAppNavigation();
-  const { confirmUndo, isUndoing } = useUndoImport(onRestart);
+  const { confirmUndo, undoProgress } = useUndoImport(onRestart);
   const { record, duplicateCount, isStored } = result;
   const accountName = draft.plan?.input.account.name ?? '';
   const leftOutCount = record.skippedCount - duplicateCount;
@@ -28,6 +29,14 @@ export function ResultStep({ draft, result, onRestart }: ResultStepProps) {
   function showTransactions() {
     const filter = { accountId: record.accountId, dateRange: record.period };
     navigation.navigate('TransactionList', { title: accountName, filter });
+  }
+
+  if (undoProgress !== null) {
+    return (
+      <Screen title="Import a statement">
+        <ProgressView title="Undoing the import" fraction={undoProgress} />
+      </Screen>
+    );
   }
 
   const header = (
@@ -65,7 +74,7 @@ export function ResultStep({ draft, result, onRestart }: ResultStepProps) {
           <Button
             variant="text"
             label="Undo"
-            isPending={isUndoing}
+
             onPress={() => confirmUndo(record)}
           />
         ) : null

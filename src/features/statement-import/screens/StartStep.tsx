@@ -22,8 +22,9 @@ const INTRODUCTION =
   'Add the payments and fees that your alerts missed, from a PDF, Excel or CSV statement that never leaves this phone.';
 
 function PastImports({ imports }: { imports: ListedImport[] }) {
-  const { confirmUndo, isUndoing } = useUndoImport();
-  if (isUndoing) return <ProgressView title="Undoing the import" />;
+  const { confirmUndo, undoProgress } = useUndoImport();
+  if (undoProgress !== null)
+    return <ProgressView title="Undoing the import" fraction={undoProgress} />;
   return (
     <FlashList
       data={imports}

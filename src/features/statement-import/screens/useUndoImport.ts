@@ -1,3 +1,6 @@
+import { useState } from 'react';
+
+import type { AppContext } from '../../../db/appContext';
 import { useAction } from '../../../hooks/useAction';
 import type { StatementImport } from '../../../model/records/statementImport';
 import { formatQuantity } from '../../../model/text';
@@ -6,7 +9,14 @@ import { undoImport } from '../undoImport';
 
 export function useUndoImport(onUndone?: () => void) {
   const { requestConfirmation, showSnackbar } = useFeedback();
-  const undo = useAction(undoImport, {
+  const [progress, setProgress] = useState(0);
+
+  function undoWithProgress(context: AppContext, importId: string) {
+    setProgress(0);
+    return undoImport(context, importId, { onProgress: setProgress });
+  }
+
+  const undo = useAction(undoWithProgress, {
     onSuccess() {
       onUndone?.();
       showSnackbar('Import undone');
@@ -21,5 +31,5 @@ export function useUndoImport(onUndone?: () => void) {
       isDestructive: true,
       onConfirm: () => undo.run(id),
     });
-  return { confirmUndo, isUndoing: undo.isPending };
+  return { confirmUndo, undoProgress: undo.isPending ? progress : null };
 }

@@ -23,6 +23,8 @@ const MAX_SPACE_GLYPH_GAP = 0.75;
 const MAX_PREFIX_GAP = 2;
 const MAX_KERNING = 0.3;
 const LINE_HEIGHT = 1.2;
+/** Text that is this many times the usual font size of its page is a watermark. */
+const MIN_WATERMARK_SCALE = 4;
 
 const AMOUNT_PREFIX = /^(?:\+|\+? ?(?:[₹`Cr]|Rs\.?))$/;
 
@@ -58,13 +60,24 @@ function isOverprint(run: TextRun, previous: TextRun | undefined): boolean {
   return run.text === previous?.text && run.left - previous.left < MIN_WORD_GAP * run.fontSize;
 }
 
+/** A printed text file draws the borders of its table with characters. */
+function removeBorders(glyphs: TextRun[]): TextRun[] {
+  return glyphs[0]?.text === '|' ? glyphs.filter(({ text }) => text !== '|') : glyphs;
+}
+
 /** Rebuilds the cells of one page from the positions of its glyphs. */
 export function createPdfLines(glyphLines: readonly GlyphLine[], page: number): Line[] {
+  const usualFontSize = median(
+    glyphLines.flatMap(({ glyphs }) => glyphs.map((glyph) => glyph.fontSize)),
+  );
+  const isContent = ({ fontSize }: TextRun) => fontSize < usualFontSize * MIN_WATERMARK_SCALE;
   return sortBy(glyphLines, ['top'])
     .map(({ top, glyphs }) => {
       // Merging in drawing order first keeps texts apart that overlap on the page.
-      const drawnRuns = sortBy(mergeRuns(glyphs), ['left']);
-      const runs = mergeRuns(drawnRuns.filter((run, i) => !isOverprint(run, drawnRuns[i - 1])));
+      const drawnRuns = sortBy(mergeRuns(removeBorders(glyphs).filter(isContent)), ['left']);
+      const runs = mergeRuns(
+        drawnRuns.filter((run, index) => !isOverprint(run, drawnRuns[index - 1])),
+      );
       const cells = runs.flatMap((run) => createCell(run.text, run.left, run.right) ?? []);
       return { page, top, cells, height: LINE_HEIGHT * median(runs.map((run) => run.fontSize)) };
     })

@@ -1,4 +1,4 @@
-import { minBy, sortBy, sumBy } from 'es-toolkit';
+import { minBy, sumBy } from 'es-toolkit';
 
 import type { IsoDate } from '../../../../model/dates';
 import { toPaise, type Paise } from '../../../../model/money';
@@ -25,6 +25,10 @@ const ROUNDING_TOLERANCE = 99;
 
 function getSignedAmount({ amount, direction }: StatementRow): number {
   return direction === 'credit' ? amount : 0 - amount;
+}
+
+export function sumSignedAmounts(rows: readonly StatementRow[]): number {
+  return sumBy(rows, getSignedAmount);
 }
 
 /** Returns null when the file states too few balances to compare any. `rows` are oldest first. */
@@ -73,11 +77,16 @@ function countBalanceBreaks(rows: readonly Omit<StatementRow, 'direction'>[]): n
   });
 }
 
+function compareDates(first: { date: IsoDate }, second: { date: IsoDate }): number {
+  if (first.date === second.date) return 0;
+  return first.date < second.date ? -1 : 1;
+}
+
 /** A file may list its days, and the rows within a day, in either order. Its balances tell which. */
 export function sortOldestFirst<Row extends Omit<StatementRow, 'direction'>>(rows: Row[]): Row[] {
   const reversed = [...rows].reverse();
   const isNewestFirst = (rows[0]?.date ?? '') > (reversed[0]?.date ?? '');
   const fileOrders = isNewestFirst ? [reversed, rows] : [rows, reversed];
-  const orders = [...fileOrders.map((order) => sortBy(order, ['date'])), ...fileOrders];
+  const orders = [...fileOrders.map((order) => [...order].sort(compareDates)), ...fileOrders];
   return minBy(orders, countBalanceBreaks) ?? rows;
 }

@@ -1,15 +1,17 @@
 import type { Paise } from '../../../../model/money';
+import type { Direction } from '../../../../model/records/transaction';
 import {
   CHARGE_WORDS,
   OPENING_BALANCE_ROW,
   SUMMARY_ROW,
   SUMMARY_WORDS,
+  TABLE_HEADING,
   UNSUCCESSFUL_STATUS,
 } from '../../data/wording';
 import { getLineText } from '../lines/document';
-import { MONEY_ROLES, type TableRecord } from '../table/tableRecord';
-import { isAmountText, type WrittenAmount } from '../values/amountText';
-import { findDates, isDateText, parseDateCell, type DateParts } from '../values/dateText';
+import { getRecordText, type TableRecord } from '../table/tableRecord';
+import { isAmountText, type ParsedAmount } from '../values/amountText';
+import { findDates, isDateText, type DateParts } from '../values/dateText';
 import { createEntry } from './createEntry';
 import { createFailedRow, type Entry, type FailedRow } from './entry';
 import { readAmount, readBalance } from './readAmounts';
@@ -21,12 +23,13 @@ export type RecordResult =
   | { type: 'other' };
 
 /** What the records above tell about the next one. */
-interface RecordContext {
+export interface RecordContext {
   isGrid: boolean;
   /** Undefined at the start of a table, and after a date that stands alone. */
   previous?: RecordResult;
   /** The last date above, and whether it stood alone on its line. */
   dateAbove?: { parts: DateParts; isHeading: boolean };
+  sectionDirection: Direction | null;
 }
 
 const OTHER: RecordResult = { type: 'other' };
@@ -35,21 +38,28 @@ function failRecord({ line }: TableRecord, reason: string): RecordResult {
   return { type: 'failed', failedRow: createFailedRow(line, reason) };
 }
 
-function acceptRecord(record: TableRecord, date: DateParts, amount: WrittenAmount): RecordResult {
-  return amount.magnitude > 0 ? { type: 'entry', entry: createEntry(record, date, amount) } : OTHER;
+function acceptRecord(
+  record: TableRecord,
+  date: DateParts,
+  amount: ParsedAmount,
+  { sectionDirection }: RecordContext,
+): RecordResult {
+  if (amount.magnitude === 0) return OTHER;
+  return { type: 'entry', entry: createEntry(record, date, amount, sectionDirection) };
 }
 
 /** Statements omit the date of a tax row, or of each row of a day but the first. So do totals. */
 function classifyUndatedRecord(
   record: TableRecord,
-  amount: WrittenAmount,
-  { isGrid, previous, dateAbove }: RecordContext,
+  amount: ParsedAmount,
+  context: RecordContext,
 ): RecordResult {
+  const { isGrid, previous, dateAbove } = context;
   const { date, description = '', balance } = record.fields;
   if (!/[^\d\s.,-]{3}/.test(description)) return OTHER;
   const isUnderDateHeading = dateAbove?.isHeading === true && previous?.type !== 'other';
   if (!date && dateAbove && (balance ?? isUnderDateHeading))
-    return acceptRecord(record, dateAbove.parts, amount);
+    return acceptRecord(record, dateAbove.parts, amount, context);
   if (SUMMARY_WORDS.test(`${description} ${getLineText(record.line)}`)) return OTHER;
 
   const isInTable = previous?.type !== 'other' || dateAbove?.isHeading === true;
@@ -61,12 +71,21 @@ function classifyUndatedRecord(
   const markerAbove = previous?.type === 'entry' ? previous.entry.amount.marker : null;
   if (!isInTable || (markerAbove === 'debit' && !amount.marker)) return OTHER;
   if (dateAbove && (!isGrid || dateAbove.isHeading || CHARGE_WORDS.test(description))) {
-    return acceptRecord(record, dateAbove.parts, amount);
+    return acceptRecord(record, dateAbove.parts, amount, context);
   }
   return isGrid ? failRecord(record, 'It has no date') : OTHER;
 }
 
-function classifyRecord(
+/** Whether a dated record with no readable amount is a row, and not a page footer or a remark. */
+function isMalformedRow(record: TableRecord, { isGrid, previous }: RecordContext): boolean {
+  const { description, amount, debit, credit } = record.fields;
+  const hasAmountText = [amount, debit, credit].some(Boolean);
+  if (!description) return isGrid && hasAmountText;
+  const isRemark = !isGrid && !hasAmountText && previous?.type === 'other';
+  return !isRemark && !isDateText(description) && !TABLE_HEADING.test(getRecordText(record));
+}
+
+export function classifyRecord(
   record: TableRecord,
   dateParts: DateParts | null,
   context: RecordContext,
@@ -82,27 +101,10 @@ function classifyRecord(
 
   const result = readAmount(fields);
   if ('error' in result) {
-    const hasContent = fields.description
-      ? !isDateText(fields.description)
-      : context.isGrid && MONEY_ROLES.some((role) => role !== 'balance' && fields[role]);
-    return dateParts && hasContent ? failRecord(record, result.error) : OTHER;
+    return dateParts && isMalformedRow(record, context) ? failRecord(record, result.error) : OTHER;
   }
   if (!dateParts) return classifyUndatedRecord(record, result.amount, context);
   // A figure of a summary under the table can look like a date that is written as a number.
   const isSummary = context.previous?.type === 'other' && Object.values(fields).every(isAmountText);
-  return isSummary ? OTHER : acceptRecord(record, dateParts, result.amount);
-}
-
-/** Returns a function to call on each record of a file in order. `index` restarts with each table. */
-export function createRecordClassifier({ isGrid }: { isGrid: boolean }) {
-  const context: RecordContext = { isGrid };
-  return (record: TableRecord, index: number): RecordResult => {
-    if (index === 0) context.previous = undefined;
-    const parts = parseDateCell(record.fields.date ?? '');
-    const result = classifyRecord(record, parts, context);
-    const isHeading = parts !== null && record.line.cells.length === 1;
-    if (parts) context.dateAbove = { parts, isHeading };
-    context.previous = isHeading ? undefined : result;
-    return result;
-  };
+  return isSummary ? OTHER : acceptRecord(record, dateParts, result.amount, context);
 }

@@ -13,8 +13,10 @@ import { REFUSALS } from '../../data/refusals';
 import { MAX_ROW_COUNT } from '../limits';
 import { isGrid, type StatementDocument } from '../lines/document';
 import { findTransactionTables, readTable, type Layout } from '../table/readTable';
-import { createRecordClassifier, type RecordResult } from './classifyRecord';
+import type { RecordResult } from './classifyRecord';
 import type { Entry, FailedRow } from './entry';
+import { isTruncated } from './isTruncated';
+import { RecordClassifier } from './recordClassifier';
 
 interface CollectedEntries {
   /** The layout of the table with the most entries. */
@@ -26,30 +28,24 @@ interface CollectedEntries {
   headerPages: number[];
 }
 
-/** Whether a delimited file stops in the middle of a row. */
-function isTruncated({ lines, isUnterminated }: StatementDocument, entries: readonly Entry[]) {
-  const lastLine = lines.at(-1);
-  const rowLines = entries.map(({ line }) => line).filter((line) => line !== lastLine);
-  const lineAbove = rowLines.at(-1);
-  if (!isUnterminated || !lastLine || !lineAbove || lineAbove !== lines.at(-2)) return false;
-  const [start = '', startAbove = ''] = [lastLine, lineAbove].map((line) =>
-    line.cells[0]?.text.slice(0, 2).replace(/\d/g, '0'),
-  );
-  return (
-    startAbove.startsWith(start) &&
-    rowLines.every(({ fieldCount = 0 }) => fieldCount > (lastLine.fieldCount ?? 0))
-  );
+interface TableReading {
+  layout: Layout;
+  page: number;
+  results: RecordResult[];
 }
 
-/** Reads every transaction table of `document`. Throws UserError when the file is refused. */
-export async function collectEntries(
+function countEntries({ results }: TableReading): number {
+  return results.filter(({ type }) => type === 'entry').length;
+}
+
+async function readTables(
   document: StatementDocument,
   mappings: ColumnMappings,
   options: WorkOptions,
-): Promise<CollectedEntries> {
+): Promise<TableReading[]> {
   const tables = findTransactionTables(document);
-  const classifyRecord = createRecordClassifier({ isGrid: isGrid(document) });
-  const readings: { layout: Layout; page: number; results: RecordResult[] }[] = [];
+  const classifier = new RecordClassifier({ isGrid: isGrid(document) });
+  const readings: TableReading[] = [];
   for (const [index, table] of tables.entries()) {
     const tableOptions = scaleProgress(options, index / tables.length, (index + 1) / tables.length);
     await yieldToEventLoop(tableOptions, 0);
@@ -59,12 +55,24 @@ export async function collectEntries(
       mappings,
       scaleProgress(tableOptions, 0, 0.5),
     );
-    const results = await mapInChunks(records, classifyRecord, scaleProgress(tableOptions, 0.5, 1));
+    classifier.startTable(table);
+    const results = await mapInChunks(
+      records,
+      (record) => classifier.classifyNext(record),
+      scaleProgress(tableOptions, 0.5, 1),
+    );
     readings.push({ layout, page: table.lines[0]?.page ?? 1, results });
   }
+  return readings;
+}
 
-  const countEntries = ({ results }: (typeof readings)[number]) =>
-    results.filter(({ type }) => type === 'entry').length;
+/** Reads every transaction table of `document`. Throws UserError when the file is refused. */
+export async function collectEntries(
+  document: StatementDocument,
+  mappings: ColumnMappings,
+  options: WorkOptions,
+): Promise<CollectedEntries> {
+  const readings = await readTables(document, mappings, options);
   const main = maxBy(readings, countEntries);
   if (!main) throw new UserError(REFUSALS.noTransactions);
   // Beside a table that has entries, one that has none is a table of something else.

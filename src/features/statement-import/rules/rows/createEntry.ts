@@ -1,6 +1,6 @@
 import { EMI_OFFER } from '../../data/wording';
 import type { Fields, TableRecord } from '../table/tableRecord';
-import { findForeignAmount, type WrittenAmount } from '../values/amountText';
+import { findForeignAmount, type ParsedAmount } from '../values/amountText';
 import type { DateParts } from '../values/dateText';
 import type { Entry } from './entry';
 import { readBalance } from './readAmounts';
@@ -14,7 +14,8 @@ function readReference({ reference = '' }: Fields): string | null {
 export function createEntry(
   { line, lines, fields }: TableRecord,
   dateParts: DateParts,
-  amount: WrittenAmount,
+  amount: ParsedAmount,
+  sectionDirection: Entry['sectionDirection'],
 ): Entry {
   const description = fields.description?.replace(EMI_OFFER, '') ?? '';
   const details = {
@@ -24,5 +25,6 @@ export function createEntry(
     foreign: findForeignAmount(fields.foreign ?? description),
     accountDigits: /\d{2,4}$/.exec(fields.account ?? '')?.[0] ?? null,
   };
-  return { line, lines, dateParts, amount, details };
+  const hasOwnDate = Boolean(fields.date);
+  return { line, lines, dateParts, hasOwnDate, amount, details, sectionDirection };
 }

@@ -3,7 +3,7 @@ import type { ForeignMoney, Paise } from '../../../../model/money';
 import type { Direction } from '../../../../model/records/transaction';
 import type { Line } from '../lines/document';
 import type { TableLine } from '../table/tableRecord';
-import type { WrittenAmount } from '../values/amountText';
+import type { ParsedAmount } from '../values/amountText';
 import type { DateParts } from '../values/dateText';
 
 interface RowDetails {
@@ -16,13 +16,17 @@ interface RowDetails {
   accountDigits: string | null;
 }
 
-/** A transaction as it is written, before the file's date order and signs are settled. */
+/** A transaction as it is printed, before the file's date order and signs are inferred. */
 export interface Entry {
   line: Line;
   lines: TableLine[];
   dateParts: DateParts;
-  amount: WrittenAmount;
+  /** False when `dateParts` are those of a line above. */
+  hasOwnDate: boolean;
+  amount: ParsedAmount;
   details: RowDetails;
+  /** The direction that the heading of the entry's section states. */
+  sectionDirection: Direction | null;
 }
 
 export interface StatementRow extends RowDetails {
@@ -30,6 +34,11 @@ export interface StatementRow extends RowDetails {
   amount: Paise;
   direction: Direction;
 }
+
+/** A row with the evidence for its direction. */
+export type UndirectedRow = Omit<StatementRow, 'direction'> &
+  Pick<ParsedAmount, 'sign' | 'marker'> &
+  Pick<Entry, 'sectionDirection'>;
 
 export interface FailedRow {
   line: number;

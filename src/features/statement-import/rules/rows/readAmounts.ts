@@ -1,17 +1,17 @@
 import { MAX_AMOUNT, toPaise, type Paise } from '../../../../model/money';
 import type { Fields } from '../table/tableRecord';
-import { parseAmount, parseDirection, type WrittenAmount } from '../values/amountText';
+import { parseAmount, parseDirection, type ParsedAmount } from '../values/amountText';
 
 type AmountRole = 'debit' | 'credit' | 'amount';
 
 /** `error` is in the user's words. */
-type AmountResult = { amount: WrittenAmount } | { error: string };
+type AmountResult = { amount: ParsedAmount } | { error: string };
 
 function applyColumnDirection(
-  amount: WrittenAmount,
+  amount: ParsedAmount,
   role: AmountRole,
   fields: Fields,
-): WrittenAmount {
+): ParsedAmount {
   const marker = role === 'amount' ? parseDirection(fields.direction ?? '') : role;
   return { ...amount, marker: amount.marker ?? marker };
 }
@@ -24,7 +24,7 @@ function describeUnreadAmount(text: string): string {
 
 /** Reads the one amount of a row. Its magnitude is 0 when the row moves no money. */
 export function readAmount(fields: Fields): AmountResult {
-  const amounts: WrittenAmount[] = [];
+  const amounts: ParsedAmount[] = [];
   for (const role of ['debit', 'credit', 'amount'] as const) {
     const text = fields[role];
     const isRedundant = role === 'amount' && amounts.some(({ magnitude }) => magnitude > 0);

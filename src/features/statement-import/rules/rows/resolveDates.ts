@@ -4,12 +4,12 @@ import { addDays, isInRange, type IsoDate } from '../../../../model/dates';
 import { mapInChunks, type WorkOptions } from '../../../../model/progress';
 import type { StatementSummary } from '../summary/readSummary';
 import { resolveDate, type DateOrder, type DateParts } from '../values/dateText';
-import { createFailedRow, type Entry, type FailedRow } from './entry';
-import type { UndirectedRow } from './settleDirections';
+import { createFailedRow, type Entry, type FailedRow, type UndirectedRow } from './entry';
 
 interface ResolutionContext {
   order: DateOrder;
   summary: StatementSummary;
+  latestDate: IsoDate | null;
   /** The pages on which the header of the transaction table is printed. */
   headerPages: readonly number[];
 }
@@ -42,16 +42,16 @@ export function resolveDates(
   context: ResolutionContext,
   options: WorkOptions,
 ): Promise<(UndirectedRow | FailedRow)[]> {
-  const { order, summary } = context;
-  const latestDate = summary.dueDate ?? summary.statementDate ?? summary.period?.end ?? null;
+  const { order, latestDate } = context;
   const getDate = memoize((parts: DateParts) => resolveDate(parts, { order, latestDate }), {
     getCacheKey: formatParts,
   });
 
-  function resolveEntry({ line, dateParts, amount, details }: Entry): UndirectedRow | FailedRow {
+  function resolveEntry(entry: Entry): UndirectedRow | FailedRow {
+    const { line, dateParts, amount, details, sectionDirection } = entry;
     const date = getDate(dateParts);
     const { magnitude, sign, marker } = amount;
-    if (date) return { date, amount: magnitude, sign, marker, ...details };
+    if (date) return { date, amount: magnitude, sign, marker, sectionDirection, ...details };
     const problem = (dateParts.year ?? latestDate) ? 'is not a date' : 'has no year';
     return createFailedRow(line, `“${formatParts(dateParts)}” ${problem}`);
   }

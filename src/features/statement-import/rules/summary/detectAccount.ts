@@ -2,7 +2,7 @@ import { minBy } from 'es-toolkit';
 
 import { listIssuers } from '../../../../model/issuers';
 import { ISSUER_IDS_BY_IFSC_PREFIX } from '../../data/ifscPrefixes';
-import { findValueText, type WrittenSummary } from './findWrittenSummary';
+import { findValueText, type RawSummary } from './findRawSummary';
 
 /** What a file says about its account. A field that it does not state is null. */
 export interface DetectedAccount {
@@ -25,7 +25,7 @@ function findNamedIssuerId(text: string): string | null {
   return minBy(mentions, ({ index }) => index)?.id ?? null;
 }
 
-function findDigits({ values }: WrittenSummary, text: string): string | null {
+function findDigits({ values }: RawSummary, text: string): string | null {
   const number =
     /^_?[\dx*• -]{6,}\d/i.exec(findValueText(values, 'accountNumber'))?.[0] ??
     LABELLED_NUMBER.exec(text)?.[1] ??
@@ -35,14 +35,14 @@ function findDigits({ values }: WrittenSummary, text: string): string | null {
 }
 
 export function detectAccount(
-  written: WrittenSummary,
+  rawSummary: RawSummary,
   { hasRunningBalance }: { hasRunningBalance: boolean },
 ): DetectedAccount {
-  const text = written.lineTexts.join('\n');
+  const text = rawSummary.lineTexts.join('\n');
   const ifscPrefix = LABELLED_IFSC.exec(text)?.[1]?.toUpperCase();
 
   function detectType(): DetectedAccount['type'] {
-    if (written.values.some(({ field }) => field === 'totalDue' || field === 'minimumDue'))
+    if (rawSummary.values.some(({ field }) => field === 'totalDue' || field === 'minimumDue'))
       return 'card';
     if (ifscPrefix ?? /\b(?:savings|current) (?:account|a\/c)/i.test(text)) return 'bank';
     if (/credit card (?:statement|no|number)/i.test(text)) return 'card';
@@ -53,6 +53,6 @@ export function detectAccount(
   return {
     issuerId: ISSUER_IDS_BY_IFSC_PREFIX[ifscPrefix ?? ''] ?? findNamedIssuerId(text),
     type: detectType(),
-    digits: findDigits(written, text),
+    digits: findDigits(rawSummary, text),
   };
 }

@@ -1,10 +1,11 @@
-import { addDays, type DateRange, type IsoDate } from '../../../../model/dates';
+import { addDays, addMonthsToDate, type DateRange, type IsoDate } from '../../../../model/dates';
 import { toPaise, type Paise } from '../../../../model/money';
+import { parseTypedDate } from '../../../../model/typedDates';
 import type { SummaryField } from '../../data/summaryLabels';
 import type { StatedBalances } from '../rows/checkBalances';
 import { parseAmount } from '../values/amountText';
 import { findDates, resolveDate, type DateOrder, type DateParts } from '../values/dateText';
-import { findValueText, type WrittenSummary } from './findWrittenSummary';
+import { findNamedMonth, findValueText, type RawSummary } from './findRawSummary';
 
 /** A field that the file does not state is null. */
 export interface StatementSummary {
@@ -20,7 +21,7 @@ export interface StatementSummary {
 }
 
 /** Reads a figure that is positive unless it has a minus or `negativeMarker`. */
-function readFigure({ values }: WrittenSummary, field: SummaryField, negativeMarker = 'credit') {
+function readFigure({ values }: RawSummary, field: SummaryField, negativeMarker = 'credit') {
   const [amount] = values.flatMap(
     (value) => (value.field === field && parseAmount(value.text)) || [],
   );
@@ -29,18 +30,18 @@ function readFigure({ values }: WrittenSummary, field: SummaryField, negativeMar
   return isNegative ? toPaise(0 - amount.magnitude) : amount.magnitude;
 }
 
-export function readBankBalances(written: WrittenSummary): StatedBalances {
+export function readBankBalances(rawSummary: RawSummary): StatedBalances {
   return {
-    opening: readFigure(written, 'opening', 'debit'),
-    closing: readFigure(written, 'closing', 'debit'),
+    opening: readFigure(rawSummary, 'opening', 'debit'),
+    closing: readFigure(rawSummary, 'closing', 'debit'),
   };
 }
 
-export function readCardBalances(written: WrittenSummary): StatedBalances {
+export function readCardBalances(rawSummary: RawSummary): StatedBalances {
   const negate = (owed: Paise | null) => (owed === null ? null : toPaise(0 - owed));
   return {
-    opening: negate(readFigure(written, 'opening')),
-    closing: negate(readFigure(written, 'totalDue') ?? readFigure(written, 'closing')),
+    opening: negate(readFigure(rawSummary, 'opening')),
+    closing: negate(readFigure(rawSummary, 'totalDue') ?? readFigure(rawSummary, 'closing')),
   };
 }
 
@@ -49,7 +50,7 @@ function parsePoints(text: string): number | null {
 }
 
 function readExpiringPoints(
-  { pointsValues, lineTexts }: WrittenSummary,
+  { pointsValues, lineTexts }: RawSummary,
   statementDate: IsoDate | null,
   readDate: (text: string) => IsoDate | null,
 ): StatementSummary['expiringPoints'] {
@@ -76,28 +77,37 @@ function readExpiringPoints(
   );
 }
 
-export function readSummary(written: WrittenSummary, order: DateOrder): StatementSummary {
+/** A date that no row is after, which gives a year to the rows that have none. */
+export function findLatestDate(rawSummary: RawSummary, summary: StatementSummary): IsoDate | null {
+  const statedDate = summary.dueDate ?? summary.statementDate ?? summary.period?.end;
+  if (statedDate) return statedDate;
+  // A cycle that is named after its first month ends in the next one.
+  const monthStart = parseTypedDate(`1 ${findNamedMonth(rawSummary) ?? ''}`);
+  return monthStart && addMonthsToDate(monthStart, 2);
+}
+
+export function readSummary(rawSummary: RawSummary, order: DateOrder): StatementSummary {
   const resolve = (parts: DateParts | undefined, latestDate: IsoDate | null = null) =>
     parts ? resolveDate(parts, { order, latestDate }) : null;
   const readDate = (text: string) => resolve(findDates(text)[0]);
   const readPoints = (field: SummaryField) =>
-    parsePoints(findValueText(written.pointsValues, field));
+    parsePoints(findValueText(rawSummary.pointsValues, field));
 
-  const end = resolve(written.periodDates[1]);
-  const start = resolve(written.periodDates[0], end);
-  const minimumDue = readFigure(written, 'minimumDue');
-  const closing = minimumDue === null ? null : readFigure(written, 'closing');
-  const totalDue = readFigure(written, 'totalDue') ?? closing;
+  const end = resolve(rawSummary.periodDates[1]);
+  const start = resolve(rawSummary.periodDates[0], end);
+  const minimumDue = readFigure(rawSummary, 'minimumDue');
+  const closing = minimumDue === null ? null : readFigure(rawSummary, 'closing');
+  const totalDue = readFigure(rawSummary, 'totalDue') ?? closing;
   const statementDate =
-    readDate(findValueText(written.values, 'statementDate')) ?? (totalDue === null ? null : end);
+    readDate(findValueText(rawSummary.values, 'statementDate')) ?? (totalDue === null ? null : end);
   return {
     period: start && end && start <= end ? { start, end } : null,
     statementDate,
-    dueDate: readDate(findValueText(written.values, 'dueDate')),
+    dueDate: readDate(findValueText(rawSummary.values, 'dueDate')),
     totalDue,
     minimumDue,
-    limit: readFigure(written, 'creditLimit'),
+    limit: readFigure(rawSummary, 'creditLimit'),
     points: readPoints('closing') ?? readPoints('points'),
-    expiringPoints: readExpiringPoints(written, statementDate, readDate),
+    expiringPoints: readExpiringPoints(rawSummary, statementDate, readDate),
   };
 }

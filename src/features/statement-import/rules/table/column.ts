@@ -13,6 +13,8 @@ export interface Table {
   lines: Line[];
   /** False when the roles of `columns` were inferred from their content. */
   hasHeader: boolean;
+  /** The text of the line above the header. */
+  caption?: string;
 }
 
 export function isAmountRole(role: ColumnRole): boolean {

@@ -2,6 +2,7 @@ import { maxBy, minBy, range, sortBy, uniq } from 'es-toolkit';
 
 import { OTHER_TABLE_TITLE, TITLE_RULES, type TitleRule } from '../../data/columnTitles';
 import {
+  getLineText,
   hasCellOfKind,
   measureLineGap,
   measureOverlap,
@@ -9,6 +10,7 @@ import {
   type Cell,
   type Line,
 } from '../lines/document';
+import { parseSectionHeading } from '../values/sectionHeading';
 import { isAmountRole, type Column } from './column';
 
 interface Header {
@@ -21,7 +23,8 @@ interface Header {
 /** How many lines above and below its amount title a header can extend. */
 const MAX_WRAPPED_LINE_COUNT = 3;
 const MAX_WRAPPED_LINE_GAP = 1.4;
-const AMOUNT_TITLE_HINT = /amount|amt|debit|withdraw|spent|out|value|\b(?:dr|inr|rs|rupees)\b/i;
+const AMOUNT_TITLE_HINT =
+  /amount|amt|debit|credit(?! card)|deposit|withdr|receipt|spen[dt]|out|value|\b(?:dr|inr|rs|rupees)\b/i;
 
 function normalizeTitle(title: string): string {
   const words = title.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase();
@@ -90,11 +93,19 @@ function scoreHeader({ columns, startIndex, endIndex }: Header): number {
   return ruleCount + Number(hasDate) + 1 / (endIndex - startIndex + 1);
 }
 
+function hasAmountTitle(line: Line): boolean {
+  return (
+    line.cells[0]?.kind === 'text' &&
+    !hasCellOfKind(line, 'date') &&
+    line.cells.some(({ text }) => AMOUNT_TITLE_HINT.test(text) && !/\d/.test(text)) &&
+    parseSectionHeading(getLineText(line)) === null
+  );
+}
+
 /** Finds the header of a transaction table that has an amount title in `lines[index]`. */
 export function findHeader(lines: readonly Line[], index: number): Header | null {
   const line = lines[index];
-  if (!line || line.cells[0]?.kind !== 'text' || hasCellOfKind(line, 'date')) return null;
-  if (!line.cells.some(({ text }) => AMOUNT_TITLE_HINT.test(text) && !/\d/.test(text))) return null;
+  if (!line || !hasAmountTitle(line)) return null;
 
   const startIndexes = range(Math.max(0, index - MAX_WRAPPED_LINE_COUNT), index + 1);
   const endIndexes = range(index + 1, index + MAX_WRAPPED_LINE_COUNT + 2);

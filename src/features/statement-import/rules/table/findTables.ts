@@ -6,7 +6,6 @@ import {
   measureOverlap,
   type Line,
 } from '../lines/document';
-
 import { isMoneyRole, type Table } from './column';
 import { findHeader, findTitleRule, isOtherTableTitle } from './findHeader';
 
@@ -42,7 +41,9 @@ export function findTables(lines: readonly Line[], initialTable?: Table): Table[
       const isOtherTable = header.columns.some((column) => isOtherTableTitle(column.title));
       if (header.startIndex < index) openTable?.lines.splice(header.startIndex - index);
       headerEndIndex = header.endIndex;
-      openTable = { columns: header.columns, lines: [], hasHeader: true };
+      const lineAbove = lines[header.startIndex - 1];
+      const caption = lineAbove && getLineText(lineAbove);
+      openTable = { columns: header.columns, lines: [], hasHeader: true, caption };
       if (isOtherTable || line.page === examplePage) openTable = undefined;
       else tables.push(openTable);
       continue;

@@ -1,6 +1,7 @@
 import { groupBy, maxBy, sortBy, takeRightWhile } from 'es-toolkit';
 
 import {
+  getLineText,
   hasCellOfKind,
   hasDateAndAmount,
   isGrid,
@@ -42,12 +43,14 @@ export function findUntitledTables(document: StatementDocument): Table[] {
   const rowLines = findRowLines(lines);
   if (!rowLines[0]) return [];
   const firstRowIndex = lines.indexOf(rowLines[0]);
-  const columns = findColumns(rowLines, lines[firstRowIndex - 1]);
+  const lineAbove = lines[firstRowIndex - 1];
+  const columns = findColumns(rowLines, lineAbove);
   // The lines just above the first row of a grid may be malformed rows, which must be reported.
   const malformedLines = takeRightWhile(
     lines.slice(0, firstRowIndex),
     ({ cells }) => isGrid(document) && cells.some(({ kind }) => kind !== 'text'),
   );
   const tableLines = lines.slice(firstRowIndex - malformedLines.length);
-  return findTables(tableLines, { columns, lines: [], hasHeader: false });
+  const caption = lineAbove && getLineText(lineAbove);
+  return findTables(tableLines, { columns, lines: [], hasHeader: false, caption });
 }

@@ -14,7 +14,7 @@ interface SampledColumn extends Column {
   texts: string[];
 }
 
-function holdsMostly({ texts }: SampledColumn, isOfType: (text: string) => boolean): boolean {
+function isMostlyOfType({ texts }: SampledColumn, isOfType: (text: string) => boolean): boolean {
   const values = texts.filter((text) => text !== '');
   return values.length > 0 && values.filter(isOfType).length >= values.length * MIN_TYPED_SHARE;
 }
@@ -25,7 +25,7 @@ function assignDirectionRoles(columns: SampledColumn[]): void {
     (column) =>
       column.role !== 'description' &&
       column.role !== 'status' &&
-      holdsMostly(column, (text) => parseDirection(text) !== null),
+      isMostlyOfType(column, (text) => parseDirection(text) !== null),
   );
   for (const column of markerColumns) column.role = 'ignored';
   const amountIndex = findColumnIndex(columns, 'amount');
@@ -35,7 +35,11 @@ function assignDirectionRoles(columns: SampledColumn[]): void {
     column.texts.every((text) => parseDirection(text) === 'credit');
 
   const candidates = markerColumns.filter((column) => !isOfBalance(column));
-  const ofAmount = minBy(candidates, (column) => Math.abs(columns.indexOf(column) - amountIndex));
+  // A column of C for cash and T for transfer would pass as credits, but has no debit.
+  const withDebits = candidates.filter(({ texts }) => texts.map(parseDirection).includes('debit'));
+  const ofAmount = minBy(withDebits.length > 0 ? withDebits : candidates, (column) =>
+    Math.abs(columns.indexOf(column) - amountIndex),
+  );
   if (ofAmount && findColumnIndex(columns, 'debit') < 0) ofAmount.role = 'direction';
   const ofBalance = markerColumns.find(
     (column) => column.role === 'ignored' && columns.indexOf(column) === balanceIndex + 1,
@@ -49,11 +53,25 @@ function areComplementary(first: SampledColumn, second: SampledColumn): boolean 
   return first.texts.every((text, index) => hasAmount(text) !== hasAmount(second.texts[index]));
 }
 
+/** Where only the debit or the credit column has a known title, the other is beside it. */
+function assignComplementaryRole(columns: SampledColumn[]): void {
+  const [titled, secondTitled] = columns.filter(({ role }) => isAmountRole(role));
+  if (!titled || secondTitled || titled.role === 'amount') return;
+  const complement = columns.find(
+    (column, index) =>
+      column.role === 'ignored' &&
+      Math.abs(index - columns.indexOf(titled)) === 1 &&
+      isMostlyOfType(column, isAmountText) &&
+      areComplementary(column, titled),
+  );
+  if (complement) complement.role = titled.role === 'debit' ? 'credit' : 'debit';
+}
+
 function assignMoneyRoles(columns: SampledColumn[]): void {
   // A number at the left of the date is a serial number.
   const numeric = columns
     .slice(findColumnIndex(columns, 'date') + 1)
-    .filter((column) => column.role === 'ignored' && holdsMostly(column, isAmountText));
+    .filter((column) => column.role === 'ignored' && isMostlyOfType(column, isAmountText));
   const pairIndex = numeric.findIndex((column, index) => {
     const next = numeric[index + 1];
     return next !== undefined && areComplementary(column, next);
@@ -85,10 +103,11 @@ export function inferRoles(
 
   assignIfMissing(
     'date',
-    listUnassigned().find((column) => holdsMostly(column, isDateText)),
+    listUnassigned().find((column) => isMostlyOfType(column, isDateText)),
   );
   assignDirectionRoles(sampled);
-  if (!sampled.some(({ role }) => isAmountRole(role))) assignMoneyRoles(sampled);
+  if (sampled.some(({ role }) => isAmountRole(role))) assignComplementaryRole(sampled);
+  else assignMoneyRoles(sampled);
   assignIfMissing('description', maxBy(listUnassigned().filter(countLetters), countLetters));
   return sampled.map(({ role }) => role);
 }

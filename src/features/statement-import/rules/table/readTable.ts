@@ -42,9 +42,18 @@ function sampleRowLines(table: Table): Line[] {
   return datedLines.length > 0 ? datedLines : amountLines;
 }
 
+/** Extra tabs that line the titles up on a screen put them beyond the fields of their rows. */
+function removeTitlePadding(columns: Column[], rowLines: readonly Line[]): Column[] {
+  const hasTitleForEachField =
+    rowLines.length > 0 && rowLines.every(({ fieldCount }) => fieldCount === columns.length);
+  if (!hasTitleForEachField) return columns;
+  return columns.map((column, index) => ({ ...column, left: index, right: index + 1 }));
+}
+
 function fitColumns(table: Table, mappings: ColumnMappings): { columns: Column[]; layout: Layout } {
   const rowLines = sampleRowLines(table);
-  const fitted = widenColumns(addDateColumn(table.columns, rowLines), rowLines);
+  const titled = removeTitlePadding(table.columns, rowLines);
+  const fitted = widenColumns(addDateColumn(titled, rowLines), rowLines);
   const sample = rowLines.map((line) => alignCells(line, fitted));
   const inferredRoles = inferRoles(fitted, sample);
   const columnKeys = fitted.map(({ title }, index) => title.toLowerCase() || inferredRoles[index]);

@@ -1,10 +1,12 @@
 import type { ColumnRole } from '../../../../model/settings/importSettings';
-import { PAYING_ACCOUNT_LINE, REFERENCE_LINE, TABLE_HEADING } from '../../data/wording';
+import { NOTE_LINE, PAYING_ACCOUNT_LINE, REFERENCE_LINE, TABLE_HEADING } from '../../data/wording';
 import { MAX_CELL_LENGTH } from '../limits';
 import type { Cell, Line } from '../lines/document';
 import { parseDirection } from '../values/amountText';
 import { isDateText, MONTH } from '../values/dateText';
 import { joinWrappedText } from '../values/joinWrappedText';
+
+import { parseSectionHeading } from '../values/sectionHeading';
 
 export type Fields = Partial<Record<ColumnRole, string>>;
 
@@ -40,10 +42,26 @@ export function hasFullDate({ fields }: TableRecord): boolean {
   return fields.date !== undefined && isDateText(fields.date);
 }
 
+export function getRecordText({ fields }: TableRecord): string {
+  return Object.values(fields).join(' ');
+}
+
 function isHeading(record: TableRecord): boolean {
-  const { fields } = record;
-  const hasTextForDate = !hasFullDate(record) && !DATE_FRAGMENT.test(fields.date ?? '');
-  return hasTextForDate || TABLE_HEADING.test(Object.values(fields).join(' '));
+  const text = getRecordText(record);
+  // A single word, such as "CHARGES", is more often the end of a wrapped description.
+  return TABLE_HEADING.test(text) || (/\W/.test(text) && parseSectionHeading(text) !== null);
+}
+
+/** A narrow cell wraps a date anywhere, even inside its year. */
+function joinWrappedDate(upperText: string, lowerText: string): string {
+  const spacedText = `${upperText} ${lowerText}`.trim();
+  return [spacedText, upperText + lowerText].find(isDateText) ?? spacedText;
+}
+
+function canContinueDate(main: TableRecord, part: TableRecord): boolean {
+  if (hasFullDate(part)) return !hasFullDate(main);
+  const { date = '' } = part.fields;
+  return DATE_FRAGMENT.test(date) || isDateText(joinWrappedDate(main.fields.date ?? '', date));
 }
 
 /** Whether the cells of `part` can be wrapped lines of the cells of `main`. */
@@ -51,19 +69,26 @@ export function canContinue(main: TableRecord, part: TableRecord): boolean {
   const { fields } = part;
   return (
     !isHeading(part) &&
-    !(hasFullDate(part) && hasFullDate(main)) &&
+    canContinueDate(main, part) &&
     MONEY_ROLES.every((role) => !fields[role] || parseDirection(fields[role]))
   );
 }
 
-/** Moves a labelled detail that is printed in the description column to its own field. */
+/** Takes a labelled detail out of the description, and moves it to its own field if it has one. */
 function separateDetail(fields: Fields): Fields {
   const { description = '', ...otherFields } = fields;
+  if (NOTE_LINE.test(description)) return otherFields;
   if (PAYING_ACCOUNT_LINE.test(description)) return { ...otherFields, account: description };
   const reference = REFERENCE_LINE.exec(description)?.[1];
   if (!reference) return fields;
   // An app's own id has letters, and appears in no bank alert.
   return /^\d+$/.test(reference) ? { ...otherFields, reference } : otherFields;
+}
+
+function joinFieldTexts(role: ColumnRole, upperText: string, lowerText: string): string {
+  if (role === 'description') return joinWrappedText(upperText, lowerText);
+  if (role === 'date') return joinWrappedDate(upperText, lowerText);
+  return `${upperText} ${lowerText}`.trim();
 }
 
 /** `parts` are from top to bottom, and include `main`. */
@@ -74,8 +99,7 @@ export function mergeRecords(main: TableRecord, parts: readonly TableRecord[]): 
     const partFields = fields.description ? separateDetail(part.fields) : part.fields;
     for (const [role, text] of Object.entries(partFields) as [ColumnRole, string][]) {
       const above = (fields[role] ?? '').slice(0, MAX_CELL_LENGTH);
-      fields[role] =
-        role === 'description' ? joinWrappedText(above, text) : `${above} ${text}`.trim();
+      fields[role] = joinFieldTexts(role, above, text);
     }
   }
   return { ...main, fields, lines: parts.flatMap(({ lines }) => lines) };

@@ -7,7 +7,7 @@ import {
 } from '../../../../model/money';
 import type { Direction } from '../../../../model/records/transaction';
 
-export interface WrittenAmount {
+export interface ParsedAmount {
   magnitude: Paise;
   sign: '+' | '-' | null;
   /** The Dr or Cr beside the figure. */
@@ -16,9 +16,9 @@ export interface WrittenAmount {
 
 // SBI Card marks an instalment M and a temporary credit T.
 const DEBIT_MARKER =
-  /^\(?(?:dr?|db|m|debit(?:ed)?|withdrawal|paid|sent|expense|sale|purchase|(?:monthly )?instal+ments?)\.?\)?$/i;
+  /^\(?(?:dr?|db|m|debit(?:ed)?|withdraw(?:al)?|paid|sent|spend|expense|sale|purchase|fee|(?:monthly )?instal+ments?)\.?\)?$/i;
 const CREDIT_MARKER =
-  /^\(?(?:cr?|t|credit(?:ed)?|deposit|received|refund|return|reversal|income)\.?\)?$/i;
+  /^\(?(?:cr?|t|credit(?:ed)?|deposit|received|refund|return|reversal|repayment|cashback|income)\.?\)?$/i;
 
 export function parseDirection(text: string): Direction | null {
   if (DEBIT_MARKER.test(text)) return 'debit';
@@ -45,7 +45,7 @@ function parseMagnitude(figure: string): Paise | null {
 }
 
 /** Parses a whole cell such as "1,234.50 Cr", "-₹450" or "(99.00)". */
-export function parseAmount(text: string): WrittenAmount | null {
+export function parseAmount(text: string): ParsedAmount | null {
   if (PLAIN_DECIMAL.test(text))
     return { magnitude: convertRupeesToPaise(Number(text)), sign: null, marker: null };
   const match = AMOUNT.exec(text);

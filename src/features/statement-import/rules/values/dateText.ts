@@ -26,7 +26,10 @@ const FORMATS = (
   [
     [String.raw`((?:19|20)\d\d)[/.-](\d{1,2}|${MONTH})[/.-](\d{1,2})`, ['year', 'month', 'day']],
     [String.raw`(\d{1,2})${SEPARATOR}(\d{1,2})${SEPARATOR}${YEAR}`, ['first', 'second', 'year']],
+    [String.raw`(\d\d),(\d\d),(20\d\d)\b`, ['first', 'second', 'year']],
     [`${DAY}${GAP}(${MONTH})(?:${GAP}${YEAR})?`, ['day', 'month', 'year']],
+    // As Java prints a date: Jan 13 14:05:09 IST 2027.
+    [String.raw`(${MONTH}) (\d\d) [\d:]{8} IST (20\d\d)`, ['month', 'day', 'year']],
     [String.raw`(${MONTH})${GAP}${DAY}(?!\d)(?:${GAP}${YEAR})?`, ['month', 'day', 'year']],
     [String.raw`(\d\d)/(\d\d)(?![\d/])`, ['first', 'second']],
   ] as const

@@ -17,7 +17,7 @@ function findProvenOrder(dates: readonly DateParts[]): DateOrder | null {
 }
 
 /** `summaryDates` are the statement's own dates, such as its period, which share the rows' format. */
-export function settleDateOrder(
+export function inferDateOrder(
   rowDates: readonly DateParts[],
   summaryDates: readonly DateParts[],
   isInPeriod: (date: DateParts, order: DateOrder) => boolean,

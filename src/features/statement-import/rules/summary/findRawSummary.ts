@@ -1,18 +1,20 @@
-import { partition } from 'es-toolkit';
+import { partition, uniq } from 'es-toolkit';
 
 import type { SummaryField } from '../../data/summaryLabels';
 import { getLineText, type Line } from '../lines/document';
-import { findDates, type DateParts } from '../values/dateText';
+import { findDates, MONTH, type DateParts } from '../values/dateText';
 import { findLabelledValues, type LabelledValue } from './findLabelledValues';
 
-/** What a statement says outside its rows, as it is written. */
-export interface WrittenSummary {
+/** What a statement says outside its rows, unparsed. */
+export interface RawSummary {
   lineTexts: string[];
   values: LabelledValue[];
   /** The values of the points table, whose labels repeat those of the rupee balances. */
   pointsValues: LabelledValue[];
   periodDates: DateParts[];
 }
+
+const MONTH_AND_YEAR = new RegExp(String.raw`\b${MONTH}[ ,-]{1,2}20\d\d\b`, 'gi');
 
 export function findValueText(values: readonly LabelledValue[], field: SummaryField): string {
   return values.find((value) => value.field === field)?.text ?? '';
@@ -31,7 +33,7 @@ function findPeriodDates(lineTexts: readonly string[], values: readonly Labelled
 }
 
 /** `lines` are the lines that are no transactions. */
-export function findWrittenSummary(lines: readonly Line[]): WrittenSummary {
+export function findRawSummary(lines: readonly Line[]): RawSummary {
   const lineTexts = lines.map(getLineText);
   const allValues = findLabelledValues(lines);
   const [pointsValues, values] = partition(
@@ -43,7 +45,13 @@ export function findWrittenSummary(lines: readonly Line[]): WrittenSummary {
   return { lineTexts, values, pointsValues, periodDates: findPeriodDates(lineTexts, values) };
 }
 
-export function listSummaryDates({ values, periodDates }: WrittenSummary): DateParts[] {
+/** The month that a title such as "Statement for January 2027" names, if the file names one only. */
+export function findNamedMonth({ lineTexts }: RawSummary): string | null {
+  const [month = null, otherMonth] = uniq(lineTexts.join('\n').match(MONTH_AND_YEAR) ?? []);
+  return otherMonth ? null : month;
+}
+
+export function listSummaryDates({ values, periodDates }: RawSummary): DateParts[] {
   const labelled = values.filter(({ field }) => field === 'statementDate' || field === 'dueDate');
   return [...periodDates, ...labelled.flatMap(({ text }) => findDates(text))];
 }
