@@ -1,19 +1,5 @@
+import { MONTH_NAMES } from './data/monthNames';
 import { createDate, isInRange, isValidDate, type IsoDate } from './dates';
-
-const MONTH_NAMES = [
-  'january',
-  'february',
-  'march',
-  'april',
-  'may',
-  'june',
-  'july',
-  'august',
-  'september',
-  'october',
-  'november',
-  'december',
-];
 
 // A year outside this range is a typing mistake.
 const PLAUSIBLE_DATES = { start: '1970-01-01', end: '2099-12-31' };

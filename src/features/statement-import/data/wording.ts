@@ -40,7 +40,7 @@ export const PAYING_ACCOUNT_LINE = /^(?:paid (?:by|to)|debited from|credited to)
 export const NOTE_LINE = /^(?:note|comment|tag|upi id|vpa|a\/c no) ?:/i;
 
 export const END_OF_TABLE =
-  /\bend of (?:the )?statement\b|^payment (?:slip|coupon)\b|^(?:most important )?terms (?:and|&) conditions\W*$/i;
+  /\bend of (?:the )?statement\b|^(?:most important )?terms (?:and|&) conditions\W*$/i;
 
 /** Introduces a worked example, whose rows look like transactions. */
 export const EXAMPLE_HEADING =

@@ -83,6 +83,15 @@ test.each([
   await expect(readTestStatement(await createContent())).rejects.toThrow(message);
 });
 
+test.each([
+  ['the digits of an amount', 'TAXI,1250.00', 'TAXI,12'],
+  ['a quoted amount', 'TAXI,"1,250"', 'TAXI,"1,2'],
+  ['a Dr or Cr', 'TAXI,1250.00 Dr', 'TAXI,1250.00'],
+])('refuses a CSV that is cut inside its last cell, at %s', async (_, cells, cutCells) => {
+  const text = `Date,Details,Amount\n${`13/01/2027,${cells}\n`.repeat(3)}14/01/2027,${cutCells}`;
+  await expect(readTestStatement(text)).rejects.toThrow(REFUSALS.damaged);
+});
+
 test('reads a file at the row limit', async () => {
   const { rows } = await readTestStatement(createLongCsv(MAX_ROW_COUNT));
   expect(rows).toHaveLength(MAX_ROW_COUNT);

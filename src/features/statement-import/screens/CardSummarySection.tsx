@@ -8,7 +8,7 @@ export function CardSummarySection({ summary }: { summary: StatementSummary }) {
   const { totalDue, dueDate, limit, points, expiringPoints } = summary;
   if (totalDue === null && dueDate === null && points === null) return null;
   return (
-    <Section title="Your card will be updated">
+    <Section title="Also saved to your card">
       {totalDue === null ? null : <ValueRow label="Total due" value={formatRupees(totalDue)} />}
       {dueDate ? <ValueRow label="Due date" value={formatDate(dueDate)} /> : null}
       {limit ? <ValueRow label="Credit limit" value={formatRupees(limit)} /> : null}

@@ -54,7 +54,7 @@ export function ImportScreen({ route, navigation }: ScreenProps<'Import'>) {
       return (
         <PasswordStep
           fileName={step.file.name}
-          error={step.error}
+          rejectedPassword={step.rejectedPassword}
           onSubmit={(password) => flow.openFile(step.file, password)}
         />
       );
@@ -76,7 +76,7 @@ export function ImportScreen({ route, navigation }: ScreenProps<'Import'>) {
       return (
         <PreviewStep
           draft={step.draft}
-          onChange={(changes) => void flow.reviseDraft(step.draft, changes)}
+          onChange={(changes) => flow.reviseDraft(step.draft, changes)}
           onEdit={(name) => setStep({ ...step, name })}
           onConfirm={(overrides) => commit.run(step.draft, overrides)}
         />

@@ -52,7 +52,6 @@ export function NewAccountSheet({ detected, onSubmit, onClose }: NewAccountSheet
         name="digits"
         label="Last 4 digits"
         hint="They match this account to your bank’s alerts"
-
         maxLength={4}
       />
     </FormSheet>

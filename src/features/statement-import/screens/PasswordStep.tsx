@@ -7,23 +7,26 @@ import { IconButton } from '../../../ui/IconButton';
 import { Block } from '../../../ui/layout';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
+import { REFUSALS } from '../data/refusals';
 import { passwordFormSchema } from '../rules/importInputs';
 
 interface PasswordStepProps {
   fileName: string;
-  /** Why the previous password was refused. */
-  error?: string;
+  /** The previous attempt, which the user corrects. */
+  rejectedPassword?: string;
   onSubmit: (password: string) => unknown;
 }
 
-export function PasswordStep({ fileName, error, onSubmit }: PasswordStepProps) {
-  const { control, handleSubmit, setError } = useSchemaForm(passwordFormSchema, { password: '' });
+export function PasswordStep({ fileName, rejectedPassword = '', onSubmit }: PasswordStepProps) {
+  const { control, handleSubmit, setError } = useSchemaForm(passwordFormSchema, {
+    password: rejectedPassword,
+  });
   const [isVisible, setIsVisible] = useState(false);
   const submit = handleSubmit(({ password }) => onSubmit(password));
 
   useEffect(() => {
-    if (error) setError('password', { message: error });
-  }, [error, setError]);
+    if (rejectedPassword) setError('password', { message: REFUSALS.passwordWrong });
+  }, [rejectedPassword, setError]);
 
   return (
     <Screen title="This PDF is locked" footer={<Button label="Open statement" onPress={submit} />}>

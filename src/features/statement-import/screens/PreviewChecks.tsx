@@ -47,7 +47,7 @@ export function PreviewWarnings({ draft }: { draft: ImportDraft }) {
       {statement.failedRows.length > 0 ? (
         <Banner
           tone="dueSoon"
-          message={`${formatQuantity(statement.failedRows.length, 'row')} could not be read, and will be left out.`}
+          message={`${formatQuantity(statement.failedRows.length, 'row')} could not be read.`}
           actions={[{ label: 'See why', onPress: () => setIsSheetOpen(true) }]}
         />
       ) : null}

@@ -21,12 +21,13 @@ export function PreviewRow({ row, outcome, categories, isIncluded, onToggle }: P
   if (!transaction) return null;
   const isDuplicate = outcome.result === 'duplicate';
   const { title, classification } = describeTransaction(transaction, { accounts: [], categories });
+  const isUncategorized = 'id' in classification && classification.id === 'other';
   const details = [
     formatDate(row.date),
     isDuplicate &&
       transaction.date !== row.date &&
       `saved under ${formatDayAndMonth(transaction.date)}`,
-    !isDuplicate && classification.name !== title && classification.name,
+    !isDuplicate && !isUncategorized && classification.name !== title && classification.name,
   ];
 
   return (

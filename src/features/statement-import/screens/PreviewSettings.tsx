@@ -46,7 +46,7 @@ function AccountRow({ draft, onEdit }: PreviewSettingsProps) {
   const isNew = storedAccounts?.every(({ id }) => id !== account.id);
   const details = [
     getIssuer(account.issuerId ?? '')?.name ?? 'Bank not set',
-    isNew && 'will be added',
+    isNew && `new ${account.type === 'card' ? 'card' : 'account'}`,
   ];
   return (
     <Row
@@ -66,7 +66,10 @@ export function PreviewSettings(props: PreviewSettingsProps) {
   const [isOpen, setIsOpen] = useState(isChanged || listWarnings(statement).length > 0);
   const isMonthFirst = statement.dateOrder.order === 'monthFirst';
   const hasDateOrder = statement.dateOrder.basis !== 'irrelevant';
-  const columnsText = statement.layout.source === 'user' ? 'Your columns' : 'Columns found';
+  const readingDetails = [
+    statement.layout.source === 'user' ? 'Your columns' : 'Automatic',
+    hasDateOrder && `dates are ${isMonthFirst ? 'month' : 'day'} first`,
+  ];
 
   return (
     <>
@@ -74,9 +77,7 @@ export function PreviewSettings(props: PreviewSettingsProps) {
       <AccountRow {...props} />
       <Row
         title="How the file is read"
-        subtitle={
-          hasDateOrder ? `${columnsText} · ${isMonthFirst ? 'month' : 'day'} first` : columnsText
-        }
+        subtitle={readingDetails.filter(Boolean).join(' · ')}
         icon="table-cog"
         aria-expanded={isOpen}
         trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="muted" size={20} />}

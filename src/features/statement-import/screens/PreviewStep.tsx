@@ -3,7 +3,7 @@ import { omit } from 'es-toolkit';
 import { useState } from 'react';
 
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
-import { formatCount, formatWholeRupees, sumPaise } from '../../../model/money';
+import { formatWholeRupees, sumPaise } from '../../../model/money';
 import type { Direction } from '../../../model/records/transaction';
 import { formatQuantity } from '../../../model/text';
 import { Button } from '../../../ui/Button';
@@ -44,16 +44,20 @@ export function PreviewStep({ onConfirm, ...settingsProps }: PreviewStepProps) {
     return formatWholeRupees(sumPaise(rows.map(({ amount }) => amount)));
   }
 
+  function getCaption() {
+    const totals =
+      includedRows.length > 0 && `${formatTotal('debit')} out · ${formatTotal('credit')} in`;
+    const duplicates =
+      duplicateCount > 0 && `${formatQuantity(duplicateCount, 'row')} already saved`;
+    return [totals, duplicates].filter(Boolean).join(' · ');
+  }
+
   const header = (
     <>
       <Headline
         label={`To add from ${draft.source.fileName}`}
-        value={rowQuantity}
-        caption={
-          includedRows.length > 0
-            ? `${formatTotal('debit')} out · ${formatTotal('credit')} in`
-            : undefined
-        }
+        value={includedRows.length > 0 ? rowQuantity : 'Nothing new'}
+        caption={getCaption()}
       >
         <BalanceStatus check={statement.balanceCheck} />
       </Headline>
@@ -66,7 +70,7 @@ export function PreviewStep({ onConfirm, ...settingsProps }: PreviewStepProps) {
         title={`${formatQuantity(outcomes.length, 'row')} read`}
         description={
           duplicateCount > 0
-            ? `You already have ${formatCount(duplicateCount)}. Tick a duplicate to add it anyway.`
+            ? 'Tick a duplicate to add it anyway.'
             : 'Untick a row to leave it out.'
         }
       />

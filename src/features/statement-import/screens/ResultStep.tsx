@@ -43,7 +43,9 @@ export function ResultStep({ draft, result, onRestart }: ResultStepProps) {
     <>
       <Headline
         label={`Added to ${accountName}`}
-        value={formatQuantity(record.importedCount, 'row')}
+        value={
+          record.importedCount > 0 ? formatQuantity(record.importedCount, 'row') : 'Nothing new'
+        }
         caption={formatPeriod(record.period)}
       />
       <ValueRow label="Imported" value={formatCount(record.importedCount)} />

@@ -16,7 +16,7 @@ import {
 
 type ImportStep =
   | { name: 'start'; error?: string }
-  | { name: 'password'; file: PickedFile; error?: string }
+  | { name: 'password'; file: PickedFile; rejectedPassword?: string }
   | { name: 'account' | 'columns' | 'preview'; draft: ImportDraft }
   | { name: 'result'; draft: ImportDraft; result: ImportResult };
 
@@ -47,7 +47,7 @@ export function useImportFlow(preferredAccountId?: string) {
         return getDraftStep(await openStatementFile(context, input, options));
       } catch (error) {
         if (!(error instanceof PasswordError)) throw error;
-        return { name: 'password', file, error: password && error.message };
+        return { name: 'password', file, rejectedPassword: password };
       }
     });
 

@@ -1,5 +1,5 @@
 import { MAX_CELL_LENGTH, MAX_COLUMN_COUNT } from '../limits';
-import { isAmountText } from '../values/amountText';
+import { isAmountText, PLAIN_AMOUNT } from '../values/amountText';
 import { isDateText, parseDateCell } from '../values/dateText';
 
 /** A horizontal extent: in column indexes for a grid, characters for plain text, points for a PDF. */
@@ -62,6 +62,7 @@ function normalizeText(text: string): string {
 
 /** Returns null for a blank, a placeholder such as "-" or "NA", and a ruled line. */
 export function createCell(rawText: string, left: number, right: number): Cell | null {
+  if (PLAIN_AMOUNT.test(rawText)) return { text: rawText, left, right, kind: 'amount' };
   const text = normalizeText(rawText.trim().slice(0, MAX_CELL_LENGTH));
   if (PLACEHOLDER.test(text)) return null;
   if (isDateText(text)) return { text, left, right, kind: 'date' };

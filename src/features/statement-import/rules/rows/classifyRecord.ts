@@ -81,7 +81,11 @@ function isMalformedRow(record: TableRecord, { isGrid, previous }: RecordContext
   const { description, amount, debit, credit } = record.fields;
   const hasAmountText = [amount, debit, credit].some(Boolean);
   if (!description) return isGrid && hasAmountText;
-  const isRemark = !isGrid && !hasAmountText && previous?.type === 'other';
+  const balance = readBalance(record.fields);
+  const isBalanceUnchanged =
+    balance !== null && previous?.type === 'entry' && previous.entry.details.balance === balance;
+  const isRemark =
+    !hasAmountText && (isBalanceUnchanged || (!isGrid && previous?.type === 'other'));
   return !isRemark && !isDateText(description) && !TABLE_HEADING.test(getRecordText(record));
 }
 

@@ -17,16 +17,17 @@ function hasMissingFields(lastLine: Line, rowsAbove: readonly Entry[]): boolean 
   );
 }
 
+function findTrailingPaise({ line }: Entry): string | undefined {
+  return /\.(\d\d)\D*$/.exec(line.cells.at(-1)?.text ?? '')?.[1];
+}
+
 /** Whether `lastRow` lacks the paise, or the Dr or Cr, that every row above it has. */
 function hasIncompleteAmount(lastRow: Entry, rowsAbove: readonly Entry[]): boolean {
-  const endsWithPaise = ({ line }: Entry) => /\.\d\d\D*$/.test(line.cells.at(-1)?.text ?? '');
-  const hasMarker = ({ amount }: Entry) => amount.marker !== null;
-  return (
-    rowsAbove.length >= MIN_COMPARED_ROW_COUNT &&
-    [endsWithPaise, hasMarker].some(
-      (isComplete) => !isComplete(lastRow) && rowsAbove.every(isComplete),
-    )
-  );
+  if (rowsAbove.length < MIN_COMPARED_ROW_COUNT) return false;
+  if (!lastRow.amount.marker && rowsAbove.every(({ amount }) => amount.marker)) return true;
+  // Without a ".00" above, the file may print whole rupees with no paise.
+  const paiseAbove = rowsAbove.map(findTrailingPaise);
+  return !findTrailingPaise(lastRow) && paiseAbove.every(Boolean) && paiseAbove.includes('00');
 }
 
 /** Whether a delimited file stops in the middle of a row. */

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 import type { Table } from '../table/column';
 import type { TableRecord } from '../table/tableRecord';
 import { parseDateCell } from '../values/dateText';
@@ -7,6 +9,7 @@ import { classifyRecord, type RecordContext, type RecordResult } from './classif
 /** Classifies the records of one file in order, each in the context of those above it. */
 export class RecordClassifier {
   private readonly context: RecordContext;
+  private readonly parseDateCell = memoize(parseDateCell);
   private hasDebitSection = false;
 
   constructor({ isGrid }: { isGrid: boolean }) {
@@ -21,7 +24,7 @@ export class RecordClassifier {
   classifyNext(record: TableRecord): RecordResult {
     const { context } = this;
     const { date, description } = record.fields;
-    const dateParts = parseDateCell(date ?? '');
+    const dateParts = this.parseDateCell(date ?? '');
     const result = classifyRecord(record, dateParts, context);
 
     const isDateHeading = dateParts !== null && record.line.cells.length === 1;

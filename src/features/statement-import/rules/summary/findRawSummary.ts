@@ -1,8 +1,9 @@
 import { partition, uniq } from 'es-toolkit';
 
+import { MONTH_PATTERN } from '../../../../model/data/monthNames';
 import type { SummaryField } from '../../data/summaryLabels';
 import { getLineText, type Line } from '../lines/document';
-import { findDates, MONTH, type DateParts } from '../values/dateText';
+import { findDates, type DateParts } from '../values/dateText';
 import { findLabelledValues, type LabelledValue } from './findLabelledValues';
 
 /** What a statement says outside its rows, unparsed. */
@@ -14,7 +15,7 @@ export interface RawSummary {
   periodDates: DateParts[];
 }
 
-const MONTH_AND_YEAR = new RegExp(String.raw`\b${MONTH}[ ,-]{1,2}20\d\d\b`, 'gi');
+const MONTH_AND_YEAR = new RegExp(String.raw`\b${MONTH_PATTERN}[ ,-]{1,2}20\d\d\b`, 'gi');
 
 export function findValueText(values: readonly LabelledValue[], field: SummaryField): string {
   return values.find((value) => value.field === field)?.text ?? '';

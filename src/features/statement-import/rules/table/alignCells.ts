@@ -69,6 +69,10 @@ function findNeighborColumn(cell: Cell, line: Line, columns: readonly Column[]) 
 }
 
 function findColumn(cell: Cell, line: Line, columns: readonly Column[]): Column | undefined {
+  const sameSpanColumn = columns.find(
+    ({ left, right }) => left === cell.left && right === cell.right,
+  );
+  if (sameSpanColumn) return sameSpanColumn;
   const overlapped = listOverlapped(columns, cell);
   if (overlapped.length === 0) return findNeighborColumn(cell, line, columns);
   // A long description runs into the column at its right.
@@ -76,7 +80,7 @@ function findColumn(cell: Cell, line: Line, columns: readonly Column[]): Column 
   return maxBy(overlapped, (column) => measureOverlap(column, cell));
 }
 
-/** Assigns each cell of `line` to a column.  */
+/** Assigns each cell of `line` to a column. */
 export function alignCells(line: Line, columns: readonly Column[]): AlignedLine {
   const texts = columns.map(() => '');
   const outsideCells: Cell[] = [];

@@ -73,8 +73,11 @@ function createColumns(titles: readonly Cell[]): Column[] {
   const matches = titles.map((title) => ({ title, rule: findTitleRule(title.text) }));
   return matches.map(({ title, rule }) => {
     const sameRoleMatches = matches.filter((match) => match.rule?.role === rule?.role);
-    const isBest = minBy(sameRoleMatches, (match) => match.rule?.rank ?? 0)?.title === title;
-    const role = rule && isBest ? rule.role : 'ignored';
+    const bestTitle = minBy(sameRoleMatches, (match) => match.rule?.rank ?? 0)?.title ?? title;
+    // "Description 2" continues "Description 1".
+    const isContinuation =
+      rule?.role === 'description' && normalizeTitle(title.text) === normalizeTitle(bestTitle.text);
+    const role = rule && (title === bestTitle || isContinuation) ? rule.role : 'ignored';
     return { title: title.text, left: title.left, right: title.right, role };
   });
 }

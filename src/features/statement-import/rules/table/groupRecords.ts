@@ -12,7 +12,7 @@ interface SpacedRecord extends TableRecord {
 const MAX_GAP_BELOW = 1.9;
 const MAX_TIGHT_GAP = 1.2;
 /** Lines this close are side by side, in cells of different heights. */
-const MAX_OVERLAPPING_GAP = 0.8;
+export const MAX_OVERLAPPING_GAP = 0.8;
 const GAP_TOLERANCE = 0.08;
 
 function measureGaps(records: readonly TableRecord[]): SpacedRecord[] {
@@ -50,6 +50,7 @@ export function groupRecords(
   lineRecords: readonly TableRecord[],
   document: StatementDocument,
 ): TableRecord[] {
+  if (lineRecords.every(hasFigure)) return [...lineRecords];
   const spaced = measureGaps(lineRecords);
   const mainIndexes = spaced.flatMap((record, index) => (hasFigure(record) ? index : []));
   const rowStarts = spaced.filter((record) => record.fields.date && record.fields.description);

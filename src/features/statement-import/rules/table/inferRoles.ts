@@ -19,6 +19,11 @@ function isMostlyOfType({ texts }: SampledColumn, isOfType: (text: string) => bo
   return values.length > 0 && values.filter(isOfType).length >= values.length * MIN_TYPED_SHARE;
 }
 
+/** C for cash and T for transfer, which would both pass as credits. */
+function isPaymentMode({ texts }: SampledColumn): boolean {
+  return texts.includes('T') && !texts.map(parseDirection).includes('debit');
+}
+
 /** A column of Dr and Cr has many titles, and may belong to the amount or to the balance. */
 function assignDirectionRoles(columns: SampledColumn[]): void {
   const markerColumns = columns.filter(
@@ -34,12 +39,10 @@ function assignDirectionRoles(columns: SampledColumn[]): void {
     columns[columns.indexOf(column) - 1]?.role === 'balance' &&
     column.texts.every((text) => parseDirection(text) === 'credit');
 
-  const candidates = markerColumns.filter((column) => !isOfBalance(column));
-  // A column of C for cash and T for transfer would pass as credits, but has no debit.
-  const withDebits = candidates.filter(({ texts }) => texts.map(parseDirection).includes('debit'));
-  const ofAmount = minBy(withDebits.length > 0 ? withDebits : candidates, (column) =>
-    Math.abs(columns.indexOf(column) - amountIndex),
+  const candidates = markerColumns.filter(
+    (column) => !isOfBalance(column) && !isPaymentMode(column),
   );
+  const ofAmount = minBy(candidates, (column) => Math.abs(columns.indexOf(column) - amountIndex));
   if (ofAmount && findColumnIndex(columns, 'debit') < 0) ofAmount.role = 'direction';
   const ofBalance = markerColumns.find(
     (column) => column.role === 'ignored' && columns.indexOf(column) === balanceIndex + 1,

@@ -8,6 +8,7 @@ import {
   type Line,
   type StatementDocument,
 } from '../lines/document';
+import { alignBalances } from './alignBalances';
 import { addDateColumn, alignCells, splitJoinedCell, widenColumns } from './alignCells';
 import { findColumnIndex, type Column, type Table } from './column';
 import { findTables } from './findTables';
@@ -111,6 +112,6 @@ export async function readTable(
   const readLine = createLineReader({ ...table, columns }, document);
   const lineRecords = await mapInChunks(table.lines, readLine, options);
   const inTable = lineRecords.filter(({ fields }) => Object.keys(fields).length > 0);
-  const records = groupRecords(isGrid(document) ? inTable : unwrapAmounts(inTable), document);
-  return { layout, records };
+  const unwrapped = isGrid(document) ? inTable : alignBalances(unwrapAmounts(inTable));
+  return { layout, records: groupRecords(unwrapped, document) };
 }

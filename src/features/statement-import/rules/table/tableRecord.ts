@@ -1,9 +1,10 @@
+import { MONTH_PATTERN } from '../../../../model/data/monthNames';
 import type { ColumnRole } from '../../../../model/settings/importSettings';
 import { NOTE_LINE, PAYING_ACCOUNT_LINE, REFERENCE_LINE, TABLE_HEADING } from '../../data/wording';
 import { MAX_CELL_LENGTH } from '../limits';
 import type { Cell, Line } from '../lines/document';
 import { parseDirection } from '../values/amountText';
-import { isDateText, MONTH } from '../values/dateText';
+import { isDateText } from '../values/dateText';
 import { joinWrappedText } from '../values/joinWrappedText';
 
 import { parseSectionHeading } from '../values/sectionHeading';
@@ -30,7 +31,7 @@ export interface TableRecord {
 export const MONEY_ROLES = ['amount', 'debit', 'credit', 'balance'] as const;
 /** A line of a wrapped date cell: a day, a month, a year, a time or a value date in brackets. */
 const DATE_FRAGMENT = new RegExp(
-  String.raw`^(?:\(.*\)|[\d\s:,./'-]{0,14}(?:${MONTH}|[ap]m|ist)?[\d\s,'-]{0,6})$`,
+  String.raw`^(?:\(.*\)|[\d\s:,./'-]{0,14}(?:${MONTH_PATTERN}|[ap]m|ist)?[\d\s,'-]{0,6})$`,
   'i',
 );
 

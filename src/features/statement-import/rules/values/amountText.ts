@@ -32,8 +32,8 @@ const AMOUNT = new RegExp(
   'i',
 );
 
-/** Most cells are written like this, and skip the slower pattern. */
-const PLAIN_DECIMAL = /^\d{1,12}(?:\.\d\d?)?$/;
+/** Most amounts are written like this, and skip the slower patterns. */
+export const PLAIN_AMOUNT = /^(?:0|[1-9]\d{0,8}|\d{1,3}(?:,\d{2,3}){0,3},\d{3})(?:\.\d\d?)?$/;
 
 function parseMagnitude(figure: string): Paise | null {
   // Rupees have two decimals at most, so a comma before the last one or two digits is a point.
@@ -46,8 +46,10 @@ function parseMagnitude(figure: string): Paise | null {
 
 /** Parses a whole cell such as "1,234.50 Cr", "-₹450" or "(99.00)". */
 export function parseAmount(text: string): ParsedAmount | null {
-  if (PLAIN_DECIMAL.test(text))
-    return { magnitude: convertRupeesToPaise(Number(text)), sign: null, marker: null };
+  if (PLAIN_AMOUNT.test(text)) {
+    const magnitude = convertRupeesToPaise(Number(text.replaceAll(',', '')));
+    return { magnitude, sign: null, marker: null };
+  }
   const match = AMOUNT.exec(text);
   if (!match) return null;
   const [, markerBefore, outerSign, innerSign, figure = '', trailingSign, markerAfter] = match;

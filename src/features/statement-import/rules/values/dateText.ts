@@ -1,3 +1,4 @@
+import { MONTH_PATTERN } from '../../../../model/data/monthNames';
 import { addDays, toLedgerDate, type IsoDate } from '../../../../model/dates';
 import { parseTypedDate } from '../../../../model/typedDates';
 
@@ -12,8 +13,6 @@ interface DateContext {
   latestDate: IsoDate | null;
 }
 
-export const MONTH =
-  '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)(?![a-z])';
 const DAY = String.raw`(\d{1,2})(?:st|nd|rd|th)?`;
 const YEAR = String.raw`((?:19|20)\d\d|\d\d)(?![\d:]|[.,]\d)`;
 const GAP = String.raw`[\s/.,'’-]{0,3}`;
@@ -24,13 +23,16 @@ const TIME =
 
 const FORMATS = (
   [
-    [String.raw`((?:19|20)\d\d)[/.-](\d{1,2}|${MONTH})[/.-](\d{1,2})`, ['year', 'month', 'day']],
+    [
+      String.raw`((?:19|20)\d\d)[/.-](\d{1,2}|${MONTH_PATTERN})[/.-](\d{1,2})`,
+      ['year', 'month', 'day'],
+    ],
     [String.raw`(\d{1,2})${SEPARATOR}(\d{1,2})${SEPARATOR}${YEAR}`, ['first', 'second', 'year']],
     [String.raw`(\d\d),(\d\d),(20\d\d)\b`, ['first', 'second', 'year']],
-    [`${DAY}${GAP}(${MONTH})(?:${GAP}${YEAR})?`, ['day', 'month', 'year']],
+    [`${DAY}${GAP}(${MONTH_PATTERN})(?:${GAP}${YEAR})?`, ['day', 'month', 'year']],
     // As Java prints a date: Jan 13 14:05:09 IST 2027.
-    [String.raw`(${MONTH}) (\d\d) [\d:]{8} IST (20\d\d)`, ['month', 'day', 'year']],
-    [String.raw`(${MONTH})${GAP}${DAY}(?!\d)(?:${GAP}${YEAR})?`, ['month', 'day', 'year']],
+    [String.raw`(${MONTH_PATTERN}) (\d\d) [\d:]{8} IST (20\d\d)`, ['month', 'day', 'year']],
+    [String.raw`(${MONTH_PATTERN})${GAP}${DAY}(?!\d)(?:${GAP}${YEAR})?`, ['month', 'day', 'year']],
     [String.raw`(\d\d)/(\d\d)(?![\d/])`, ['first', 'second']],
   ] as const
 ).map(([source, names]) => ({ source, names, pattern: new RegExp(`^${source}`, 'i') }));

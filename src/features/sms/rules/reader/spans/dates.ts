@@ -1,3 +1,4 @@
+import { MONTH_NAMES } from '../../../../../model/data/monthNames';
 import {
   addDays,
   createDate,
@@ -18,7 +19,7 @@ interface DateParts {
   daysAhead: number;
 }
 
-const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
+const MONTHS = MONTH_NAMES.map((name) => name.slice(0, 3));
 const MONTH_NAME = new RegExp(MONTHS.join('|'));
 const INDIA_EPOCH = getStartOfDay('1970-01-01');
 

@@ -1,5 +1,6 @@
 // Every pattern is sticky and reads lower-case text. A repetition that can fail is bounded, so
 // that the time stays linear in the length of a message.
+import { MONTH_PATTERN } from '../../../../../model/data/monthNames';
 
 function createPattern(...alternatives: string[]): RegExp {
   return new RegExp(alternatives.join('|'), 'y');
@@ -40,8 +41,6 @@ export const MASK = createPattern(
   /\.{2,6}\d{3,6}(?![\d,]|\.\d)/.source,
 );
 
-const MONTH =
-  '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)(?![a-z])';
 const DAY = /\d\d?(?:st|nd|rd|th)?/.source;
 // After a space, two digits may be the hour: "22-mar 19:19".
 const YEAR = /(?:(?:[-/.]|,? ?)20\d\d(?!\d)|(?:[-/]|,? ?')?\d\d(?!\d)|,? ?\d\d(?![:.]?\d| ?[ap]m))/
@@ -50,9 +49,9 @@ const YEAR = /(?:(?:[-/.]|,? ?)20\d\d(?!\d)|(?:[-/]|,? ?')?\d\d(?!\d)|,? ?\d\d(?
 export const DATE = createPattern(
   /20\d\d[-/:.]\d\d?[-/:.]\d\d?(?:t(?=\d))?/.source,
   /\d\d?[-/.]\d\d?[-/.](?:20\d\d|\d\d(?!\d))/.source,
-  `${DAY}[-/. ]?${MONTH}${YEAR}?`,
+  `${DAY}[-/. ]?${MONTH_PATTERN}${YEAR}?`,
 );
-export const MONTH_FIRST_DATE = createPattern(`${MONTH}[ -]${DAY}(?![\\d:a-z])${YEAR}?`);
+export const MONTH_FIRST_DATE = createPattern(`${MONTH_PATTERN}[ -]${DAY}(?![\\d:a-z])${YEAR}?`);
 /** A date only after "on" or "by". */
 export const SHORT_DATE = /\d\d?[-/]\d\d?(?![\d/])/y;
 
