@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Divider } from './layout';
 import { Text } from './Text';
-import { MAX_FONT_SCALE, SPACING, type Tone } from './theme/tokens';
+import { SPACING, type Tone } from './theme/tokens';
 import { useTheme } from './theme/useTheme';
+import { TitleLine } from './TitleLine';
 import { Touchable } from './Touchable';
-
-// `trailing` moves below the titles when it would leave them less than this, times the font scale.
-const MIN_TITLE_WIDTH = 104;
 
 interface RowProps extends AccessibilityProps {
   title: string;
@@ -50,22 +48,20 @@ export function Row({
   ...accessibilityProps
 }: RowProps) {
   const { colors } = useTheme();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const hasChevron = onPress !== undefined && trailing === undefined && !action;
   const content = (
     <>
       <View style={styles.line}>
         {leading ?? (icon ? <IconTile name={icon} tone={iconTone} /> : null)}
         <View style={styles.texts}>
-          <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+          <TitleLine trailing={trailing}>
             <Text numberOfLines={3}>{title}</Text>
             {subtitle ? (
               <Text variant="detail" tone={subtitleTone}>
                 {subtitle}
               </Text>
             ) : null}
-          </View>
-          {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+          </TitleLine>
         </View>
         {hasChevron ? <Icon name="chevron-right" tone="muted" size={20} /> : null}
       </View>
@@ -109,15 +105,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  texts: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: SPACING.md,
-  },
-  titles: { flexGrow: 1, flexShrink: 1 },
-  trailing: { alignItems: 'flex-end', maxWidth: '100%' },
+  texts: { flex: 1 },
   action: { flexDirection: 'row', paddingRight: SPACING.xs },
 });

@@ -5,6 +5,7 @@ import { Button } from '../../../ui/Button';
 import { Divider, Inline } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
+import { TitleLine } from '../../../ui/TitleLine';
 import { Touchable } from '../../../ui/Touchable';
 import { findCatalogueEntry } from '../../rewards/rules/catalogue';
 import type { CardSummary } from '../queries/listCardSummaries';
@@ -23,21 +24,22 @@ export function CardRow({ card }: { card: CardSummary }) {
     <View>
       <Divider />
       <Touchable onPress={openDetail} style={styles.body}>
-        <View style={styles.heading}>
-          <View style={styles.name}>
-            <Text variant="heading" numberOfLines={2}>
-              {name}
+        <TitleLine
+          trailing={
+            <Inline gap="xs">
+              <BilledAmount dues={card.dues} />
+            </Inline>
+          }
+        >
+          <Text variant="heading" numberOfLines={2}>
+            {name}
+          </Text>
+          {productName ? (
+            <Text variant="detail" tone="muted">
+              {productName}
             </Text>
-            {productName ? (
-              <Text variant="detail" tone="muted">
-                {productName}
-              </Text>
-            ) : null}
-          </View>
-          <Inline gap="xs">
-            <BilledAmount dues={card.dues} />
-          </Inline>
-        </View>
+          ) : null}
+        </TitleLine>
         <DueStatusLine card={card} />
         <CardMeters card={card} />
       </Touchable>
@@ -58,13 +60,5 @@ export function CardRow({ card }: { card: CardSummary }) {
 
 const styles = StyleSheet.create({
   body: { gap: SPACING.sm, padding: SPACING.lg },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    justifyContent: 'flex-end',
-    columnGap: SPACING.md,
-  },
-  name: { flexGrow: 1, flexBasis: '55%' },
   setup: { alignItems: 'flex-start', marginTop: -SPACING.md, paddingHorizontal: SPACING.xs },
 });

@@ -10,6 +10,7 @@ import { Divider, Inline } from '../../../ui/layout';
 import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
+import { TitleLine } from '../../../ui/TitleLine';
 import { Touchable } from '../../../ui/Touchable';
 import { getGrievanceEmail } from '../rules/composeEmail';
 import { getFlagGroup, type Flag } from '../rules/flags';
@@ -34,15 +35,12 @@ function ClaimRow({ flag, onPress }: { flag: Flag; onPress: () => void }) {
   return (
     <View>
       <Touchable onPress={onPress} style={styles.body}>
-        <View style={styles.heading}>
-          <View style={styles.titles}>
-            <Text>{getChargeName(flag)}</Text>
-            <Text variant="detail" tone="muted">
-              {formatSubtitle(flag)}
-            </Text>
-          </View>
-          <Amount value={flag.total} />
-        </View>
+        <TitleLine trailing={<Amount value={flag.total} />}>
+          <Text>{getChargeName(flag)}</Text>
+          <Text variant="detail" tone="muted">
+            {formatSubtitle(flag)}
+          </Text>
+        </TitleLine>
         <FlagLabels flag={flag} />
         <Text variant="detail">{flag.reason}</Text>
         {notes.length > 0 ? (
@@ -89,12 +87,5 @@ export function FlagRow({ flag }: { flag: Flag }) {
 
 const styles = StyleSheet.create({
   body: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: SPACING.md,
-  },
-  titles: { flexGrow: 1, flexBasis: '55%' },
   actions: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });
