@@ -1,4 +1,4 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test, vi } from 'vitest';
 
 import { createTestApp } from '../../../test/support/createTestApp';
 import { buildAccount } from '../../../test/support/records';
@@ -79,6 +79,22 @@ test('a row that the user leaves out is not stored', async () => {
 test('undo removes the rows, the notices and the import', async () => {
   const { record } = await importFile(cardPdf);
   await undoImport(app.context, record.id);
+  expect(await listImportedRecords()).toEqual([]);
+});
+
+test('undo of a long statement reports progress, and removes refunds with their purchases', async () => {
+  const rowPairs = Array.from(
+    { length: 300 },
+    (_, index) => `13/01/2027,CROMA,${100 + index},\n14/01/2027,CROMA,,${100 + index}\n`,
+  );
+  const { record } = await importFile(
+    `Credit Card No : 5241XXXXXXXX7719\nDate,Details,Debit,Credit\n${rowPairs.join('')}`,
+  );
+  const onProgress = vi.fn();
+
+  await undoImport(app.context, record.id, { onProgress });
+
+  expect(onProgress).toHaveBeenCalled();
   expect(await listImportedRecords()).toEqual([]);
 });
 

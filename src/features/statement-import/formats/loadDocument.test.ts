@@ -22,6 +22,10 @@ test.each([
   ['UTF-8 with a byte order mark', `\ufeff${SAVINGS_CSV}`],
   ['UTF-16', new Uint8Array(Buffer.from(`\ufeff${SAVINGS_CSV}`, 'utf16le'))],
   ['text without a final line break', SAVINGS_CSV.trimEnd()],
+  [
+    'CR line ends with an LF in a title',
+    SAVINGS_CSV.replaceAll('\n', '\r').replace('Deposit', '"Deposit\n(Rs)"'),
+  ],
   ['XLS', createWorkbook([SAVINGS_TABLE], 'biff8')],
   ['the second sheet of an XLSX', createWorkbook([[['Notes']], SAVINGS_TABLE])],
   ['HTML', `<html><body><table>${HTML_ROWS.join('')}</table></body></html>`],

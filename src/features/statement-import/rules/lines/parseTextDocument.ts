@@ -16,6 +16,8 @@ import { splitFixedWidthText } from './splitFixedWidthText';
 
 /** In order of preference. Null stands for columns that are aligned with spaces. */
 const DELIMITERS = ['~|~', ';', '~', ',', '\t', '|', null];
+/** Converting CRLF twice doubles its CR. */
+const LINE_BREAK = /\r{0,2}\n|\r/;
 const SAMPLE_LINE_COUNT = 120;
 const LINES_PER_CHUNK = 500;
 
@@ -36,7 +38,7 @@ function scoreDelimiter(sample: readonly TextLine[], delimiter: string | null): 
 /** Omits lines that hold only separators, of which a spreadsheet can save a million. */
 function listTextLines(text: string): TextLine[] {
   const textLines: TextLine[] = [];
-  text.split(text.includes('\n') ? '\n' : '\r').forEach((line, index) => {
+  text.split(LINE_BREAK).forEach((line, index) => {
     if (line === '' || !/[^\s,;~|]/.test(line)) return;
     if (textLines.length === MAX_LINE_COUNT) throw new UserError(REFUSALS.tooManyRows);
     textLines.push({ number: index + 1, text: line.slice(0, MAX_LINE_LENGTH) });
