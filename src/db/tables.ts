@@ -85,10 +85,7 @@ export const TABLES: Record<CollectionName, TableDefinition> = {
       byLink: { columns: ['linkedId'], where: 'linkedId IS NOT NULL' },
       bySourceDate: { columns: ['sourceDate'], where: 'sourceDate IS NOT NULL' },
       withBalance: { columns: ['accountId', 'date'], where: 'reportedBalance IS NOT NULL' },
-      withForeign: {
-        columns: ['accountId', 'date', 'id'],
-        where: "json_type(data, '$.foreign') = 'object'",
-      },
+      withSourceDate: { columns: ['accountId', 'date'], where: 'sourceDate IS NOT NULL' },
       withSurcharge: { columns: ['date'], where: 'includedSurcharge IS NOT NULL' },
     },
   },

@@ -54,7 +54,7 @@ export function buildTransaction(overrides: TransactionOverrides = {}): Transact
     reportedBalance: null,
     accountCandidates: [],
     suggestedLinkId: null,
-    sourceDate: null,
+    sourceDate: overrides.foreign || overrides.amount === null ? date : null,
     ...overrides,
   };
   const source = {

@@ -7,8 +7,8 @@ import type { CardTransaction } from '../rules/purchase';
 type TransactionRow = Omit<CardTransaction, 'channel' | 'isAbroad'> & { channel: Channel | null };
 
 /**
- * A card's purchases and their refunds, oldest first, read from indexes alone. The purchases of a
- * day come before its refunds, since a statement row has no time of day.
+ * A card's purchases and their refunds, oldest first. The purchases of a day come before its
+ * refunds, since a statement row has no time of day.
  */
 export async function listCardTransactions(
   reader: Reader,
@@ -25,9 +25,11 @@ export async function listCardTransactions(
      ORDER BY date, kind, occurredAt, id`,
     params,
   );
+  // Every foreign transaction has a `sourceDate`, and few others do.
   const foreignRows = await reader.selectRows<{ id: string }>(
-    `SELECT id FROM transactions INDEXED BY transactions_withForeign
-     WHERE accountId = ? AND date BETWEEN ? AND ? AND json_type(data, '$.foreign') = 'object'`,
+    `SELECT id FROM transactions INDEXED BY transactions_withSourceDate
+     WHERE accountId = ? AND date BETWEEN ? AND ? AND sourceDate IS NOT NULL
+       AND json_type(data, '$.foreign') = 'object'`,
     params,
   );
   const foreignIds = new Set(foreignRows.map(({ id }) => id));
