@@ -232,3 +232,45 @@ it('keeps a card clear that was paid and then unused for two years', async () =>
   await card.addPayment('2026-03-28', 8000_00);
   expect((await card.getDetail('2028-04-05')).dues.status).toBe('clear');
 });
+
+describe('a bill that only a reminder states', () => {
+  async function createRemindedCard({ spend, payment, totalDue }) {
+    const card = await createCardFixture();
+    if (spend > 0) await card.addPurchase('2026-03-04', spend);
+    await card.addPayment('2026-03-15', payment);
+    await card.addStatementNotice('2026-03-27', {
+      isReminder: true,
+      totalDue,
+      dueDate: '2026-03-30',
+    });
+    return card;
+  }
+
+  it.each([
+    ['most of the bill', { spend: 8000_00, payment: 5000_00, totalDue: 3000_00 }],
+    ['half of the bill', { spend: 8000_00, payment: 4000_00, totalDue: 4000_00 }],
+    ['the minimum', { spend: 8000_00, payment: 400_00, totalDue: 7600_00 }],
+    ['most of a bill that the ledger lacks', { spend: 0, payment: 5000_00, totalDue: 3000_00 }],
+  ])('owes the stated rest after a payment of %s', async (_name, amounts) => {
+    const card = await createRemindedCard(amounts);
+    const { dues } = await card.getDetail('2026-03-28');
+    expect(dues.dueStatement).toMatchObject({ total: 8000_00, remainingAmount: amounts.totalDue });
+  });
+
+  it('is settled by a payment of the stated rest', async () => {
+    const card = await createRemindedCard({ spend: 8000_00, payment: 5000_00, totalDue: 3000_00 });
+    await card.addPayment('2026-03-27', 3000_00);
+    expect((await card.getDetail('2026-04-05')).dues.status).toBe('clear');
+  });
+
+  it.each([
+    ['a part payment', { spend: 8000_00, payment: 5000_00 }, 3000_00],
+    ['a full payment', { spend: 8000_00, payment: 8000_00 }, 0],
+    ['a full payment of a bill that the ledger lacks', { spend: 0, payment: 8000_00 }, 0],
+    ['an overpayment', { spend: 8000_00, payment: 9000_00 }, 0],
+  ])('deducts %s when the reminder repeats the total', async (_name, amounts, remainingAmount) => {
+    const card = await createRemindedCard({ ...amounts, totalDue: 8000_00 });
+    const { dues } = await card.getDetail('2026-03-28');
+    expect(dues.statements).toMatchObject([{ total: 8000_00, remainingAmount }]);
+  });
+});

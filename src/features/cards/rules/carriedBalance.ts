@@ -5,7 +5,7 @@ import { sumTotals, type DailyTotal } from './dailyTotals';
 import { isAmountOwed, isEstimateCovered, type ClosedStatement, type Estimate } from './settlement';
 
 /** How much a holder may add to round a payment up. */
-const MAX_PAYMENT_ROUNDING = toPaise(100_00);
+export const MAX_PAYMENT_ROUNDING = toPaise(100_00);
 
 const EMPTY_ESTIMATE: Estimate = { closingBalance: ZERO_PAISE, debits: ZERO_PAISE };
 

@@ -7,6 +7,7 @@ import type { StatementNotice } from './inferCycle';
 import type { ResolvedCard } from './resolveCard';
 import { getCarriedBalance } from './carriedBalance';
 import { isAmountOwed, type ClosedStatement } from './settlement';
+import { getStatedTotal } from './statedTotal';
 import { getFirstCycleStart, isSameStatement } from './statementDates';
 import { listScheduledStatements, type ScheduledStatement } from './statementSchedule';
 
@@ -46,7 +47,7 @@ function closeStatement(
   history: CardHistory,
   { date, notices }: ScheduledStatement,
   previous: ClosedStatement | undefined,
-  totals: readonly DailyTotal[],
+  { totals, laterTotals }: Record<'totals' | 'laterTotals', readonly DailyTotal[]>,
 ): ClosedStatement {
   const { card } = history;
   const summary = summarizeCycle(getCarriedBalance(previous, totals), totals);
@@ -61,7 +62,7 @@ function closeStatement(
       end: date,
     },
     dueDate: notices.find(({ dueDate }) => dueDate)?.dueDate ?? addDays(date, card.dueOffsetDays),
-    total: source ? source.totalDue : estimatedTotal,
+    total: source ? getStatedTotal(source, summary.closingBalance, laterTotals) : estimatedTotal,
     minimumDue: notices.find(({ minimumDue }) => minimumDue)?.minimumDue ?? null,
     isEstimate: !source,
     isFromBank: source !== undefined && source.origin !== 'user',
@@ -81,8 +82,9 @@ export function closeStatements(history: CardHistory) {
     const totals = takeWhile(unbilledTotals, (total) => isInStatement(total, scheduled));
     const hasData = previous !== undefined || totals.length > 0 || scheduled.notices.length > 0;
     if (!hasData && scheduled.date < addedDate) continue;
-    closedStatements.push(closeStatement(history, scheduled, previous, totals));
-    unbilledTotals = unbilledTotals.slice(totals.length);
+    const laterTotals = unbilledTotals.slice(totals.length);
+    closedStatements.push(closeStatement(history, scheduled, previous, { totals, laterTotals }));
+    unbilledTotals = laterTotals;
   }
   const openingBalance = getCarriedBalance(closedStatements.at(-1), unbilledTotals);
   return { closedStatements, openSummary: summarizeCycle(openingBalance, unbilledTotals) };
