@@ -84,7 +84,10 @@ export async function createTestLedger() {
       return outcomes;
     },
     async importRows(rows, { hint = CARD, overrides = {} } = {}) {
-      const account = (await findAccount(hint)) ?? createAccount(hint, 0);
+      const stored = await findAccount(hint);
+      const account = stored
+        ? { ...stored, type: hint.type, isTypeAssumed: false }
+        : createAccount(hint, 0);
       const importId = createId();
       const plan = await runQuery(planStatementRows, { account, importId, rows, overrides });
       const outcomes = await database.write((writer) => applyStatementPlan(writer, plan));

@@ -9,6 +9,7 @@ import {
   createTestLedger,
 } from '../../../../test/support/createTestLedger';
 import { chooseAccount } from './chooseAccount';
+import { editTransaction } from './editTransactions';
 import { updateAccount } from './manageAccounts';
 
 const DEBIT_CARD = { ...BANK, digits: '5566', isDebitCard: true };
@@ -193,5 +194,72 @@ describe('a notice', () => {
     expect(await ledger.listNotices()).toMatchObject([
       { accountId: (await ledger.findAccount(BANK)).id },
     ]);
+  });
+});
+
+describe('correcting an assumed account type', () => {
+  const UNTYPED_CREDIT = buildAlert({
+    account: { ...CARD, type: null },
+    direction: 'credit',
+    merchant: null,
+    amount: 7000_00,
+    at: '2026-03-02 10:00',
+  });
+
+  it.each([
+    ['an alert', (ledger) => ledger.recordAlerts(buildAlert())],
+    ['a statement', (ledger) => ledger.importRows([buildRow()])],
+  ])('by %s derives earlier kinds again', async (_name, correctType) => {
+    const ledger = await createTestLedger();
+    await ledger.recordAlerts(UNTYPED_CREDIT);
+
+    await correctType(ledger);
+
+    expect((await ledger.listTransactions())[0].kind).toBe('cardPayment');
+  });
+
+  it('derives the kinds of the same batch again', async () => {
+    const ledger = await createTestLedger();
+
+    await ledger.recordBatch([UNTYPED_CREDIT, buildAlert()]);
+
+    expect((await ledger.listTransactions())[0].kind).toBe('cardPayment');
+  });
+
+  it('from card to bank makes an unnamed credit income', async () => {
+    const ledger = await createTestLedger();
+    const account = { ...CARD, issuerId: 'amex', type: null };
+    await ledger.recordAlerts(
+      buildAlert({ account, direction: 'credit', merchant: null, at: '2026-03-02 10:00' }),
+    );
+
+    await ledger.recordAlerts(buildAlert({ account: { ...account, type: 'bank' } }));
+
+    expect((await ledger.listTransactions())[0].kind).toBe('income');
+  });
+
+  it('removes the bank debit that paid the card from spend', async () => {
+    const ledger = await createTestLedger();
+    const debit = buildAlert({
+      account: BANK,
+      merchant: null,
+      amount: 7000_00,
+      at: '2026-03-01 10:00',
+    });
+    await ledger.recordAlerts(debit, UNTYPED_CREDIT);
+
+    await ledger.recordAlerts(buildAlert());
+
+    expect(await ledger.getSpend('2026-03')).toBe(0);
+  });
+
+  it('keeps a kind that the user chose', async () => {
+    const ledger = await createTestLedger();
+    const [{ transactionId }] = await ledger.recordAlerts(UNTYPED_CREDIT);
+    await editTransaction(ledger.context, { transactionId, changes: { kind: 'cashback' } });
+
+    await ledger.recordAlerts(buildAlert());
+
+    expect((await ledger.listTransactions())[0].kind).toBe('cashback');
   });
 });

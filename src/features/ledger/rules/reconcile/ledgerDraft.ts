@@ -15,6 +15,8 @@ export interface LedgerChanges {
   accounts: Account[];
   /** All accounts as they were after each change to one, oldest first. */
   accountHistory: (readonly Account[])[];
+  /** The accounts whose assumed type was corrected. */
+  retypedAccountIds: string[];
   inserted: Transaction[];
   updated: Transaction[];
   removedIds: string[];
@@ -29,6 +31,7 @@ const OPPOSITE_DIRECTIONS = { debit: 'credit', credit: 'debit' } as const;
 export class LedgerDraft implements DerivationContext {
   accounts: readonly Account[];
   private readonly accountHistory: (readonly Account[])[] = [];
+  private readonly retypedAccountIds = new Set<string>();
   private readonly stored = new Map<string, Transaction>();
   private readonly current = new Map<string, Transaction>();
   private readonly index = new TransactionIndex();
@@ -58,6 +61,8 @@ export class LedgerDraft implements DerivationContext {
   }
 
   putAccount(account: Account): void {
+    const previous = this.findAccount(account.id);
+    if (previous && previous.type !== account.type) this.retypedAccountIds.add(account.id);
     this.accounts = sortAccounts([...this.accounts.filter(({ id }) => id !== account.id), account]);
     this.accountHistory.push(this.accounts);
   }
@@ -127,6 +132,7 @@ export class LedgerDraft implements DerivationContext {
     return {
       accounts: this.accounts.filter((account) => !this.storedAccounts.includes(account)),
       accountHistory: this.accountHistory,
+      retypedAccountIds: [...this.retypedAccountIds],
       inserted: changed.filter(({ id }) => !this.stored.has(id)),
       updated: changed.filter(({ id }) => this.stored.has(id)),
       removedIds: [...this.stored.keys()].filter((id) => !this.current.has(id)),
