@@ -19,6 +19,8 @@ it.each([
   ['JIO', 'JIOMART'],
   ['CESC', 'CESCOM'],
   ['SWIGGY', 'ZOMATO'],
+  ['YOUTUBE', 'GOOGLE ONE'],
+  ['TATA NEU', 'TATA POWER'],
   ['SRI GANGA FUELS', 'SRI GANGA SWEETS'],
   ['q204817365@ybl', 'q918273645@ybl'],
 ])('tells %s from %s', (first, second) => {
@@ -32,6 +34,26 @@ it.each([
   ['q204817365@ybl', 'KONKAN TIFFINS'],
 ])('cannot compare "%s" with %s', (first, second) => {
   expect([isSameMerchant(first, second), isDifferentMerchant(first, second)]).toEqual([
+    false,
+    false,
+  ]);
+});
+
+it.each([
+  ['GOOGLE PLAY', 'GOOGLE *YOUTUBE'],
+  ['GOOGLEPLAY', 'GOOGLE *YouTubePremium'],
+  ['GOOGLE PLAY', 'GOOGLE *Google One'],
+  ['GOOGLE', 'YOUTUBE'],
+  ['APPLE.COM/BILL', 'ICLOUD'],
+  ['APPLE INDIA', 'APPLE MUSIC'],
+  ['APPLE MEDIA SERVICES', 'APPLE TV'],
+  ['AMAZON', 'AUDIBLE'],
+  ['AMAZON PAY INDIA PRIVA', 'PRIME VIDEO'],
+  ['BUNDL TECHNOLOGIES', 'INSTAMART'],
+  ['TATA DIGITAL', 'BIGBASKET'],
+  ['TATA PAYMENTS LIMITED', 'CROMA'],
+])('allows that %s bills for %s', (parent, brand) => {
+  expect([isDifferentMerchant(parent, brand), isDifferentMerchant(brand, parent)]).toEqual([
     false,
     false,
   ]);

@@ -1,3 +1,4 @@
+import { BRANDS_BY_BILLING_PARENT } from '../data/billingParents';
 import { TRANSFER_WORDS } from '../data/narrationWords';
 import { cleanName } from './cleanName';
 import { identifyMerchant } from './identifyMerchant';
@@ -26,11 +27,17 @@ function isSubstringOfOther(first: string, second: string): boolean {
   return isLongEnough && (first.includes(second) || second.includes(first));
 }
 
+function isBillingParent(parentKey: string, brandKey: string): boolean {
+  return BRANDS_BY_BILLING_PARENT.get(parentKey)?.includes(brandKey) ?? false;
+}
+
 function compareMerchants(firstText: string, secondText: string): 'same' | 'different' | 'unknown' {
   const first = describeParty(firstText);
   const second = describeParty(secondText);
   if (first.key === '' || second.key === '') return 'unknown';
   if (first.key === second.key) return 'same';
+  if (isBillingParent(first.key, second.key) || isBillingParent(second.key, first.key))
+    return 'unknown';
 
   if (isKnownMerchant(first.key) && isKnownMerchant(second.key)) {
     // One bank writes Amazon where another writes Amazon Pay, but CESC is never CESCOM.
@@ -54,7 +61,7 @@ export function isSameMerchant(first: string, second: string): boolean {
   return compareMerchants(first, second) === 'same';
 }
 
-/** False too where the descriptions cannot be compared: one names no party, or only a handle. */
+/** False too where one description names no party, only a handle, or the other's billing parent. */
 export function isDifferentMerchant(first: string, second: string): boolean {
   return compareMerchants(first, second) === 'different';
 }
