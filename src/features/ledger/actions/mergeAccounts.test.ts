@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import {
   buildAlert,
@@ -125,4 +125,80 @@ it.each([
   expect(await ledger.database.read((reader) => reader.findRecords('cards'))).toMatchObject([
     { id: ledger.targetId, statementDay: expectedDay },
   ]);
+});
+
+describe('two cards that both have a record', () => {
+  /** `points` is a balance that the user set at `pointsSnapshotAt`. */
+  async function insertCard(writer, cardId, { points = 0, pointsSnapshotAt = null, ...fields }) {
+    const card = { ...createDefaultCard(cardId), statementDay: 5, ...fields };
+    await writer.insertRecords('cards', [
+      { ...card, rewardProgram: { ...card.rewardProgram, pointsSnapshotAt } },
+    ]);
+    if (points === 0) return;
+    await writer.insertRecords('pointsLots', [
+      {
+        id: `lot-${points}`,
+        cardId,
+        points,
+        earnedOn: '2026-06-01',
+        expiresOn: null,
+        isEstimate: false,
+      },
+    ]);
+  }
+
+  async function mergeCardsWith(sourceFields, targetFields) {
+    const ledger = await createLedgerWithTwoCards();
+    await ledger.database.write(async (writer) => {
+      await insertCard(writer, ledger.sourceId, sourceFields);
+      await insertCard(writer, ledger.targetId, targetFields);
+    });
+    await ledger.mergeCards();
+    return ledger.database.read(async (reader) => ({
+      card: await reader.getById('cards', ledger.targetId),
+      lots: await reader.selectRecords('pointsLots', 'WHERE cardId = ?', [ledger.targetId]),
+    }));
+  }
+
+  it('keep the lounge visits of both', async () => {
+    const buildVisits = (date) => ({ loungeVisits: [{ id: date, date, region: 'domestic' }] });
+
+    const { card } = await mergeCardsWith(buildVisits('2026-05-02'), buildVisits('2026-06-09'));
+
+    expect(card.loungeVisits).toHaveLength(2);
+  });
+
+  it('keep the statements that either marked paid', async () => {
+    const { card } = await mergeCardsWith(
+      { paidStatementDates: ['2026-05-05'] },
+      { paidStatementDates: ['2026-06-05'] },
+    );
+
+    expect(card.paidStatementDates).toEqual(['2026-05-05', '2026-06-05']);
+  });
+
+  it.each([
+    ['none', {}, 900, 2000],
+    ['an older one', { points: 400, pointsSnapshotAt: 1000 }, 900, 2000],
+    ['a newer one', { points: 400, pointsSnapshotAt: 3000 }, 400, 3000],
+  ])(
+    'keep the latest points balance when the target has %s',
+    async (_name, targetFields, points, pointsSnapshotAt) => {
+      const merged = await mergeCardsWith({ points: 900, pointsSnapshotAt: 2000 }, targetFields);
+
+      expect(merged).toMatchObject({
+        card: { rewardProgram: { pointsSnapshotAt } },
+        lots: [{ points }],
+      });
+    },
+  );
+
+  it("keep the source's terms when the target only marked a statement paid", async () => {
+    const { card } = await mergeCardsWith(
+      { statementDay: 12 },
+      { statementDay: null, paidStatementDates: ['2026-06-12'] },
+    );
+
+    expect(card.statementDay).toBe(12);
+  });
 });

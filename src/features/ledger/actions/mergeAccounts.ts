@@ -1,29 +1,11 @@
 import type { AppContext } from '../../../db/appContext';
-import type { Writer } from '../../../db/writer';
-import type { Account } from '../../../model/records/account';
 import { UserError } from '../../../model/userError';
 import { getRequiredAccount } from '../queries/getRequiredRecords';
 import { loadRelinkDraft } from '../queries/loadEditDraft';
 import { planAccountMerge } from '../rules/reconcile/planAccountMerge';
 import { applyChanges } from './applyChanges';
+import { mergeCardRecords } from './mergeCardRecords';
 import { replaceIdInRecords } from './replaceIdInRecords';
-
-/** One card has one set of terms, so the source's go unless the target is a card without any. */
-async function removeSurplusCardTerms(
-  writer: Writer,
-  source: Account,
-  target: Account,
-): Promise<void> {
-  if (target.type === 'card' && !(await writer.getById('cards', target.id))) return;
-  await writer.removeRecords('cards', [source.id]);
-  for (const name of ['rewardRules', 'pointsLots'] as const) {
-    const records = await writer.selectRecords(name, 'WHERE cardId = ?', [source.id]);
-    await writer.removeRecords(
-      name,
-      records.map(({ id }) => id),
-    );
-  }
-}
 
 /** Moves everything of the source account to the target, and removes the source. */
 export function mergeAccounts(
@@ -42,7 +24,7 @@ export function mergeAccounts(
 
     await applyChanges(writer, draft.getChanges());
     await writer.removeRecords('accounts', [sourceId]);
-    await removeSurplusCardTerms(writer, source, draft.getAccount(targetId));
+    await mergeCardRecords(writer, sourceId, draft.getAccount(targetId));
     await replaceIdInRecords(writer, { oldId: sourceId, newId: targetId });
     for (const [oldId, newId] of keptIds) {
       await replaceIdInRecords(writer, { oldId, newId }, ['bills', 'billPeriods', 'feeFlags']);
