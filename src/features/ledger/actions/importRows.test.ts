@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
 import {
@@ -8,6 +9,7 @@ import {
   createTestLedger,
   SECOND_BANK,
 } from '../../../../test/support/createTestLedger';
+import { addDays } from '../../../model/dates';
 import { createAccount } from '../rules/createAccount';
 import { editTransaction } from './editTransactions';
 import { applyStatementPlan, planStatementRows } from './importRows';
@@ -67,6 +69,12 @@ describe('a row and an alert', () => {
     ['posted 4 days after', {}, { date: '2026-06-19' }, 'duplicate'],
     ['posted 5 days after', {}, { date: '2026-06-20' }, 'new'],
     ['at another merchant', {}, { description: 'MEDPLUS PUNE' }, 'new'],
+    [
+      'billed under a parent brand',
+      { merchant: 'GOOGLE PLAY' },
+      { description: 'GOOGLE *YOUTUBE' },
+      'duplicate',
+    ],
     ['₹10 higher away from a pump', {}, { amount: 460_00 }, 'new'],
     [
       'with the same reference',
@@ -204,7 +212,54 @@ describe('a plan', () => {
   });
 });
 
+describe('equal payments on successive days', () => {
+  const listDates = (firstDate) => range(7).map((index) => addDays(firstDate, index));
+
+  it.each(['2026-06-02', '2026-06-03', '2026-06-04', '2026-06-05'])(
+    'from 2026-06-01 all match rows posted from %s',
+    async (firstPostingDate) => {
+      const ledger = await createTestLedger();
+      await ledger.recordBatch(
+        listDates('2026-06-01').map((date) => buildAlert({ at: `${date} 10:00` })),
+      );
+
+      await ledger.importRows(listDates(firstPostingDate).map((date) => buildRow({ date })));
+
+      expect(await ledger.listTransactions()).toHaveLength(7);
+    },
+  );
+
+  it.each([
+    ['reference', (date) => ({ ref: `6166${date.replaceAll('-', '')}` })],
+    ['balance', (date) => ({ balance: 9000_00 - Number(date.slice(-2)) * 450_00 })],
+  ])('keep the rows that share their %s', async (_name, getFields) => {
+    const ledger = await createTestLedger();
+    await ledger.recordBatch(
+      listDates('2026-06-01').map((date) =>
+        buildAlert({ account: BANK, at: `${date} 10:00`, ...getFields(date) }),
+      ),
+    );
+    const rows = listDates('2026-06-02').map((date) => buildRow({ date, ...getFields(date) }));
+
+    await ledger.importRows(rows, { hint: BANK });
+
+    expect(await ledger.listTransactions()).toHaveLength(8);
+  });
+});
+
 describe('undoing an import', () => {
+  it('does not let the next import bring a deleted transaction back', async () => {
+    const ledger = await createTestLedger();
+    const rows = [buildRow(), buildRow({ amount: 99_00 })];
+    const { undoImport } = await ledger.importRows(rows);
+    await deleteTransactions(ledger.context, [(await ledger.listTransactions())[0].id]);
+    await undoImport();
+
+    await ledger.importRows(rows);
+
+    expect(await ledger.getSpend()).toBe(99_00);
+  });
+
   it('removes what it created and restores what it filled in', async () => {
     const ledger = await createTestLedger();
     await ledger.recordAlerts(FUEL_ALERT, buildAlert({ merchant: null }), buildForeignAlert(30_00));

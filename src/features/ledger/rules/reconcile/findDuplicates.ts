@@ -7,7 +7,7 @@ import type { LedgerDraft } from './ledgerDraft';
 import { listMatchingAmounts } from './postedAmounts';
 import type { LookupKey } from './transactionIndex';
 
-interface DuplicateMatch {
+export interface DuplicateMatch {
   candidate: Transaction;
   existing: Transaction;
   /** Lower is better. */
@@ -18,7 +18,7 @@ function listAlerts({ sources }: Transaction) {
   return sources.filter((source) => source.type === 'alert');
 }
 
-function findRow({ sources }: Transaction) {
+export function findRow({ sources }: Transaction) {
   return sources.find((source) => source.type === 'row');
 }
 
@@ -61,18 +61,4 @@ export function findDuplicates(draft: LedgerDraft, candidate: Transaction): Dupl
   return matches.sort((first, second) =>
     compareProximity(first.existing, second.existing, candidate),
   );
-}
-
-/** Pairs candidates with transactions one to one, best rank first. Keyed by candidate id. */
-export function assignDuplicates(matches: readonly DuplicateMatch[]): Map<string, Transaction> {
-  const assigned = new Map<string, Transaction>();
-  const claimedIds = new Set<string>();
-  for (const { candidate, existing } of [...matches].sort(
-    (first, second) => first.rank - second.rank,
-  )) {
-    if (assigned.has(candidate.id) || claimedIds.has(existing.id)) continue;
-    assigned.set(candidate.id, existing);
-    claimedIds.add(existing.id);
-  }
-  return assigned;
 }

@@ -2,7 +2,8 @@ import { mapInChunks, scaleProgress, type WorkOptions } from '../../../../model/
 import type { Account } from '../../../../model/records/account';
 import { deriveTransaction } from '../deriveTransaction';
 import type { RowOutcome, StatementInput } from '../statementRow';
-import { assignDuplicates, findDuplicates } from './findDuplicates';
+import { assignDuplicates } from './assignDuplicates';
+import { findDuplicates } from './findDuplicates';
 import { addLaterImport, findImportedRows, type Row } from './importedRows';
 import type { LedgerDraft } from './ledgerDraft';
 import { reconcileCandidate } from './reconcile';

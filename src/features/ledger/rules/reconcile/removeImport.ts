@@ -25,8 +25,9 @@ export function removeImport(
 ): void {
   for (const transaction of affected) {
     const sources = listSourcesWithout(transaction, importId);
-    if (sources.length === 0) draft.removeTransaction(transaction.id);
-    else draft.putTransaction(replaceSources(transaction, sources, draft));
+    if (sources.length > 0) draft.putTransaction(replaceSources(transaction, sources, draft));
+    // A discarded transaction stays, or the next import would bring it back.
+    else if (transaction.status !== 'discarded') draft.removeTransaction(transaction.id);
   }
   // A link may depend on a reference that only a removed row stated.
   relinkTransactions(draft, affected);
