@@ -35,7 +35,7 @@ export function MergeAccountRow({ account, targets }: MergeAccountRowProps) {
     if (!target) return;
     const termsWarning =
       account.type === 'card'
-        ? ` Its card details, reward rules and points move only if ${target.name} is a card that you have not set up.`
+        ? ` Its card details and reward rules move only if ${target.name} is a card that you have not set up. Two cards keep the points balance that you updated last.`
         : '';
     requestConfirmation({
       title: `Merge into ${target.name}?`,
