@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { isEqual } from 'es-toolkit';
-import { useCallback, useRef } from 'react';
+import { useCallback, useId, useRef } from 'react';
 
 import { getUserMessage } from '../ui/feedback/getUserMessage';
 import { useFeedback } from '../ui/feedback/useFeedback';
@@ -10,6 +10,8 @@ interface ActionOptions<Result> {
   onSuccess?: (result: Result) => void;
   /** Replaces the snackbar that shows `message`. */
   onError?: (message: string, error: Error) => void;
+  /** Runs a repeated request after the pending one, instead of dropping it as a double tap. */
+  isQueued?: boolean;
 }
 
 interface Action<Params extends unknown[]> {
@@ -20,13 +22,15 @@ interface Action<Params extends unknown[]> {
 /** Runs `action(context, ...params)` on request, and shows its failure. */
 export function useAction<Params extends unknown[], Result>(
   action: (context: ScreenContext, ...params: Params) => Promise<Result>,
-  { onSuccess, onError }: ActionOptions<Result> = {},
+  { onSuccess, onError, isQueued = false }: ActionOptions<Result> = {},
 ): Action<Params> {
   const context = useAppContext();
   const { showSnackbar } = useFeedback();
+  const scopeId = useId();
   const pendingParamsRef = useRef<Params | null>(null);
 
   const { mutate, isPending } = useMutation({
+    scope: isQueued ? { id: scopeId } : undefined,
     mutationFn: (params: Params) => action(context, ...params),
     onSuccess: (result) => onSuccess?.(result),
     onError(error) {
@@ -41,11 +45,11 @@ export function useAction<Params extends unknown[], Result>(
   const run = useCallback(
     (...params: Params) => {
       // The second press of a double tap arrives before `isPending` disables the button.
-      if (isEqual(params, pendingParamsRef.current)) return;
+      if (!isQueued && isEqual(params, pendingParamsRef.current)) return;
       pendingParamsRef.current = params;
       mutate(params);
     },
-    [mutate],
+    [isQueued, mutate],
   );
 
   return { run, isPending };

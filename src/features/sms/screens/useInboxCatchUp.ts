@@ -26,7 +26,8 @@ function publishConfig({ session }: ScreenContext, config: CaptureConfig): Promi
 /** Catches up on each open and when permission returns, and keeps capture's config current. */
 export function useInboxCatchUp(): void {
   const { isGranted } = usePermission('sms');
-  const { run: runCatchUp } = useAction(recordMissedAlerts);
+  // Permission can return while a catch-up that lacked it is still running.
+  const { run: runCatchUp } = useAction(recordMissedAlerts, { isQueued: true });
   useEffect(() => {
     if (isGranted !== undefined) runCatchUp();
   }, [isGranted, runCatchUp]);
