@@ -56,7 +56,7 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     rxDatabase = null;
   }
 
-  async function commit<Result>(
+  async function commitAction<Result>(
     action: (writer: Writer) => Promise<Result>,
     changedCollections: Set<CollectionName>,
   ): Promise<Result> {
@@ -89,7 +89,7 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     },
     async write(action) {
       const changedCollections = new Set<CollectionName>();
-      const result = await queue.runExclusive(() => commit(action, changedCollections));
+      const result = await queue.runExclusive(() => commitAction(action, changedCollections));
       notifyListeners(changedCollections);
       return result;
     },
@@ -98,7 +98,7 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
       await queue.runExclusive(async () => {
         // Deleting through RxDB would load every record. A new instance has no cache to go stale.
         await closeRxDatabase();
-        await commit(async (writer) => {
+        await commitAction(async (writer) => {
           for (const name of COLLECTION_NAMES) await connection.run(`DELETE FROM ${name}`);
           await action(writer);
         }, changedCollections);

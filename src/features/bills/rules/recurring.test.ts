@@ -26,7 +26,7 @@ function buildPurchases(
   });
 }
 
-function detect(...series) {
+function detectSeries(...series) {
   return detectRecurringPayments(sortBy(series.flat(), ['date']), TODAY);
 }
 
@@ -37,13 +37,13 @@ it.each([
   [{ days: 28 }, { unit: 'day', interval: 28 }, '2026-07-08'],
   [{ days: 84 }, { unit: 'day', interval: 84 }, '2026-09-02'],
 ])('finds the period and next date of a payment every %o', (gap, schedule, nextDate) => {
-  expect(detect(buildPurchases([299, 299, 299], gap))).toMatchObject([
+  expect(detectSeries(buildPurchases([299, 299, 299], gap))).toMatchObject([
     { nextDate, priceRise: null, draft: { schedule } },
   ]);
 });
 
 it('reports a price rise', () => {
-  expect(detect(buildPurchases([199, 199, 199, 249, 249], { months: 1 }))).toMatchObject([
+  expect(detectSeries(buildPurchases([199, 199, 199, 249, 249], { months: 1 }))).toMatchObject([
     {
       priceRise: { date: '2026-05-10', previousAmount: 199_00 },
       draft: { expectedAmount: 249_00 },
@@ -54,11 +54,11 @@ it('reports a price rise', () => {
 it('finds a utility whose amount varies, and calls that no price rise', () => {
   const purchases = buildPurchases([1400, 1900, 2800, 3600], { months: 1, category: 'utilities' });
 
-  expect(detect(purchases)).toMatchObject([{ priceRise: null }]);
+  expect(detectSeries(purchases)).toMatchObject([{ priceRise: null }]);
 });
 
 it('separates two meters whose amounts overlap across seasons', () => {
-  const payments = detect(
+  const payments = detectSeries(
     buildPurchases([1700, 2100, 2700, 3500], {
       months: 1,
       category: 'utilities',
@@ -71,7 +71,7 @@ it('separates two meters whose amounts overlap across seasons', () => {
 });
 
 it('separates two plans at one merchant', () => {
-  const payments = detect(
+  const payments = detectSeries(
     buildPurchases([130, 130, 130], { months: 1, lastDate: '2026-06-03' }),
     buildPurchases([650, 650, 650], { months: 1 }),
   );
@@ -91,5 +91,5 @@ it.each([
   ['a cancelled plan', [299, 299, 299], { months: 1, lastDate: '2026-03-10' }],
   ['two payments', [299, 299], { months: 1 }],
 ])('does not call %s a bill', (_name, rupeeAmounts, options) => {
-  expect(detect(buildPurchases(rupeeAmounts, options))).toEqual([]);
+  expect(detectSeries(buildPurchases(rupeeAmounts, options))).toEqual([]);
 });

@@ -18,10 +18,10 @@ export function addDigits(
   { digits, isDebitCard }: Pick<AccountHint, 'digits' | 'isDebitCard'>,
 ): Account {
   if (digits === null || account.digits.some((known) => known.endsWith(digits))) return account;
-  const extend = (masks: string[]) =>
+  const extendMasks = (masks: string[]) =>
     masks.map((known) => (digits.endsWith(known) ? digits : known));
-  const debitCardDigits = union(extend(account.debitCardDigits), isDebitCard ? [digits] : []);
-  const ownDigits = union(extend(account.digits), [digits]).filter(
+  const debitCardDigits = union(extendMasks(account.debitCardDigits), isDebitCard ? [digits] : []);
+  const ownDigits = union(extendMasks(account.digits), [digits]).filter(
     (known) => !debitCardDigits.includes(known),
   );
   return { ...account, digits: [...ownDigits, ...debitCardDigits], debitCardDigits };

@@ -38,10 +38,10 @@ export function readBankBalances(rawSummary: RawSummary): StatedBalances {
 }
 
 export function readCardBalances(rawSummary: RawSummary): StatedBalances {
-  const negate = (owed: Paise | null) => (owed === null ? null : toPaise(0 - owed));
+  const negateAmount = (owed: Paise | null) => (owed === null ? null : toPaise(0 - owed));
   return {
-    opening: negate(readFigure(rawSummary, 'opening')),
-    closing: negate(readFigure(rawSummary, 'totalDue') ?? readFigure(rawSummary, 'closing')),
+    opening: negateAmount(readFigure(rawSummary, 'opening')),
+    closing: negateAmount(readFigure(rawSummary, 'totalDue') ?? readFigure(rawSummary, 'closing')),
   };
 }
 
@@ -87,14 +87,14 @@ export function findLatestDate(rawSummary: RawSummary, summary: StatementSummary
 }
 
 export function readSummary(rawSummary: RawSummary, order: DateOrder): StatementSummary {
-  const resolve = (parts: DateParts | undefined, latestDate: IsoDate | null = null) =>
+  const resolveSummaryDate = (parts: DateParts | undefined, latestDate: IsoDate | null = null) =>
     parts ? resolveDate(parts, { order, latestDate }) : null;
-  const readDate = (text: string) => resolve(findDates(text)[0]);
+  const readDate = (text: string) => resolveSummaryDate(findDates(text)[0]);
   const readPoints = (field: SummaryField) =>
     parsePoints(findValueText(rawSummary.pointsValues, field));
 
-  const end = resolve(rawSummary.periodDates[1]);
-  const start = resolve(rawSummary.periodDates[0], end);
+  const end = resolveSummaryDate(rawSummary.periodDates[1]);
+  const start = resolveSummaryDate(rawSummary.periodDates[0], end);
   const minimumDue = readFigure(rawSummary, 'minimumDue');
   const closing = minimumDue === null ? null : readFigure(rawSummary, 'closing');
   const totalDue = readFigure(rawSummary, 'totalDue') ?? closing;
