@@ -1,3 +1,5 @@
+import './src/model/configureArktype';
+
 import { registerRootComponent } from 'expo';
 import { createElement, lazy, Suspense } from 'react';
 import { AppRegistry } from 'react-native';

@@ -5,6 +5,6 @@ export default defineConfig({
     include: ['{src,scripts,plugins,test}/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
-    setupFiles: ['test/support/seedPropertyTests.ts'],
+    setupFiles: ['src/model/configureArktype.ts', 'test/support/seedPropertyTests.ts'],
   },
 });

@@ -1,3 +1,6 @@
+import { scope, type Type } from 'arktype';
+import { memoize } from 'es-toolkit';
+
 import { accountSchema } from '../model/records/account';
 import { billSchema } from '../model/records/bill';
 import { billPeriodSchema } from '../model/records/billPeriod';
@@ -31,3 +34,15 @@ export type CollectionName = keyof typeof RECORD_SCHEMAS;
 export type RecordOf<Name extends CollectionName> = (typeof RECORD_SCHEMAS)[Name]['infer'];
 
 export const COLLECTION_NAMES = Object.keys(RECORD_SCHEMAS) as CollectionName[];
+
+const MIN_RECORD_COUNT_TO_COMPILE = 100;
+
+const compileSchema = memoize((schema: Type<{ id: string }>) =>
+  scope({}, { jitless: false }).type(schema),
+);
+
+/** A compiled validator is three times as fast, but repays its compilation only in bulk work. */
+export function getRecordSchema(name: CollectionName, recordCount: number): Type<{ id: string }> {
+  const schema = RECORD_SCHEMAS[name];
+  return recordCount >= MIN_RECORD_COUNT_TO_COMPILE ? compileSchema(schema) : schema;
+}

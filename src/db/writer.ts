@@ -2,7 +2,7 @@ import { ArkErrors } from 'arktype';
 import { chunk } from 'es-toolkit';
 import type { RxStorageWriteError } from 'rxdb';
 
-import { RECORD_SCHEMAS, type CollectionName, type RecordOf } from './collections';
+import { getRecordSchema, type CollectionName, type RecordOf } from './collections';
 import type { Reader } from './reader';
 import type { AppRxDatabase } from './rxDatabase';
 
@@ -23,7 +23,7 @@ export interface Writer extends Reader {
 const RECORDS_PER_BATCH = 500;
 
 function assertValidRecords(name: CollectionName, records: readonly unknown[]): void {
-  const schema = RECORD_SCHEMAS[name];
+  const schema = getRecordSchema(name, records.length);
   for (const record of records) {
     const result = schema(record);
     if (result instanceof ArkErrors) {

@@ -1,4 +1,5 @@
 /// <reference types="expo/types" />
+import '../../src/model/configureArktype';
 import './frame.css';
 import './panel/panel.css';
 import './screen/screen.css';

@@ -3,7 +3,7 @@ import { sum } from 'es-toolkit';
 
 import {
   COLLECTION_NAMES,
-  RECORD_SCHEMAS,
+  getRecordSchema,
   type CollectionName,
   type RecordOf,
 } from '../../db/collections';
@@ -44,7 +44,7 @@ async function checkRecords(
   records: readonly unknown[],
   options: WorkOptions,
 ): Promise<void> {
-  const schema: { allows: (data: unknown) => data is { id: string } } = RECORD_SCHEMAS[name];
+  const schema = getRecordSchema(name, records.length);
   const getValidId = (record: unknown, index: number) => {
     if (schema.allows(record)) return record.id;
     throw createDamageError(`entry ${index + 1} of its ${name} is not valid`);
