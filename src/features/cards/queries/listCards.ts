@@ -10,7 +10,9 @@ import { listStatementNotices } from './listStatementNotices';
 const INFERENCE_NOTICE_COUNT = 12;
 
 async function loadCard(reader: Reader, account: Account): Promise<ResolvedCard> {
-  const storedCard = await reader.getById('cards', account.id);
+  // One cached query serves every card.
+  const storedCards = await reader.findRecords('cards');
+  const storedCard = storedCards.find(({ id }) => id === account.id) ?? null;
   const notices = await listStatementNotices(reader, account.id, INFERENCE_NOTICE_COUNT);
   return resolveCard(account, storedCard, notices);
 }
