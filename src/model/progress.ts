@@ -1,4 +1,4 @@
-import { AbortError, chunk, delay } from 'es-toolkit';
+import { AbortError, delay } from 'es-toolkit';
 
 export interface WorkOptions {
   signal?: AbortSignal;
@@ -6,8 +6,10 @@ export interface WorkOptions {
   onProgress?: (fraction: number) => void;
 }
 
-// Bounds the time for which the UI cannot render.
-const ITEMS_PER_CHUNK = 500;
+// A chunk ends at either limit. The duration bounds the time for which the UI cannot render,
+// however slow the phone is.
+const MAX_ITEMS_PER_CHUNK = 500;
+const MAX_CHUNK_DURATION_MS = 50;
 
 /** Reports progress and lets the UI render. Rejects with AbortError once `signal` is aborted. */
 export async function yieldToEventLoop(options: WorkOptions, fraction: number): Promise<void> {
@@ -23,9 +25,13 @@ export async function mapInChunks<Item, Result>(
   options: WorkOptions,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  for (const itemChunk of chunk(items, ITEMS_PER_CHUNK)) {
+  while (results.length < items.length) {
     if (results.length > 0) await yieldToEventLoop(options, results.length / items.length);
-    for (const item of itemChunk) results.push(mapItem(item, results.length));
+    const deadline = performance.now() + MAX_CHUNK_DURATION_MS;
+    for (const item of items.slice(results.length, results.length + MAX_ITEMS_PER_CHUNK)) {
+      results.push(mapItem(item, results.length));
+      if (performance.now() > deadline) break;
+    }
   }
   return results;
 }

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 import type { AppContext } from '../../db/appContext';
 import type { Reader } from '../../db/reader';
 import type { DateRange } from '../../model/dates';
@@ -16,6 +18,15 @@ function mapNamesById(items: readonly { id: string; name: string }[]): Map<strin
   return new Map(items.map(({ id, name }) => [id, name]));
 }
 
+/** One year of `range` at a time, since the rewards of ten years would block the UI for seconds. */
+async function mapRewardValues(reader: Reader, range: DateRange, year: string) {
+  const rewards = await listTransactionRewards(reader, {
+    start: range.start.startsWith(year) ? range.start : `${year}-01-01`,
+    end: range.end.startsWith(year) ? range.end : `${year}-12-31`,
+  });
+  return new Map(rewards.map(({ transactionId, value }) => [transactionId, value]));
+}
+
 async function* generateCsvText(
   reader: Reader,
   range: DateRange,
@@ -24,8 +35,7 @@ async function* generateCsvText(
   const { count: totalCount } = await getTransactionTotal(reader, { dateRange: range });
   const accountNames = mapNamesById(await reader.findRecords('accounts'));
   const categoryNames = mapNamesById(await listCategories(reader));
-  const rewards = await listTransactionRewards(reader, range);
-  const rewardValues = new Map(rewards.map(({ transactionId, value }) => [transactionId, value]));
+  const getRewardValues = memoize((year: string) => mapRewardValues(reader, range, year));
   const selectAfter = ({ date, occurredAt, id }: Pick<Transaction, 'date' | 'occurredAt' | 'id'>) =>
     reader.selectRecords(
       'transactions',
@@ -38,14 +48,17 @@ async function* generateCsvText(
   let writtenCount = 0;
   let transactions = await selectAfter({ date: range.start, occurredAt: -1, id: '' });
   for (let last = transactions.at(-1); last; last = transactions.at(-1)) {
-    yield formatLedgerCsvRows(
-      transactions.map((transaction) => ({
+    const rows = [];
+    for (const transaction of transactions) {
+      const rewardValues = await getRewardValues(transaction.date.slice(0, 4));
+      rows.push({
         transaction,
         accountName: accountNames.get(transaction.accountId) ?? '',
         categoryName: categoryNames.get(transaction.category) ?? '',
         rewardValue: rewardValues.get(transaction.id) ?? null,
-      })),
-    );
+      });
+    }
+    yield formatLedgerCsvRows(rows);
     writtenCount += transactions.length;
     await yieldToEventLoop(options, writtenCount / totalCount);
     transactions = await selectAfter(last);

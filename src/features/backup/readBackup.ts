@@ -10,7 +10,12 @@ import {
 import { FORMAT_VERSION } from '../../db/formatVersion';
 import type { PickedFile } from '../../device/files';
 import type { Instant } from '../../model/dates';
-import { mapInChunks, scaleProgress, type WorkOptions } from '../../model/progress';
+import {
+  mapInChunks,
+  scaleProgress,
+  yieldToEventLoop,
+  type WorkOptions,
+} from '../../model/progress';
 import { UserError } from '../../model/userError';
 import { BACKUP_FORMAT_NAME, backupBodySchema, backupHeaderSchema } from './rules/backupFormat';
 
@@ -71,6 +76,7 @@ export async function readBackup(file: PickedFile, options: WorkOptions = {}): P
     throw new UserError('This backup is from a newer version of the app. Update the app first.');
   }
   if (!backupBodySchema.allows(json)) throw createDamageError('a section is missing');
+  await yieldToEventLoop(options, 0);
 
   const totalCount = sum(Object.values(json.counts));
   let checkedCount = 0;

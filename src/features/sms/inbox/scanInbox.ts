@@ -1,6 +1,6 @@
 import type { AppContext } from '../../../db/appContext';
 import { DAY_MS, type Instant } from '../../../model/dates';
-import { yieldToEventLoop } from '../../../model/progress';
+import { mapInChunks, yieldToEventLoop } from '../../../model/progress';
 import { smsMessageSchema, type SmsMessage } from '../../../model/smsMessage';
 import { publishAllowedHeaders } from '../capture/captureConfig';
 import { commitAlerts } from '../commitAlerts';
@@ -36,7 +36,8 @@ export async function scanInbox(context: AppContext, scan: InboxScan): Promise<n
     );
     const lastMessage = messages.at(-1);
     if (!lastMessage) continue;
-    const alerts = messages.map(captureAlert).filter((alert) => alert !== null);
+    const captures = await mapInChunks(messages, captureAlert, { signal });
+    const alerts = captures.filter((alert) => alert !== null);
     await yieldToEventLoop({ signal }, 0);
     const outcomes = await commitAlerts(database, alerts, { status });
     createdCount += outcomes.filter(({ result }) => result === 'created').length;
