@@ -2,7 +2,7 @@ import { pick } from 'es-toolkit';
 
 import type { Reader } from '../../../db/reader';
 import type { Transaction } from '../../../model/records/transaction';
-import type { TransactionFilter } from '../rules/transactionFilter';
+import { hasConditions, type TransactionFilter } from '../rules/transactionFilter';
 import { translateFilter } from './translateFilter';
 
 /** The sort key of the last transaction of a page. */
@@ -12,6 +12,11 @@ interface TransactionPage {
   transactions: Transaction[];
   /** Null on the last page. */
   nextCursor: PageCursor | null;
+  /**
+   * The filter whose total the list shows. Null without matches, where a total would only repeat
+   * the search, and without conditions, where it would read the whole ledger.
+   */
+  totalFilter: TransactionFilter | null;
 }
 
 const PAGE_SIZE = 50;
@@ -33,5 +38,9 @@ export async function getTransactionPage(
   );
   const transactions = records.slice(0, PAGE_SIZE);
   const last = records.length > PAGE_SIZE ? transactions.at(-1) : undefined;
-  return { transactions, nextCursor: last ? pick(last, ['date', 'occurredAt', 'id']) : null };
+  return {
+    transactions,
+    nextCursor: last ? pick(last, ['date', 'occurredAt', 'id']) : null,
+    totalFilter: transactions.length > 0 && hasConditions(filter) ? filter : null,
+  };
 }

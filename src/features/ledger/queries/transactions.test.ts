@@ -66,6 +66,18 @@ describe('getTransactionPage', () => {
     expect(transactions.map(({ id }) => id).sort()).toEqual(expectedIds);
   });
 
+  it.each([
+    [{ searchText: '%' }, { searchText: '%' }],
+    [{ searchText: 'zzqx' }, null],
+    [{ searchText: '' }, null],
+  ])('gives the filter %j the total filter %j', async (filter, expectedFilter) => {
+    const ledger = await createLedgerWith(TRANSACTIONS);
+
+    const { totalFilter } = await ledger.runQuery(getTransactionPage, filter);
+
+    expect(totalFilter).toEqual(expectedFilter);
+  });
+
   it('lists each of many simultaneous transactions once across pages', async () => {
     const ledger = await createLedgerWith(Array(100).fill({}));
 

@@ -12,3 +12,7 @@ export interface TransactionFilter {
   merchant?: string;
   kinds?: TransactionKind[];
 }
+
+export function hasConditions(filter: TransactionFilter): boolean {
+  return Object.values(filter).some(Boolean);
+}

@@ -6,9 +6,8 @@ import { getMonthRange } from '../../../model/dates';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Block } from '../../../ui/layout';
 import { SearchInput } from '../../../ui/SearchInput';
-import type { TransactionFilter } from '../rules/transactionFilter';
+import { hasConditions, type TransactionFilter } from '../rules/transactionFilter';
 import { FilterBar, type FilterChoices } from './list/FilterBar';
-import { FilterTotal } from './list/FilterTotal';
 import { TransactionBrowser } from './list/TransactionBrowser';
 
 const SEARCH_DELAY_MS = 200;
@@ -26,7 +25,7 @@ export function TransactionsScreen() {
     categories: category ? [category] : undefined,
     dateRange: month ? getMonthRange(month) : undefined,
   };
-  const isFiltered = Object.values(filter).some(Boolean);
+  const isFiltered = hasConditions(filter);
 
   function clearFilters() {
     setTypedText('');
@@ -61,8 +60,6 @@ export function TransactionsScreen() {
         />
       </Block>
       <FilterBar choices={choices} onChange={setChoices} />
-      {/* A total without a filter would read the whole ledger. */}
-      {isFiltered ? <FilterTotal filter={filter} /> : null}
     </TransactionBrowser>
   );
 }

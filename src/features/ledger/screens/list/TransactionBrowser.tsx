@@ -9,6 +9,7 @@ import { Screen } from '../../../../ui/Screen';
 import { getTransactionPage } from '../../queries/getTransactionPage';
 import type { TransactionFilter } from '../../rules/transactionFilter';
 import { TransactionRow } from '../TransactionRow';
+import { FilterTotal } from './FilterTotal';
 import { MoreActions } from './MoreActions';
 import { SelectionActions } from './SelectionActions';
 import { TransactionList } from './TransactionList';
@@ -19,7 +20,7 @@ interface TransactionBrowserProps {
   filter: TransactionFilter;
   emptyState: ReactElement;
   /** Shown above the list. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A screen of the transactions that match `filter`, of which several can be changed at once. */
@@ -33,6 +34,7 @@ export function TransactionBrowser({
   const query = usePagedQuery(getTransactionPage, filter);
   const { selectedIds, selectIds, toggleId, endSelection } = useSelection();
   const transactions = query.data?.flatMap((page) => page.transactions) ?? [];
+  const totalFilter = query.data?.[0]?.totalFilter;
   // A transaction that the filter no longer matches is not changed unseen.
   const selectedTransactions = transactions.filter(({ id }) => selectedIds?.includes(id));
 
@@ -70,6 +72,7 @@ export function TransactionBrowser({
   return (
     <Screen isScrollable={false} {...(selectedIds ? selectingProps : browsingProps)}>
       {children}
+      {totalFilter ? <FilterTotal filter={totalFilter} /> : null}
       <QueryResult query={query}>
         {() => (
           <TransactionList

@@ -1,6 +1,5 @@
 import type { ScreenProps } from '../../../../hooks/navigation';
 import { EmptyState } from '../../../../ui/EmptyState';
-import { FilterTotal } from './FilterTotal';
 import { TransactionBrowser } from './TransactionBrowser';
 
 export function TransactionListScreen({ route, navigation }: ScreenProps<'TransactionList'>) {
@@ -19,8 +18,6 @@ export function TransactionListScreen({ route, navigation }: ScreenProps<'Transa
           }}
         />
       }
-    >
-      <FilterTotal filter={filter} />
-    </TransactionBrowser>
+    />
   );
 }
