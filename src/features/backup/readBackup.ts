@@ -50,12 +50,14 @@ async function checkRecords(
   options: WorkOptions,
 ): Promise<void> {
   const schema = getRecordSchema(name, records.length);
-  const getValidId = (record: unknown, index: number) => {
-    if (schema.allows(record)) return record.id;
-    throw createDamageError(`entry ${index + 1} of its ${name} is not valid`);
-  };
-  const ids = await mapInChunks(records, getValidId, options);
-  if (new Set(ids).size < ids.length) throw createDamageError(`one of its ${name} is listed twice`);
+  const ids = new Set<string>();
+  function checkRecord(record: unknown, index: number): void {
+    if (!schema.allows(record))
+      throw createDamageError(`entry ${index + 1} of its ${name} is not valid`);
+    if (ids.has(record.id)) throw createDamageError(`one of its ${name} is listed twice`);
+    ids.add(record.id);
+  }
+  await mapInChunks(records, checkRecord, options);
 }
 
 function checkAccountReferences({ accounts, transactions }: BackupCollections): void {
