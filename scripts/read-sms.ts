@@ -1,5 +1,7 @@
 // Reads one {sender, body, receivedAt} JSON object a line from standard input, and prints what
 // the app makes of each. See docs/messages.md.
+import '../src/model/configureArktype';
+
 import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
 

@@ -1,4 +1,6 @@
 // Prints what the app reads from a statement file, as JSON.
+import '../src/model/configureArktype';
+
 import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { parseArgs } from 'node:util';

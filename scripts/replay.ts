@@ -1,6 +1,8 @@
 // Plays a story of alerts, imports and edits through the app, and prints what it ends with:
 //   npm run -s replay < story.json
 // docs/ledger.md describes the input and the output.
+import '../src/model/configureArktype';
+
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
