@@ -1,14 +1,6 @@
 import type { Direction, TransactionKind } from '../../../model/records/transaction';
 import { UserError } from '../../../model/userError';
-
-const NON_SPEND_KINDS = [
-  'cardPayment',
-  'transfer',
-  'investment',
-  'income',
-  'cashback',
-  'emiPrincipal',
-] as const;
+import { NON_SPEND_KINDS } from './spend';
 
 /** A kind that is not spend allows both directions, since its reversal keeps the kind. */
 export const KINDS_BY_DIRECTION: Record<Direction, readonly TransactionKind[]> = {

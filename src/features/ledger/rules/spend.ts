@@ -23,8 +23,11 @@ export function isSpendKind(kind: TransactionKind): boolean {
   return SPEND_SIGNS[kind] !== 0;
 }
 
+const ALL_KINDS = Object.keys(SPEND_SIGNS) as TransactionKind[];
+
 /** For the `kinds` of a filter that opens the rows behind a spend figure. */
-export const SPEND_KINDS = (Object.keys(SPEND_SIGNS) as TransactionKind[]).filter(isSpendKind);
+export const SPEND_KINDS = ALL_KINDS.filter(isSpendKind);
+export const NON_SPEND_KINDS = ALL_KINDS.filter((kind) => !isSpendKind(kind));
 
 /** The signed spend of `item`. The caller excludes discarded transactions. */
 export function calculateSpend({ kind, amount }: SpendItem): Paise {
