@@ -11,6 +11,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { Block, Inline } from '../../../ui/layout';
 import { QueryResult } from '../../../ui/QueryResult';
 import { Screen } from '../../../ui/Screen';
+import { BestCardButton } from '../../rewards/screens/BestCardButton';
 import { listCardSummaries, type CardSummary } from '../queries/listCardSummaries';
 import { describeTotalDue } from '../rules/duesText';
 import { CardRow } from './CardRow';
@@ -36,13 +37,7 @@ function CardList({ cards }: { cards: readonly CardSummary[] }) {
       <TotalDueHeadline cards={cards} />
       <Block>
         <Inline>
-          <Button
-            isExpanded
-            variant="secondary"
-            icon="credit-card-check-outline"
-            label="Best card"
-            onPress={() => navigation.navigate('BestCard')}
-          />
+          <BestCardButton variant="secondary" />
           <Button
             isExpanded
             variant="secondary"

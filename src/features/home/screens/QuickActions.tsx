@@ -2,6 +2,7 @@ import { useAppNavigation } from '../../../hooks/navigation';
 import { useAppContext } from '../../../hooks/useAppContext';
 import { Button } from '../../../ui/Button';
 import { Block, Inline } from '../../../ui/layout';
+import { BestCardButton } from '../../rewards/screens/BestCardButton';
 
 export function QuickActions() {
   const navigation = useAppNavigation();
@@ -9,12 +10,7 @@ export function QuickActions() {
   return (
     <Block>
       <Inline>
-        <Button
-          isExpanded
-          icon="credit-card-check-outline"
-          label="Best card"
-          onPress={() => navigation.navigate('BestCard')}
-        />
+        <BestCardButton variant="primary" />
         <Button
           isExpanded
           variant="secondary"
